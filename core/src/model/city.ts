@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+const id = z.string().min(1);
+const lat = z.number().min(-90).max(90);
+const lon = z.number().min(-180).max(180);
+const limitKmh = z.number().positive();
+const latLon = z.tuple([lat, lon]);
+
+export const instantSchema = z.iso.datetime({ offset: true });
+
+export const movementSchema = z.enum(['straight', 'left', 'right', 'uTurn']);
+
+export const approachSchema = z.object({
+  id,
+  crossingId: id,
+  bearingDeg: z.number(),
+  stopLineLat: lat,
+  stopLineLon: lon,
+  speedLimitKmh: limitKmh,
+  /** In driving order, ending at the stop line. */
+  path: z.array(latLon).optional(),
+  movements: z.array(movementSchema).optional(),
+});
+
+export const crossingSchema = z.object({
+  id,
+  name: z.string(),
+  lat,
+  lon,
+  centralized: z.boolean(),
+  approaches: z.array(approachSchema),
+});
+
+export const alertKindSchema = z.enum(['jam', 'works', 'accident', 'closure']);
+
+export const alertSchema = z.object({
+  id,
+  kind: alertKindSchema,
+  lat,
+  lon,
+  street: z.string(),
+  description: z.string(),
+  severity: z.enum(['low', 'med', 'high']),
+  startsAt: instantSchema,
+  endsAt: instantSchema.nullable(),
+});
+
+export const zoneSchema = z.object({
+  id,
+  kind: z.enum(['school', 'limit30']),
+  polygon: z.array(latLon).min(3),
+  limitKmh,
+  /** OpenStreetMap's opening_hours syntax, in the city's time zone. */
+  activeHours: z.string().nullable(),
+});
+
+export const travelTimeSchema = z.object({
+  id,
+  destinationName: z.string(),
+  originName: z.string().optional(),
+  minutes: z.number().nonnegative(),
+  trend: z.enum(['up', 'down', 'flat']),
+  updatedAt: instantSchema,
+  lat: lat.optional(),
+  lon: lon.optional(),
+});
+
+export const carParkSchema = z.object({
+  id,
+  name: z.string(),
+  lat,
+  lon,
+  capacity: z.number().nonnegative().nullable(),
+  freeSpaces: z.number().nonnegative().nullable(),
+  updatedAt: instantSchema.nullable(),
+});
+
+export type LatLon = z.infer<typeof latLon>;
+export type Movement = z.infer<typeof movementSchema>;
+export type Approach = z.infer<typeof approachSchema>;
+export type Crossing = z.infer<typeof crossingSchema>;
+export type AlertKind = z.infer<typeof alertKindSchema>;
+export type Alert = z.infer<typeof alertSchema>;
+export type Zone = z.infer<typeof zoneSchema>;
+export type TravelTime = z.infer<typeof travelTimeSchema>;
+export type CarPark = z.infer<typeof carParkSchema>;

@@ -1,0 +1,35 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { device } from './strings/device';
+import { drive } from './strings/drive';
+import { pages } from './strings/pages';
+
+const en = { device: device.en, drive: drive.en, pages: pages.en };
+const es = { device: device.es, drive: drive.es, pages: pages.es };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** Whoever sets a phone to one of Spain's other languages reads Spanish more easily than English. */
+const SPANISH_READERS = ['es', 'gl', 'ca', 'eu'];
+
+function deviceLanguage() {
+  const preferred = getLocales()
+    .map((locale) => locale.languageCode ?? '')
+    .find((code) => code === 'en' || SPANISH_READERS.includes(code));
+  return preferred === undefined || preferred === 'en' ? 'en' : 'es';
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { en: { translation: en }, es: { translation: es } },
+  lng: deviceLanguage(),
+  initAsync: false,
+  // Strings are drawn as text, never as markup.
+  interpolation: { escapeValue: false },
+});

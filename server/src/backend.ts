@@ -1,0 +1,50 @@
+import type {
+  Alert,
+  Answer,
+  CarPark,
+  Crossing,
+  Origin,
+  SignalState,
+  TravelTime,
+  Zone,
+} from '@tla/core';
+
+/** An answer before the route stamps it with the server's time. */
+export type Copy<Item> = Omit<Answer<Item>, 'serverTime'>;
+
+export interface FeedHealth {
+  origin: Origin;
+  state: 'off' | 'waiting' | 'ok' | 'stale';
+  updatedAt: string | null;
+  /** Rows or messages skipped since start-up. */
+  rejected: number;
+  lastError: string | null;
+}
+
+export interface Feed<Item> {
+  /** `items` is the same array until its content changes, so routes may cache by identity. */
+  read(): Copy<Item>;
+  health(): FeedHealth;
+}
+
+/** A broker, a recording or a simulation: the routes cannot tell them apart. */
+export interface SignalSource {
+  crossings: Feed<Crossing>;
+  /** Every covered crossing when `crossingIds` is null. `now` is epoch milliseconds. */
+  signals(crossingIds: readonly string[] | null, now: number): Copy<SignalState>;
+  health(): FeedHealth;
+  close(): Promise<void>;
+}
+
+export interface CityFeeds {
+  alerts: Feed<Alert>;
+  zones: Feed<Zone>;
+  travelTimes: Feed<TravelTime>;
+  carParks: Feed<CarPark>;
+  close(): Promise<void>;
+}
+
+export interface Backend {
+  signals: SignalSource;
+  city: CityFeeds;
+}

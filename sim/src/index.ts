@@ -1,0 +1,2 @@
+export * from './gps.ts';
+export * from './random.ts';
