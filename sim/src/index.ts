@@ -1,2 +1,3 @@
+export * from './driver.ts';
 export * from './gps.ts';
 export * from './random.ts';

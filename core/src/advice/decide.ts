@@ -1,0 +1,85 @@
+import { HANDLING, kmhToMs, REACTION_SECONDS, stoppingDistanceM } from '../model/driver.ts';
+import type { Arrow, Decision, Situation } from './decision.ts';
+import { bandBetween, DUST } from './figures.ts';
+import {
+  arrivesEarly,
+  arrivesLate,
+  currentGreen,
+  fastestMs,
+  nextGreen,
+  slowestMs,
+  type Green,
+} from './greens.ts';
+
+const STANDING_MS = kmhToMs(5);
+const CRAWLING_MS = kmhToMs(10);
+
+const arrowOnly = (arrow: Arrow | null): Decision => ({ arrow, advice: null, band: null });
+
+const halt = (arrow: Arrow, kind: 'prepareToStop' | 'stop'): Decision => ({
+  arrow,
+  advice: { kind },
+  band: null,
+});
+
+const bandFor = (green: Green, { light, speedMs, vehicle, units }: Situation) =>
+  bandBetween(slowestMs(green, light, speedMs, vehicle), fastestMs(green, light), units);
+
+/** The arrow, the words and the speed band for the next light. */
+export function decide(situation: Situation): Decision {
+  const { phase } = situation.light.outlook;
+  if (phase === 'unknown') return arrowOnly(null);
+  if (situation.speedMs < STANDING_MS - DUST) return arrowOnly(phase);
+
+  const decision = makeThisGreen(situation) ?? clearOnAmber(situation) ?? awaitGreen(situation);
+  if (situation.speedMs < CRAWLING_MS - DUST) return arrowOnly(decision.arrow);
+  return decision;
+}
+
+function makeThisGreen(situation: Situation): Decision | null {
+  const { light, speedMs } = situation;
+  const green = currentGreen(light.outlook);
+  if (!green) return null;
+
+  const passes = !arrivesLate(green, light, speedMs);
+  const band = bandFor(green, situation);
+  if (!band) return passes ? arrowOnly('green') : null;
+  if (!passes && !mayUrgeOn(situation)) return null;
+  return { arrow: passes ? 'green' : 'amber', advice: { kind: 'atLeast', speed: band.from }, band };
+}
+
+/** A bus is urged on only while, should it not speed up, there is still room to stop gently. */
+function mayUrgeOn({ light, speedMs, vehicle }: Situation) {
+  if (vehicle !== 'bus') return true;
+  const gentleStopM = stoppingDistanceM(speedMs, HANDLING[vehicle].gentleBrakingMs2);
+  // A locked phone decides only once a second.
+  return light.distanceM - speedMs * REACTION_SECONDS > gentleStopM;
+}
+
+/** Too close to stop, and over the line before red: telling the driver to brake would harm. */
+function clearOnAmber({ light, speedMs, vehicle }: Situation): Decision | null {
+  const { phase, secondsLeft, amberSeconds } = light.outlook;
+  if (phase === 'red' || secondsLeft === null) return null;
+  const secondsToRed = phase === 'green' ? secondsLeft + amberSeconds : secondsLeft;
+  const canStop = stoppingDistanceM(speedMs, HANDLING[vehicle].brakingMs2) < light.distanceM;
+  return !canStop && light.distanceM < speedMs * secondsToRed ? arrowOnly('amber') : null;
+}
+
+function awaitGreen(situation: Situation): Decision {
+  const { light, speedMs, units } = situation;
+  const stillGreen = light.outlook.phase === 'green';
+  const missing: Arrow = stillGreen ? 'amber' : 'red';
+  const green = nextGreen(light.outlook);
+  if (!green) return halt(missing, 'prepareToStop');
+
+  const early = arrivesEarly(green, light, speedMs);
+  const passes = !stillGreen && !early && !arrivesLate(green, light, speedMs);
+  const band = bandFor(green, situation);
+  if (band) {
+    const arrow = passes ? 'green' : early ? missing : 'amber';
+    return { arrow, advice: { kind: 'atMost', speed: band.to }, band };
+  }
+  if (passes) return arrowOnly('green');
+  const waitIsTooLong = !bandBetween(0, fastestMs(green, light), units);
+  return halt(missing, waitIsTooLong && !stillGreen ? 'stop' : 'prepareToStop');
+}
