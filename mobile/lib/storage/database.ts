@@ -1,0 +1,65 @@
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { create } from 'zustand';
+
+const FILE = 'traffic-light-assistant.db';
+const FORMAT = 1;
+
+const CREATE_FORMAT = `
+  BEGIN;
+  CREATE TABLE records (
+    kind TEXT NOT NULL,
+    id TEXT NOT NULL,
+    body TEXT NOT NULL,
+    PRIMARY KEY (kind, id)
+  );
+  PRAGMA user_version = ${FORMAT};
+  COMMIT;`;
+
+interface StorageHealth {
+  /** Why nothing is being read or written. The stores then work from memory. */
+  closed: 'unavailable' | 'newerFormat' | null;
+  writeFailed: boolean;
+  /** Unreadable records found since start-up. */
+  setAside: number;
+}
+
+const HEALTHY: StorageHealth = { closed: null, writeFailed: false, setAside: 0 };
+
+export const useStorageHealth = create(() => HEALTHY);
+
+let database: SQLiteDatabase | null = null;
+let lastJob: Promise<unknown> | null = null;
+
+async function open() {
+  try {
+    database = await openDatabaseAsync(FILE);
+    const stored = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+    const format = stored?.user_version ?? 0;
+    if (format === 0) await database.execAsync(CREATE_FORMAT);
+    useStorageHealth.setState({ ...HEALTHY, closed: format > FORMAT ? 'newerFormat' : null });
+  } catch {
+    useStorageHealth.setState({ closed: 'unavailable' });
+  }
+}
+
+function inTurn<Result>(job: () => Promise<Result>) {
+  const result = (lastJob ?? open()).then(job);
+  lastJob = result.catch(() => {});
+  return result;
+}
+
+/** Runs after every earlier job. Gives null, with no run, while storage is closed. */
+export const withDatabase = <Result>(job: (database: SQLiteDatabase) => Promise<Result>) =>
+  inTurn(async () => (database && !useStorageHealth.getState().closed ? job(database) : null));
+
+/** Deleting the file leaves nothing in SQLite's free pages, and also ends a damaged one. */
+export const replaceDatabase = () =>
+  inTurn(async () => {
+    try {
+      await database?.closeAsync();
+      database = null;
+      await deleteDatabaseAsync(FILE);
+    } finally {
+      await open();
+    }
+  });
