@@ -19,11 +19,11 @@ interface StorageHealth {
   /** Why nothing is being read or written. The stores then work from memory. */
   closed: 'unavailable' | 'newerFormat' | null;
   writeFailed: boolean;
-  /** Unreadable records found since start-up. */
-  setAside: number;
+  /** An unreadable record has been found, and the user has not yet dismissed the notice. */
+  setAside: boolean;
 }
 
-const HEALTHY: StorageHealth = { closed: null, writeFailed: false, setAside: 0 };
+const HEALTHY: StorageHealth = { closed: null, writeFailed: false, setAside: false };
 
 export const useStorageHealth = create(() => HEALTHY);
 
@@ -62,4 +62,12 @@ export const replaceDatabase = () =>
     } finally {
       await open();
     }
+  });
+
+/** The worst thing wrong with storage, if anything is. */
+export const useStorageTrouble = () =>
+  useStorageHealth(({ closed, writeFailed, setAside }) => {
+    if (closed) return closed;
+    if (writeFailed) return 'writeFailed';
+    return setAside ? 'setAside' : null;
   });

@@ -57,7 +57,7 @@ async function setAside(database: SQLiteDatabase, kind: Kind, id: string) {
     "UPDATE records SET kind = 'unreadable', id = ? WHERE kind = ? AND id = ?",
     [`${kind}/${id}/${uuid()}`, kind, id],
   );
-  useStorageHealth.setState((health) => ({ setAside: health.setAside + 1 }));
+  useStorageHealth.setState({ setAside: true });
 }
 
 function select<Value>(kind: Kind, schema: z.ZodType<Value>, clause: string, bound: string[]) {

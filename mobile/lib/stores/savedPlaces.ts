@@ -36,8 +36,8 @@ export const useSavedPlaces = create(() => ({ places: [] as SavedPlace[] }));
 export const findPlace = (places: SavedPlace[], { refType, refId }: PlaceRef) =>
   places.find((place) => place.refType === refType && place.refId === refId);
 
-/** A feed's name may be blank, or longer than a label. */
-function labelFrom(name: string) {
+/** A feed's name may be longer than a label. */
+export function labelFrom(name: string) {
   const characters = [...splitGraphemes(name.trim())];
   return characters.length <= MAX_LABEL_LENGTH
     ? characters.join('')

@@ -1,0 +1,5 @@
+import { TabStack } from '@/components/ui/TabStack';
+
+export default function InfoStack() {
+  return <TabStack screens={['info']} />;
+}

@@ -1,0 +1,98 @@
+import type { CarPark } from '@tla/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { distanceWords } from '@/components/drive/wording';
+import { StarButton } from '@/components/saved/StarButton';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, rounded, spacing } from '@/constants/theme';
+import { formatMoment } from '@/lib/format';
+import { showOnMap } from '@/lib/map/focus';
+import { useSettings } from '@/lib/stores';
+import { openInMaps } from './openInMaps';
+
+const OLD_AFTER_MS = 15 * 60_000;
+
+function Spaces({ carPark: { freeSpaces, updatedAt }, now }: { carPark: CarPark; now: number }) {
+  const { t } = useTranslation();
+  if (freeSpaces === null) {
+    return (
+      <Text variant="header" color={colors.soft}>
+        {t('pages.parking.noData')}
+      </Text>
+    );
+  }
+  const old = updatedAt === null || now - Date.parse(updatedAt) > OLD_AFTER_MS;
+  const full = freeSpaces === 0;
+  const currentColor = full ? colors.error : colors.live;
+  return (
+    <>
+      <Text variant="header" color={old ? colors.muted : currentColor}>
+        {full ? t('pages.parking.full') : t('pages.parking.free', { count: freeSpaces })}
+      </Text>
+      {updatedAt && (
+        <Text variant="caption" color={old ? colors.muted : colors.text}>
+          {t('pages.updated', { time: formatMoment(updatedAt) })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface Props {
+  carPark: CarPark;
+  distanceM: number;
+  now: number;
+}
+
+export function CarParkRow({ carPark, distanceM, now }: Props) {
+  const { t } = useTranslation();
+  const units = useSettings((settings) => settings.units);
+  const { id, name } = carPark;
+  return (
+    <View testID={`car-park-${id}`}>
+      <Row
+        title={name}
+        details={[distanceWords(distanceM, units)]}
+        onPress={() => showOnMap(carPark)}
+        actions={<StarButton refType="carPark" refId={id} name={name} />}
+      />
+      <View style={styles.footer}>
+        <View style={styles.spaces}>
+          <Spaces carPark={carPark} now={now} />
+        </View>
+        <Touchable
+          aria-label={t('pages.parking.navigateTo', { name })}
+          onPress={() => openInMaps(carPark)}
+          style={styles.navigate}
+        >
+          <Icon name="navigation-variant" size={16} color={colors.accent} />
+          <Text variant="title" color={colors.accent}>
+            {t('pages.parking.navigate')}
+          </Text>
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.between,
+    paddingHorizontal: spacing.edge,
+    paddingBottom: spacing.between,
+  },
+  spaces: { flex: 1, gap: spacing.hair },
+  navigate: {
+    ...rounded('button'),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.hair,
+    paddingHorizontal: spacing.between,
+    backgroundColor: colors.inset,
+  },
+});

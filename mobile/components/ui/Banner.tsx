@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, rounded, spacing } from '@/constants/theme';
+import { useStorageHealth, useStorageTrouble } from '@/lib/storage/database';
+import { saveChanges } from '@/lib/storage/records';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  words: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ icon, words, action }: Props) {
+  return (
+    <View role="alert" style={styles.banner}>
+      <Icon name={icon} color={colors.stale} />
+      <Text style={styles.words}>{words}</Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="title" color={colors.accent}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function StorageBanner() {
+  const { t } = useTranslation();
+  const trouble = useStorageTrouble();
+  if (!trouble) return null;
+  const actions: Partial<Record<typeof trouble, Props['action']>> = {
+    writeFailed: { label: t('pages.retry'), onPress: saveChanges },
+    setAside: {
+      label: t('pages.ok'),
+      onPress: () => useStorageHealth.setState({ setAside: false }),
+    },
+  };
+  return (
+    <Banner icon="alert-outline" words={t(`pages.storage.${trouble}`)} action={actions[trouble]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.between,
+    paddingHorizontal: spacing.edge,
+    backgroundColor: colors.inset,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.hairline,
+  },
+  words: { flex: 1, paddingVertical: spacing.between },
+  action: { ...rounded('tile'), alignItems: 'center', justifyContent: 'center' },
+});
