@@ -4,7 +4,7 @@ import { alertKindSchema, crossingSchema, zoneSchema } from '../model/city.ts';
 import { unitsSchema, vehicleSchema } from '../model/driver.ts';
 
 /** Milliseconds on a monotonic clock. */
-const at = z.number();
+const at = z.number().min(-1e15).max(1e15);
 /** Phones report an unknown value as null or as a negative number. */
 const reading = z.number().nullish();
 

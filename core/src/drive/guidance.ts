@@ -65,18 +65,8 @@ export interface VehiclePosition extends Place {
   simulated: boolean;
 }
 
-/** Everything that the screens, sounds and logs need from one tick. */
-export interface Guidance extends Decision {
-  at: number;
-  session: SessionState;
-  /** Five minutes paused, or never set off in five minutes. */
-  parked: boolean;
-  /** The distraction lock. */
-  locked: boolean;
-  /** Carried forward to `at`. */
-  position: VehiclePosition | null;
-  units: Units;
-
+/** What is known of the next light. */
+export interface Card extends Decision {
   /** The next light, covered or not. */
   crossing: Crossing | null;
   /** Null unless the next light is covered; so are `distanceM` and `phase`. */
@@ -90,6 +80,19 @@ export interface Guidance extends Decision {
   /** The lower of the approach's limit and the active zone's. */
   limitKmh: number | null;
   silence: Silence | null;
+}
+
+/** Everything that the screens, sounds and logs need from one tick. */
+export interface Guidance extends Card {
+  at: number;
+  session: SessionState;
+  /** Five minutes paused, or never set off in five minutes. */
+  parked: boolean;
+  /** The distraction lock. */
+  locked: boolean;
+  /** Carried forward to `at`. */
+  position: VehiclePosition | null;
+  units: Units;
   /** Red-light warnings so far in this drive. */
   warnings: number;
 

@@ -33,3 +33,6 @@ export const kmhToUnits = (kmh: number, units: Units) =>
   units === 'mph' ? kmh / KMH_PER_MPH : kmh;
 export const unitsToKmh = (speed: number, units: Units) =>
   units === 'mph' ? speed * KMH_PER_MPH : speed;
+
+/** Above 5 km/h a vehicle counts as moving. */
+export const MOVING_MS = kmhToMs(5);

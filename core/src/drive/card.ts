@@ -1,0 +1,101 @@
+import { decide } from '../advice/decide.ts';
+import type { LightAhead } from '../advice/decision.ts';
+import type { Match } from '../matching/match.ts';
+import { pointAhead } from '../matching/roadAhead.ts';
+import type { StopLine } from '../matching/stopLines.ts';
+import type { Crossing } from '../model/city.ts';
+import { viewOf } from '../signals/ageing.ts';
+import type { Pose } from '../tracking/pose.ts';
+import type { Card, Silence } from './guidance.ts';
+import { signalsAt, type ApproachSignal } from './lineSignals.ts';
+import type { Moment } from './moment.ts';
+import type { DriveState } from './state.ts';
+
+const NO_DECISION = { arrow: null, advice: null, band: null };
+
+export const silentCard = (silence: Silence, crossing: Crossing | null = null): Card => ({
+  crossing,
+  approach: null,
+  distanceM: null,
+  phase: null,
+  countdownS: null,
+  countdownStale: false,
+  turns: [],
+  limitKmh: null,
+  ...NO_DECISION,
+  silence,
+});
+
+function silenceOf(signal: ApproachSignal): Silence | null {
+  if (signal.giveWay) return 'giveWay';
+  return signal.barred ?? signal.gap ?? (signal.secondsLeft === null ? 'unsure' : null);
+}
+
+function lightAhead(moment: Moment, line: StopLine, signal: ApproachSignal, distanceM: number) {
+  // A speed must be legal all the way to the line, so a zone round the line counts too.
+  const limitKmh = Math.min(
+    signal.approach.speedLimitKmh,
+    moment.zone?.limitKmh ?? Infinity,
+    moment.zoneAt(line)?.limitKmh ?? Infinity,
+  );
+  return { distanceM, limitKmh, outlook: signal } satisfies LightAhead;
+}
+
+function followingLight(state: DriveState, moment: Moment, { after, distanceM }: Match) {
+  if (!after?.line.crossing.centralized) return null;
+  const [signal] = signalsAt(state, after.line, moment.at).own;
+  if (silenceOf(signal) !== null) return null;
+  return lightAhead(moment, after.line, signal, distanceM + after.distanceM);
+}
+
+function coveredCard(state: DriveState, moment: Moment, pose: Pose, match: Match): Card {
+  const { own, turns } = signalsAt(state, match.line, moment.at);
+  const [lead, ...alternatives] = own;
+  const light = lightAhead(moment, match.line, lead, Math.max(0, match.distanceM));
+  const silence = silenceOf(lead);
+  const { guidance, vehicle, units } = state;
+  const decision = silence
+    ? NO_DECISION
+    : decide({
+        light,
+        following: followingLight(state, moment, match),
+        speedMs: pose.speedMs,
+        vehicle,
+        units,
+        previous:
+          guidance.approach?.id === lead.approach.id &&
+          guidance.units === units &&
+          !guidance.silence
+            ? guidance
+            : null,
+      });
+  const { phase, countdownS, countdownStale } = viewOf(lead);
+  return {
+    crossing: match.line.crossing,
+    approach: lead.approach,
+    distanceM: light.distanceM,
+    phase,
+    countdownS,
+    countdownStale,
+    turns: [...alternatives, ...turns].map((signal) => ({
+      ...viewOf(signal),
+      approachId: signal.approach.id,
+      movements: signal.approach.movements ?? [],
+    })),
+    limitKmh: light.limitKmh,
+    ...decision,
+    silence,
+  };
+}
+
+/** What the card says of the next light. */
+export function cardFor(state: DriveState, moment: Moment): Card {
+  const { pose, match } = moment;
+  if (!pose || pose.weak) return silentCard('weakPosition');
+  if (pose.headingDeg === null) return silentCard('noCrossing');
+  const point = pointAhead(state.lights, pose, pose.headingDeg, match);
+  if (point) return silentCard('uncovered', point);
+  if (!match) return silentCard('noCrossing');
+  if (!match.line.crossing.centralized) return silentCard('uncovered', match.line.crossing);
+  return coveredCard(state, moment, pose, match);
+}

@@ -1,0 +1,64 @@
+import { goesStraight, type StopLine } from '../matching/stopLines.ts';
+import type { Approach } from '../model/city.ts';
+import { MOVING_MS } from '../model/driver.ts';
+import { ageSignal, NO_SIGNAL, viewOf, type AgedSignal } from '../signals/ageing.ts';
+import type { SignalView } from './guidance.ts';
+import type { DriveState } from './state.ts';
+
+export interface ApproachSignal extends AgedSignal {
+  approach: Approach;
+  /** Why a signal that is known may not be shown. */
+  barred: 'offline' | 'demoData' | null;
+}
+
+/** The signals at one stop line. */
+export interface LineSignals {
+  /** Those that may be the driver's: straight on, or all where the road ends. The card leads with the first. */
+  own: [ApproachSignal, ...ApproachSignal[]];
+  turns: ApproachSignal[];
+}
+
+/** Every signal that reaches a driver passes through here. */
+function allowedSignal(state: DriveState, approachId: string, at: number, realVehicle: boolean) {
+  const entry = state.signals.get(approachId);
+  const demo = entry?.demo ?? state.demoSignals;
+  if (!state.online) return { ...NO_SIGNAL, barred: 'offline' as const };
+  if (demo && realVehicle) return { ...NO_SIGNAL, barred: 'demoData' as const };
+  return { ...ageSignal(entry, at), barred: null };
+}
+
+/** When the driver could be under any of several signals, green leads only if all are green. */
+const CAUTION = { red: 0, amber: 1, unknown: 2, green: 3 };
+
+const mostCautiousFirst = (a: AgedSignal, b: AgedSignal) =>
+  CAUTION[a.phase] - CAUTION[b.phase] ||
+  (a.phase === 'green' ? (a.secondsLeft ?? 0) - (b.secondsLeft ?? 0) : 0);
+
+export function signalsAt(state: DriveState, line: StopLine, at: number): LineSignals {
+  const realVehicle = !state.track?.simulated;
+  const all = line.approaches.map((approach) => ({
+    ...allowedSignal(state, approach.id, at, realVehicle),
+    approach,
+  }));
+  const straight = all.filter(({ approach }) => goesStraight(approach));
+  const own = (straight.length > 0 ? straight : all).sort(mostCautiousFirst);
+  return { own: own as LineSignals['own'], turns: all.filter((signal) => !own.includes(signal)) };
+}
+
+/** For markers and the detail sheet. Demo signals may be browsed, but not from a real drive. */
+export function viewSignal(
+  state: DriveState,
+  approachId: string,
+  at: number,
+): SignalView & { ageMs: number | null } {
+  const { track, session } = state;
+  const underWay =
+    session.state === 'driving' ||
+    session.state === 'paused' ||
+    (track?.measuredMs ?? 0) > MOVING_MS;
+  const observedAt = state.signals.get(approachId)?.observedAt;
+  return {
+    ...viewOf(allowedSignal(state, approachId, at, underWay && !track?.simulated)),
+    ageMs: observedAt === undefined ? null : Math.max(0, at - observedAt),
+  };
+}

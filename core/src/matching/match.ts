@@ -1,0 +1,77 @@
+import { MOVING_MS } from '../model/driver.ts';
+import type { Pose } from '../tracking/pose.ts';
+import { REACH_M } from './corridor.ts';
+import { leadsOver, lineAfter, linesAhead, sight, type Sighting } from './roadAhead.ts';
+import type { Lights, StopLine } from './stopLines.ts';
+
+/** The stop line that the vehicle is driving up to. */
+export interface Match extends Sighting {
+  /** The line after it, measured from this one. */
+  after: Sighting | null;
+}
+
+export interface Matching {
+  match: Match | null;
+  /** Keeps a wandering fix from bringing back a line just crossed. */
+  behind: StopLine | null;
+}
+
+export const NOT_MATCHED: Matching = { match: null, behind: null };
+
+/** A matched line is kept through lane changes and the start of a turn. */
+const HELD_TOLERANCE_DEG = 50;
+/** Another road must fit this much better to take over from the matched one. */
+const STICKINESS_M = 3;
+/** Until the vehicle has moved, only its own lane is believed. */
+const UNSURE_HEADING_OFFSET_M = 5;
+/** Turning off this close to the line is going through the crossing. */
+const AT_THE_LINE_M = 15;
+const JUST_BEHIND_M = 15;
+
+/** The slower the vehicle, the more a position past the line may be only GPS error. */
+function clearlyPast(distanceM: number, speedMs: number) {
+  if (speedMs > 3 * MOVING_MS) return distanceM < -4;
+  return distanceM < (speedMs > MOVING_MS ? -9 : -20);
+}
+
+/** Of lines on one road the nearest comes first; of rival roads, the one the vehicle is on. */
+function choose(sightings: Sighting[], held: Sighting | null) {
+  const misfitM = (seen: Sighting) => seen.offsetM - (seen === held ? STICKINESS_M : 0);
+  let best: Sighting | null = null;
+  for (const seen of sightings) {
+    if (!best) best = seen;
+    else if (misfitM(seen) < misfitM(best) - 1 && !leadsOver(seen.line, best.line)) best = seen;
+  }
+  return best;
+}
+
+export function updateMatching(
+  matching: Matching,
+  lights: Lights,
+  pose: Pose,
+): Matching & { passed: StopLine | null } {
+  const { match } = matching;
+  if (pose.weak || pose.headingDeg === null) return { ...matching, passed: null };
+
+  let held = match && sight(match.line, pose, pose.headingDeg, HELD_TOLERANCE_DEG);
+  const crossed = held
+    ? clearlyPast(held.distanceM, pose.speedMs)
+    : match !== null && match.distanceM < AT_THE_LINE_M + pose.speedMs;
+  const passed = match && crossed ? match.line : null;
+  if (held && (crossed || held.distanceM > REACH_M + 20)) held = null;
+  const behind = passed ?? matching.behind;
+
+  const sightings = linesAhead(lights, pose, pose.headingDeg).filter(
+    ({ line, distanceM, offsetM }) =>
+      line.id !== held?.line.id &&
+      (line.id !== behind?.id || distanceM > JUST_BEHIND_M + (passed ? pose.speedMs : 0)) &&
+      (pose.headingSure || offsetM <= UNSURE_HEADING_OFFSET_M),
+  );
+  if (held) sightings.push(held);
+  sightings.sort((a, b) => a.distanceM - b.distanceM);
+
+  const waiting = held && (pose.speedMs <= MOVING_MS || held.distanceM < AT_THE_LINE_M);
+  const next = waiting ? held : choose(sightings, held);
+  const after = next && (match && next === held ? match.after : lineAfter(lights, next.line));
+  return { match: next && { ...next, after }, behind, passed };
+}

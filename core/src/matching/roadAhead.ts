@@ -1,0 +1,80 @@
+import { planeAt, toRadians, type Place } from '../geo/plane.ts';
+import type { Crossing } from '../model/city.ts';
+import { CORRIDOR_HALF_WIDTH_M, footingIn, REACH_M, type Footing } from './corridor.ts';
+import { goesStraight, type Lights, type StopLine } from './stopLines.ts';
+
+export interface Sighting extends Footing {
+  line: StopLine;
+}
+
+export const HEADING_TOLERANCE_DEG = 30;
+const ANY_HEADING = 180;
+/** A stop line this close to another's path stands on the same road. */
+const SAME_ROAD_M = 9;
+
+export function sight(line: StopLine, place: Place, headingDeg: number, toleranceDeg: number) {
+  let best: Sighting | null = null;
+  for (const corridor of line.corridors) {
+    const footing = footingIn(corridor, place, headingDeg, toleranceDeg);
+    if (footing && (!best || footing.offsetM < best.offsetM)) best = { ...footing, line };
+  }
+  return best;
+}
+
+/** The stop lines whose corridors hold a place, nearest first. */
+export function linesAhead(lights: Lights, place: Place, headingDeg: number): Sighting[] {
+  const sightings: Sighting[] = [];
+  for (const line of lights.linesNear(place, CORRIDOR_HALF_WIDTH_M)) {
+    const seen = sight(line, place, headingDeg, HEADING_TOLERANCE_DEG);
+    if (seen && seen.distanceM >= 0 && seen.distanceM <= REACH_M) sightings.push(seen);
+  }
+  return sightings.sort((a, b) => a.distanceM - b.distanceM);
+}
+
+/** Whether the road to `farther` runs over `nearer`. */
+export function leadsOver(farther: StopLine, nearer: StopLine) {
+  const seen = sight(farther, nearer, nearer.bearingDeg, 2 * HEADING_TOLERANCE_DEG);
+  if (!seen || seen.distanceM <= 0) return false;
+  const guessed = farther.corridors.every((corridor) => seen.distanceM > corridor.mappedM);
+  return guessed || seen.offsetM <= SAME_ROAD_M;
+}
+
+/** The next stop line for a vehicle that carries straight on, unless the road forks. */
+export function lineAfter(lights: Lights, line: StopLine): Sighting | null {
+  if (!line.approaches.some(goesStraight)) return null;
+  const [next, ...others] = linesAhead(lights, line, line.bearingDeg).filter(
+    (seen) => seen.line.id !== line.id && seen.distanceM > 1 && leadsOver(seen.line, line),
+  );
+  return next && others.every((other) => leadsOver(other.line, next.line)) ? next : null;
+}
+
+/** A point marks the middle of its crossing, which is not yet passed a few metres on. */
+const POINT_PASSED_M = -5;
+
+/** The nearest light known only as a point: before `next` on its road, or else straight ahead. */
+export function pointAhead(
+  lights: Lights,
+  place: Place,
+  headingDeg: number,
+  next: Sighting | null,
+): Crossing | null {
+  const plane = planeAt(place);
+  const sin = Math.sin(toRadians(headingDeg));
+  const cos = Math.cos(toRadians(headingDeg));
+  const aheadM = (point: Crossing) => {
+    if (next) {
+      const seen = sight(next.line, point, headingDeg, ANY_HEADING);
+      return seen && seen.distanceM > 0 ? next.distanceM - seen.distanceM : Infinity;
+    }
+    const { x, y } = plane.toPoint(point);
+    return Math.abs(x * cos - y * sin) <= CORRIDOR_HALF_WIDTH_M ? x * sin + y * cos : Infinity;
+  };
+
+  let nearest: Crossing | null = null;
+  let nearestM = REACH_M;
+  for (const point of lights.pointsNear(place, REACH_M)) {
+    const metres = aheadM(point);
+    if (metres >= POINT_PASSED_M && metres <= nearestM) [nearest, nearestM] = [point, metres];
+  }
+  return nearest;
+}

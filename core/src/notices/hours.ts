@@ -1,0 +1,59 @@
+import { tzOffset } from '@date-fns/tz';
+import OpeningHours from 'opening_hours';
+import type { Zone } from '../model/city.ts';
+
+/** Names the country whose public holidays `PH` stands for. */
+const SPAIN = { address: { country_code: 'es', state: '' } } as ConstructorParameters<
+  typeof OpeningHours
+>[1];
+const MAX_REMEMBERED = 1_000;
+
+/** Parsing and asking are both too slow for every tick, and many zones share their hours. */
+const remembered = new Map<string, { rule: OpeningHours | null; asked: number; active: boolean }>();
+
+function parse(hours: string) {
+  try {
+    return new OpeningHours(hours, SPAIN);
+  } catch {
+    return null;
+  }
+}
+
+/** The library reads the device's own zone, so it is given a date with the city's clock face. */
+function withClockFace(face: Date) {
+  const on = (daysEarlier: number) =>
+    new Date(
+      face.getUTCFullYear(),
+      face.getUTCMonth(),
+      face.getUTCDate() - daysEarlier,
+      face.getUTCHours(),
+      face.getUTCMinutes(),
+    );
+  // When the device's clocks skip this very hour, the same weekday a week earlier has it.
+  return on(0).getHours() === face.getUTCHours() ? on(0) : on(7);
+}
+
+function isOpen(rule: OpeningHours, face: Date) {
+  try {
+    const date = withClockFace(face);
+    return rule.getState(date) || rule.getUnknown(date);
+  } catch {
+    return true;
+  }
+}
+
+/** Hours that cannot be read count as active, and so do all hours while the time is unknown. */
+export function zoneIsActive({ activeHours }: Zone, epochMs: number | null, timeZone: string) {
+  if (!activeHours || epochMs === null) return true;
+  const key = `${timeZone} ${activeHours}`;
+  const minute = Math.floor(epochMs / 60_000);
+  const known = remembered.get(key);
+  if (known?.asked === minute) return known.active;
+
+  const rule = known ? known.rule : parse(activeHours);
+  const face = new Date((minute + tzOffset(timeZone, new Date(epochMs))) * 60_000);
+  const active = rule === null || isOpen(rule, face);
+  if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+  remembered.set(key, { rule, asked: minute, active });
+  return active;
+}

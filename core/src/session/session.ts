@@ -1,0 +1,58 @@
+import type { SessionState } from '../drive/guidance.ts';
+import { kmhToMs, MOVING_MS } from '../model/driver.ts';
+import type { Pose } from '../tracking/pose.ts';
+
+export interface Session {
+  state: SessionState;
+  since: number;
+  movingSince: number | null;
+  stillSince: number | null;
+  lastStillAt: number;
+  /** When the distraction lock lifts if no fix says otherwise. */
+  lockedUntil: number;
+}
+
+export const IDLE: Session = {
+  state: 'idle',
+  since: 0,
+  movingSince: null,
+  stillSince: null,
+  lastStillAt: -Infinity,
+  lockedUntil: -Infinity,
+};
+
+const LOCK_ON_MS = 3_000;
+const PAUSE_MS = 60_000;
+const PARKED_MS = 5 * 60_000;
+const STILL_MS = kmhToMs(2);
+/** One noisy fix does not restart the wait. */
+const BLIP_MS = 1_500;
+const LOCK_SPEED_MS = kmhToMs(10);
+const LOCK_HOLD_MS = 60_000;
+
+function nextState({ state, movingSince, stillSince }: Session, at: number): SessionState {
+  if (state === 'driving') return at - (stillSince ?? at) >= PAUSE_MS ? 'paused' : 'driving';
+  if (state === 'paused') return movingSince === null ? 'paused' : 'driving';
+  return at - (movingSince ?? at) >= LOCK_ON_MS ? 'driving' : 'locating';
+}
+
+export function updateSession(session: Session, pose: Pose | null, at: number): Session {
+  const speedMs = pose && !pose.lost ? pose.speedMs : null;
+  // With no fix the vehicle may be in an underground car park, so its trip must be able to end.
+  const still = (speedMs ?? 0) < STILL_MS;
+  const moving = (speedMs ?? 0) > MOVING_MS;
+  const blip = !moving && at - session.lastStillAt <= BLIP_MS;
+  const lockedUntil = speedMs !== null && speedMs > LOCK_SPEED_MS ? at + LOCK_HOLD_MS : at;
+  const timed = {
+    ...session,
+    movingSince: moving ? (session.movingSince ?? at) : null,
+    stillSince: still || blip ? (session.stillSince ?? at) : null,
+    lastStillAt: still ? at : session.lastStillAt,
+    lockedUntil: speedMs === null ? session.lockedUntil : lockedUntil,
+  };
+  const state = nextState(timed, at);
+  return state === session.state ? timed : { ...timed, state, since: at };
+}
+
+export const isParked = ({ state, since, movingSince }: Session, at: number) =>
+  state !== 'driving' && movingSince === null && at - since >= PARKED_MS;

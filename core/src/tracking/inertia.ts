@@ -1,0 +1,99 @@
+import { forwardAxis, learnMount, type Mount } from './mount.ts';
+import { addScaled, dot, minus, scaled, toward, ZERO, type Vector } from './vector.ts';
+
+interface Sample {
+  at: number;
+  reading: Vector;
+}
+
+/** The accelerometer, checked against GPS at every fix and used only while the two agree. */
+export interface Inertia {
+  samples: readonly Sample[];
+  /** The samples already lie along the vehicle's axis, so no mount has to be learned. */
+  aligned: boolean;
+  mount: Mount | null;
+  axis: Vector | null;
+  /** The reading at a steady speed: gravity, the slope and the sensor's own offset. */
+  rest: Vector;
+  checks: number;
+  /** Running mean of the squared disagreement with GPS. */
+  misfit: number;
+}
+
+/** What GPS saw between two fixes. */
+export interface SpeedChange {
+  from: number;
+  to: number;
+  ms2: number;
+  turning: boolean;
+}
+
+export const NO_INERTIA: Inertia = {
+  samples: [],
+  aligned: false,
+  mount: null,
+  axis: null,
+  rest: ZERO,
+  checks: 0,
+  misfit: 0,
+};
+
+const ALONG_X: Vector = [1, 0, 0];
+const KEPT_MS = 4_000;
+const MAX_SAMPLES = 400;
+const MAX_SAMPLE_GAP_MS = 400;
+const REST_AVERAGING = 0.3;
+const MISFIT_AVERAGING = 0.25;
+const MAX_MISFIT = 1;
+
+export function addSample(inertia: Inertia, sample: Sample, aligned: boolean): Inertia {
+  if (!(dot(sample.reading, sample.reading) < 100 ** 2)) return inertia;
+  const base = inertia.aligned === aligned ? inertia : { ...NO_INERTIA, aligned };
+  const recent = base.samples.filter(({ at }) => at > sample.at - KEPT_MS && at < sample.at);
+  return { ...base, samples: [...recent.slice(-MAX_SAMPLES), sample] };
+}
+
+/** Null unless samples cover the whole span. */
+function meanReading(samples: readonly Sample[], from: number, to: number): Vector | null {
+  let sum = ZERO;
+  let count = 0;
+  let last = from;
+  for (const { at, reading } of samples) {
+    if (at <= from || at > to) continue;
+    if (at - last > MAX_SAMPLE_GAP_MS) return null;
+    sum = addScaled(sum, reading, 1);
+    count += 1;
+    last = at;
+  }
+  return count > 0 && to - last <= MAX_SAMPLE_GAP_MS ? scaled(sum, 1 / count) : null;
+}
+
+export function checkAgainstGps(inertia: Inertia, change: SpeedChange): Inertia {
+  const reading = meanReading(inertia.samples, change.from, change.to);
+  if (!reading) return inertia.checks === 0 ? inertia : { ...inertia, checks: 0 };
+
+  // A turn pushes sideways just when drivers brake, which would skew the axis.
+  const learns = !inertia.aligned && !change.turning;
+  const mount = learns ? learnMount(inertia.mount, reading, change.ms2) : inertia.mount;
+  const axis = inertia.aligned ? ALONG_X : forwardAxis(mount);
+  if (!axis) return { ...inertia, mount, axis, checks: 0 };
+
+  const rest = addScaled(reading, axis, -change.ms2);
+  const checks = inertia.checks + 1;
+  const error = checks === 1 ? 0 : dot(minus(rest, inertia.rest), axis);
+  return {
+    ...inertia,
+    mount,
+    axis,
+    checks,
+    rest: toward(inertia.rest, rest, Math.max(REST_AVERAGING, 1 / checks)),
+    misfit: inertia.misfit + (Math.min(error ** 2, 9) - inertia.misfit) * MISFIT_AVERAGING,
+  };
+}
+
+/** Mean forward acceleration over a span, or null when the sensor is absent or unsure. */
+export function feltMs2(inertia: Inertia, from: number, to: number): number | null {
+  if (!inertia.axis || inertia.checks === 0 || inertia.misfit > MAX_MISFIT) return null;
+  const reading = meanReading(inertia.samples, from, to);
+  return reading && dot(minus(reading, inertia.rest), inertia.axis);
+}

@@ -1,0 +1,51 @@
+import { HANDLING, kmhToMs, stoppingDistanceM, type Vehicle } from '../model/driver.ts';
+import type { AgedSignal } from '../signals/ageing.ts';
+import type { Pose } from '../tracking/pose.ts';
+
+const SAFETY_MARGIN_M = 5;
+/** Slower than this, a driver is queueing or creeping up to the line. */
+const SLOWEST_WARNED_MS = kmhToMs(15);
+/** Slower than this, a driver may be taking a turn that is open. */
+const FASTEST_TURN_MS = kmhToMs(25);
+/** Less than this is coasting, or noise. */
+const CLEAR_BRAKING_MS2 = 0.45;
+/** Measured braking lags the real thing, so a part of what the stop needs is enough. */
+const ENOUGH_BRAKING_SHARE = 0.4;
+
+export interface LineAhead {
+  distanceM: number;
+  /** The signals that may be the driver's: straight on, or all where the road ends. */
+  own: AgedSignal[];
+  /** The signals of the other movements. */
+  turns: AgedSignal[];
+}
+
+export function redOnArrival(signal: AgedSignal, seconds: number) {
+  const { phase, secondsLeft, secondsToGreen, amberSeconds } = signal;
+  if (phase === 'unknown' || signal.awaitingGreen) return false;
+  if (secondsToGreen !== null && seconds >= secondsToGreen) return false;
+  // An unsure red is taken to stay red, an unsure green to stay green.
+  if (phase === 'red') return secondsLeft === null || seconds < (secondsToGreen ?? secondsLeft);
+  if (phase === 'amber') return seconds > (secondsLeft ?? amberSeconds - signal.phaseSeconds);
+  return secondsLeft !== null && seconds > secondsLeft + amberSeconds;
+}
+
+function isStopping({ speedMs, brakingMs2 }: Pose, distanceM: number) {
+  const neededMs2 = speedMs ** 2 / (2 * (distanceM + SAFETY_MARGIN_M));
+  return brakingMs2 >= Math.max(CLEAR_BRAKING_MS2, neededMs2 * ENOUGH_BRAKING_SHARE);
+}
+
+/** `stepSeconds` is the wait for the next check: a trigger crossed before then fires now. */
+export function risksRed(line: LineAhead, pose: Pose, vehicle: Vehicle, stepSeconds: number) {
+  const { distanceM, own, turns } = line;
+  const { speedMs } = pose;
+  if (speedMs < SLOWEST_WARNED_MS || distanceM <= 0) return false;
+  const reachM = stoppingDistanceM(speedMs, HANDLING[vehicle].brakingMs2) + speedMs * stepSeconds;
+  if (reachM < distanceM - SAFETY_MARGIN_M || isStopping(pose, distanceM)) return false;
+
+  const seconds = distanceM / speedMs;
+  const isRed = (signal: AgedSignal) => redOnArrival(signal, seconds);
+  const isOpen = (signal: AgedSignal) => signal.gap === null && !isRed(signal);
+  if (!own.some(isRed)) return false;
+  return speedMs >= FASTEST_TURN_MS || ![...own, ...turns].some(isOpen);
+}
