@@ -44,10 +44,10 @@ export function labelFrom(name: string) {
     : `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`;
 }
 
-/** False, with nothing changed, when the place is saved already. */
+/** A place that is saved already is left as it is. */
 export function savePlace(ref: PlaceRef, name: string) {
   const { places } = useSavedPlaces.getState();
-  if (findPlace(places, ref)) return false;
+  if (findPlace(places, ref)) return;
   const place: SavedPlace = {
     id: timeOrderedUuid(),
     ...ref,
@@ -56,7 +56,6 @@ export function savePlace(ref: PlaceRef, name: string) {
   };
   useSavedPlaces.setState({ places: [...places, place] });
   putRecord('place', place.id, place);
-  return true;
 }
 
 export function renamePlace(place: SavedPlace, typed: string): LabelProblem | null {

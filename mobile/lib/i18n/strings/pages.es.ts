@@ -103,7 +103,7 @@ export const pagesEs = {
       tone: 'Suena con el aviso de semáforo en rojo',
       voice: 'Lee en voz alta los avisos graves',
       vehicle: 'Cuanto más pesado, antes llega el aviso',
-      keepAwake: 'Mientras conduces',
+      keepAwake: 'Mientras la aplicación está abierta',
       backgroundGuidance: 'Sigue avisando mientras usas otras aplicaciones',
       logTrips: 'Solo los totales, nunca tu ruta',
     },

@@ -112,7 +112,7 @@ export const pages = translated(
         tone: 'Sounds with a red-light warning',
         voice: 'Reads serious alerts aloud',
         vehicle: 'Heavier vehicles are warned sooner',
-        keepAwake: 'While you drive',
+        keepAwake: 'While the app is open',
         backgroundGuidance: 'Keeps warning you behind other apps',
         logTrips: 'Counts only, never your route',
       },
