@@ -1,0 +1,83 @@
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type AudioPlayer,
+} from 'expo-audio';
+import * as Speech from 'expo-speech';
+import TONE from '@/assets/sounds/warning.wav';
+import { i18n } from '@/lib/i18n';
+import { now } from './clock';
+
+/** A sound that has not reported its end by then has failed. */
+const LONGEST_MS = { tone: 3_000, speech: 15_000 };
+const VOICES: Record<string, string> = { en: 'en-GB', es: 'es-ES' };
+
+interface Sound {
+  kind: keyof typeof LONGEST_MS;
+  startedAt: number;
+}
+
+let players: Record<Sound['kind'], AudioPlayer> | undefined;
+let current: Sound | null = null;
+
+function cutShort() {
+  if (current?.kind === 'speech') Speech.stop().catch(console.warn);
+  if (current) players?.[current.kind].pause();
+  current = null;
+}
+
+/** Ends whatever is sounding, and lets other apps' music come back up. */
+export function hush() {
+  if (!current) return;
+  cutShort();
+  // iOS refuses while a voice is still winding down; pausing the player has it try again.
+  setIsAudioActiveAsync(false).catch(() => {});
+}
+
+export function preloadSounds() {
+  setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'duckOthers',
+  }).catch(console.warn);
+  const tone = createAudioPlayer(TONE);
+  tone.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
+    if (current?.kind === 'tone' && (didJustFinish || error)) hush();
+  });
+  // Android's voice does not lower music by itself, so a silent player runs beside it.
+  const speech = Object.assign(createAudioPlayer(TONE), { muted: true, loop: true });
+  players = { tone, speech };
+}
+
+async function begin(kind: Sound['kind'], speak?: (done: () => void) => void) {
+  cutShort();
+  const sound = (current = { kind, startedAt: now() });
+  const done = () => void (current === sound && hush());
+  try {
+    await Promise.all([setIsAudioActiveAsync(true), players?.[kind].seekTo(0)]);
+    if (current !== sound) return;
+    players?.[kind].play();
+    speak?.(done);
+  } catch (error) {
+    console.warn(error);
+    done();
+  }
+}
+
+export const playTone = () => void begin('tone');
+
+export const say = (text: string) =>
+  void begin('speech', (done) =>
+    Speech.speak(text, {
+      language: VOICES[i18n.language],
+      onDone: done,
+      onStopped: done,
+      onError: done,
+    }),
+  );
+
+/** Called by the drive loop, since timers stop on a locked phone. */
+export function endHungSound() {
+  if (current && now() - current.startedAt > LONGEST_MS[current.kind]) hush();
+}

@@ -1,0 +1,86 @@
+import type { Query } from '@tanstack/react-query';
+import type { Alert, Crossing, Zone } from '@tla/core';
+import { vigo } from '@tla/sim/vigo';
+import { shallow } from 'zustand/shallow';
+import { now } from '@/lib/device/clock';
+import { isDemo, queryClient, watchResource, type Resource } from '@/lib/queries';
+import { useSettings } from '@/lib/stores';
+import { feedStanding } from './drives';
+
+const GUIDING_RESOURCES = ['crossings', 'zones', 'alerts'] as const;
+
+let crossings: Resource<Crossing> | undefined;
+let zones: Resource<Zone> | undefined;
+
+const cityKey = () => [crossings?.items, zones?.items, zones?.origin];
+let fedCity = cityKey();
+
+function feedCity() {
+  if (!crossings || !zones || shallow(cityKey(), fedCity)) return;
+  fedCity = cityKey();
+  feedStanding({
+    type: 'city',
+    timeZone: vigo.timeZone,
+    crossings: crossings.items,
+    zones: zones.items,
+    zonesOrigin: zones.origin,
+  });
+}
+
+/** Polls the city's slow feeds into the core, until the returned function is called. */
+export function watchCity() {
+  const stops = [
+    watchResource('crossings', (resource) => {
+      crossings = resource;
+      feedCity();
+    }),
+    watchResource('zones', (resource) => {
+      zones = resource;
+      feedCity();
+    }),
+    watchResource('alerts', feedAlerts),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+let fedAlerts: unknown;
+
+/** Once for each answer: fed again later, its server time would set the core's clock back. */
+function feedAlerts({ answer }: Resource<Alert>) {
+  if (!answer || answer === fedAlerts) return;
+  fedAlerts = answer;
+  feedStanding({ type: 'alerts', at: now(), answer });
+}
+
+export function watchSettings() {
+  const feed = () => {
+    const { vehicle, units, alertKinds } = useSettings.getState();
+    feedStanding({ type: 'settings', at: now(), vehicle, units, alertKinds });
+  };
+  useSettings.subscribe(feed);
+  feed();
+}
+
+/** Off screen the queries' own timers do not run, so the drive loop calls this. */
+export function refreshCity() {
+  for (const name of GUIDING_RESOURCES) {
+    void queryClient.refetchQueries({ queryKey: [name], stale: true }, { cancelRefetch: false });
+  }
+}
+
+const failedQueries = { type: 'active', predicate: hasFailed } as const;
+
+function hasFailed({ state }: Query) {
+  return state.errorUpdatedAt > state.dataUpdatedAt;
+}
+
+export const cityUnreachable = () => queryClient.getQueryCache().findAll(failedQueries).length > 0;
+
+export const retryCity = () =>
+  void queryClient.refetchQueries(failedQueries, { cancelRefetch: false });
+
+/** The crossings that a demo drive can use: those of a demo backend that is answering. */
+export const demoCrossings = () =>
+  crossings?.answer && isDemo(crossings) && !crossings.unreachable ? crossings.items : null;
+
+export const backendIsLive = () => crossings?.answer?.origin === 'live';

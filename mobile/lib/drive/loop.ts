@@ -1,0 +1,182 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { initialDrive, viewSignal, type Happening } from '@tla/core';
+import { endDemoDrive } from '@/lib/demo';
+import { watchAcceleration } from '@/lib/device/acceleration';
+import { now } from '@/lib/device/clock';
+import { keepScreenAwake } from '@/lib/device/keepAwake';
+import { watchNetwork } from '@/lib/device/network';
+import { checkLocation } from '@/lib/device/permissions';
+import { devicePositions } from '@/lib/device/positions';
+import { inSight, usePresence, watchPresence } from '@/lib/device/presence';
+import { preloadSounds } from '@/lib/device/sound';
+import { queryClient } from '@/lib/queries';
+import { recordTrip, storesReady, useSettings } from '@/lib/stores';
+import { announce, stopAnnouncing } from './announcer';
+import { allowBackgroundGuidance, steerBackground } from './backgroundGuidance';
+import { every, switched } from './cadence';
+import * as city from './cityData';
+import { drives, feedAll, feedStanding, restartRealDrive, shownDrive } from './drives';
+import { publish, useDrive } from './driveStore';
+import { signalPolling, type Watched } from './signalPolling';
+import { countUsage, sendUsage } from './usage';
+
+export { stopBackgroundGuidance } from './backgroundGuidance';
+
+const TICK_MS = 100;
+const LONG_ABSENCE_MS = 5 * 60_000;
+
+const watched = new Map<string, Watched>();
+const listeners = new Set<(happening: Happening) => void>();
+
+const isGuiding = () => inSight() || useDrive.getState().backgroundRunning;
+
+/** With no ticks the core cannot close a trip, and would join the evening's to the morning's. */
+function restartAfterAbsence(at: number) {
+  const { trip, at: lastTickAt } = drives.real.state.guidance;
+  if (trip && at - lastTickAt >= LONG_ABSENCE_MS) restartRealDrive();
+}
+
+const signals = signalPolling((event) => {
+  feedAll(event);
+  pulse();
+  retryCity(event.at);
+});
+const retryCity = every(5_000, city.retryCity);
+const refreshCity = every(15_000, city.refreshCity);
+// Switching location off from the quick settings raises no event.
+const recheckLocation = every(3_000, checkLocation);
+const sendUsageNowAndThen = every(10 * 60_000, sendUsage);
+
+const running = {
+  ticks: switched(() => {
+    const timer = setInterval(pulse, TICK_MS);
+    return () => {
+      clearInterval(timer);
+      stopAnnouncing();
+      // Nothing renews it from here on, and a frozen green must not be seen.
+      publish({ guidance: initialDrive.guidance });
+      void sendUsage();
+    };
+  }),
+  positions: switched(() => {
+    const { real } = drives;
+    real.positions = devicePositions((fix) => {
+      restartAfterAbsence(fix.at);
+      real.feed(fix);
+      pulse();
+    });
+    return () => {
+      real.positions?.stop?.();
+      real.positions = null;
+    };
+  }),
+  acceleration: switched(() => watchAcceleration(drives.real.feed)),
+  city: switched(city.watchCity),
+  screenAwake: switched(keepScreenAwake),
+};
+
+/** Turns each part of the device on or off, by what the moment needs. */
+function runWhatIsNeeded() {
+  const { guidance } = drives.real.state;
+  const guiding = isGuiding();
+  const located = guiding && useDrive.getState().location === 'granted';
+  running.city(guiding && (inSight() || !guidance.parked));
+  running.ticks(guiding);
+  running.positions(located);
+  running.acceleration(located && !guidance.parked);
+  running.screenAwake(usePresence.getState().onScreen && useSettings.getState().keepAwake);
+  steerBackground(guidance);
+}
+
+function record(happening: Happening) {
+  if (happening.kind === 'tripClosed') {
+    recordTrip(happening.trip, true);
+    void sendUsage();
+  } else if ('crossingId' in happening && !drives.demo && city.backendIsLive()) {
+    countUsage(happening);
+  }
+  listeners.forEach((listener) => listener(happening));
+}
+
+/** One turn of the loop: by the timer, on a fix, on an answer, or by the car display's beat. */
+export function pulse() {
+  if (!inSight()) endDemoDrive();
+  if (!isGuiding()) return runWhatIsNeeded();
+  const at = now();
+  restartAfterAbsence(at);
+  drives.real.positions?.pulse(at);
+  drives.demo?.positions?.pulse(at);
+  feedAll({ type: 'tick', at });
+
+  const real = drives.real.state.guidance;
+  const standing = !real.locked && real.session !== 'driving';
+  // Simulated lights must never be on show in a vehicle that is really moving.
+  if (!standing) endDemoDrive();
+  const { guidance } = shownDrive().state;
+
+  // First, so that the flash waits for nothing.
+  publish({
+    guidance,
+    demoAvailable: standing && !!city.demoCrossings(),
+    liveDataUnavailable:
+      !onlineManager.isOnline() || signals.missing(guidance) || city.cityUnreachable(),
+  });
+  announce(guidance);
+  guidance.happenings.forEach(record);
+  if (guidance.trip) recordTrip(guidance.trip, false);
+
+  if (onlineManager.isOnline()) signals.poll(guidance, inSight() ? [...watched.values()] : []);
+  if (!usePresence.getState().onScreen && (inSight() || !real.parked)) refreshCity(at);
+  recheckLocation(at);
+  sendUsageNowAndThen(at);
+  runWhatIsNeeded();
+}
+
+function onOpened() {
+  allowBackgroundGuidance();
+  void checkLocation();
+}
+
+async function start() {
+  await storesReady();
+  preloadSounds();
+  queryClient.mount();
+  city.watchSettings();
+  watchPresence();
+  watchNetwork((online) => {
+    onlineManager.setOnline(online);
+    feedStanding({ type: 'network', at: now(), online });
+    pulse();
+  });
+  usePresence.subscribe((presence, before) => {
+    focusManager.setFocused(presence.onScreen);
+    const opened = presence.onScreen && !before.onScreen;
+    if (opened || (presence.carConnected && !before.carConnected)) onOpened();
+    pulse();
+  });
+  if (inSight()) onOpened();
+  countUsage({ kind: 'appOpened' });
+  pulse();
+}
+
+let started: Promise<void> | undefined;
+
+/** Runs for as long as the app does, with or without a screen. Later calls change nothing. */
+export const startDriveLoop = () => void (started ??= start());
+
+/** One approach's lamp at this moment, for a marker or the detail sheet. */
+export const signalView = (approachId: string) => viewSignal(shownDrive().state, approachId, now());
+
+/** Says what a view is showing, nearest first, so that its signals are polled. Null ends that. */
+export function watchCrossings(key: string, ids: Watched | null) {
+  if (ids) watched.set(key, ids);
+  else watched.delete(key);
+}
+
+export function onHappening(listener: (happening: Happening) => void) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** While a car's display is connected, guidance goes on as if the app were on screen. */
+export const setCarConnected = (carConnected: boolean) => usePresence.setState({ carConnected });

@@ -1,0 +1,74 @@
+// expo-audio and expo-speech, with the audio focus that decides whether music is lowered.
+const TONE_MS = 1_440;
+const SPEECH_MS = 4_000;
+
+const speaker = {
+  reset() {
+    Object.assign(speaker, {
+      tones: 0,
+      said: [],
+      speaking: null,
+      musicLowered: false,
+      mode: {},
+      /** 'throws' is a session that iOS refuses; 'hangs' is a sound that never reports its end. */
+      fault: null,
+    });
+  },
+  endProcess: () => Object.assign(speaker, { players: [], enabled: true }),
+};
+speaker.reset();
+speaker.endProcess();
+
+class Player {
+  listeners = [];
+  atEnd = false;
+
+  addListener(_event, listener) {
+    this.listeners.push(listener);
+  }
+  async seekTo() {
+    this.atEnd = false;
+  }
+  play() {
+    if (speaker.fault === 'throws') throw new Error('Session activation failed');
+    // A finished player stays at its end, and plays nothing until it is wound back.
+    if (!speaker.enabled || this.atEnd) return;
+    speaker.musicLowered = speaker.mode.interruptionMode === 'duckOthers';
+    if (!this.muted) speaker.tones += 1;
+    if (this.loop || speaker.fault === 'hangs') return;
+    this.timer = setTimeout(() => {
+      this.atEnd = true;
+      this.listeners.forEach((listener) => listener({ didJustFinish: true, error: null }));
+    }, TONE_MS);
+  }
+  pause() {
+    clearTimeout(this.timer);
+  }
+}
+
+const expoAudio = {
+  createAudioPlayer: () => speaker.players[speaker.players.push(new Player()) - 1],
+  setAudioModeAsync: async (mode) => void (speaker.mode = mode),
+  async setIsAudioActiveAsync(enabled) {
+    speaker.enabled = enabled;
+    if (!enabled) speaker.musicLowered = false;
+  },
+};
+
+function endSpeech(callback) {
+  const { speaking } = speaker;
+  speaker.speaking = null;
+  clearTimeout(speaking?.timer);
+  speaking?.options[callback]?.();
+}
+
+const expoSpeech = {
+  speak(text, options) {
+    speaker.said.push(text);
+    const timer = speaker.fault === 'hangs' ? null : setTimeout(endSpeech, SPEECH_MS, 'onDone');
+    speaker.speaking = { text, options, timer };
+  },
+  stop: () => Promise.resolve().then(() => endSpeech('onStopped')),
+};
+
+module.exports = { speaker, expoAudio, expoSpeech };

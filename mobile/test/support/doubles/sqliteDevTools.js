@@ -1,0 +1,4 @@
+module.exports = {
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
+};

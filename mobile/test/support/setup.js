@@ -1,0 +1,12 @@
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('react-native-maps', () => require('./doubles/maps'));
+jest.mock('expo-audio', () => require('./doubles/audio').expoAudio);
+jest.mock('expo-speech', () => require('./doubles/audio').expoSpeech);
+jest.mock('expo-location', () => require('./doubles/location').expoLocation);
+jest.mock('expo-task-manager', () => require('./doubles/location').expoTaskManager);
+jest.mock('expo-keep-awake', () => require('./doubles/device').expoKeepAwake);
+jest.mock('expo-network', () => require('./doubles/device').expoNetwork);
+jest.mock('expo-notifications', () => require('./doubles/device').expoNotifications);
+jest.mock('expo-sensors', () => require('./doubles/device').expoSensors);
+require('./doubles/appState');

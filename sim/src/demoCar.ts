@@ -1,0 +1,99 @@
+import {
+  HANDLING,
+  kmhToMs,
+  REACTION_SECONDS,
+  SURE_CONFIDENCE,
+  type Guidance,
+  type SignalState,
+} from '@tla/core';
+import type { Leg } from './demoLegs.ts';
+import { followAdvice, speedToStopIn } from './driver.ts';
+
+const CRUISING_KMH = 50;
+const ACCELERATION_MS2 = 1.5;
+/** The hardest that the driver brakes for an amber. Nearer than that allows, they go through. */
+const FIRM_BRAKING_MS2 = 3;
+const EMERGENCY_BRAKING_MS2 = 6;
+const STOP_SHORT_M = 3;
+const RUN_UP_M = 200;
+const CLEAR_OF_LINE_M = 40;
+/** Time enough to drive the run-up, with the light still red well after arrival. */
+const RED_NEEDED_S = 20;
+
+/** What the driver sees. The lamp on the card stands in for the one in the street. */
+type Sight = Pick<
+  Guidance,
+  'at' | 'advice' | 'units' | 'phase' | 'distanceM' | 'limitKmh' | 'warnings'
+>;
+
+/** Lower is better: a sure red that lasts long enough, with the least wait after, then any red. */
+function unfitness(signal: SignalState | undefined) {
+  if (signal?.phase !== 'red') return 3_000;
+  if (signal.confidence < SURE_CONFIDENCE) return 1_000;
+  return signal.secondsToChange >= RED_NEEDED_S ? signal.secondsToChange : 2_000;
+}
+
+/** Sets off before a light that is red now, so that the warning comes at the first light. */
+function chooseStart(legs: Leg[], signals: readonly SignalState[]) {
+  const starts = legs.flatMap(({ lights, lengthM }, legIndex) =>
+    lights.map(({ approach, atM }, index) => {
+      const previousM = lights[index - 1]?.atM ?? -Infinity;
+      const fromM = Math.max(0, atM - RUN_UP_M, previousM + CLEAR_OF_LINE_M);
+      const signal = signals.find(({ approachId }) => approachId === approach.id);
+      // A late start would leave little of the route to drive.
+      const cost = unfitness(signal) + (100 * fromM) / lengthM;
+      return { legIndex, fromM, cost: atM - fromM < RUN_UP_M / 2 ? Infinity : cost };
+    }),
+  );
+  return starts.sort((a, b) => a.cost - b.cost)[0] ?? { legIndex: 0, fromM: 0 };
+}
+
+function mustStop({ phase, distanceM, advice }: Sight, speedMs: number) {
+  if (phase === 'amber') return speedMs ** 2 <= 2 * FIRM_BRAKING_MS2 * (distanceM ?? 0);
+  return phase === 'red' || advice?.kind === 'stop' || advice?.kind === 'prepareToStop';
+}
+
+/**
+ * The demo's driver. They ignore the card until it warns of a red, brake hard, and follow its
+ * advice from then on. A lone leg is driven once; several are driven in turn without end.
+ */
+export function demoCar(legs: Leg[], signals: readonly SignalState[]) {
+  let { legIndex, fromM: metres } = chooseStart(legs, signals);
+  let speedMs = kmhToMs(CRUISING_KMH);
+  let obey = followAdvice();
+  let warnedAt = Infinity;
+
+  function wantedSpeed(sight: Sight, seconds: number) {
+    const limitMs = kmhToMs(sight.limitKmh ?? CRUISING_KMH);
+    const gentlyMs = speedMs - HANDLING.car.gentleBrakingMs2 * seconds;
+    const freeMs = Math.min(speedMs + ACCELERATION_MS2 * seconds, Math.max(limitMs, gentlyMs));
+    if (sight.warnings > 0) warnedAt = Math.min(warnedAt, sight.at);
+    if (sight.at - warnedAt < REACTION_SECONDS * 1000) return freeMs;
+
+    const advisedMs = obey({ ...sight, speedMs }, seconds);
+    const barred = sight.distanceM !== null && mustStop(sight, speedMs);
+    const lineMs = barred ? speedToStopIn((sight.distanceM ?? 0) - STOP_SHORT_M) : Infinity;
+    return Math.min(freeMs, advisedMs, lineMs);
+  }
+
+  return {
+    /** A place further along the present leg, or at its end. */
+    placeAhead: (aheadM: number) => legs[legIndex]?.placeAt(metres + aheadM),
+
+    /** Moves the car on. Gives null once the drive is over. */
+    drive(sight: Sight, seconds: number) {
+      const before = speedMs;
+      speedMs = Math.max(wantedSpeed(sight, seconds), speedMs - EMERGENCY_BRAKING_MS2 * seconds, 0);
+      metres += ((before + speedMs) / 2) * seconds;
+      if (metres > (legs[legIndex]?.lengthM ?? 0)) {
+        if (legs.length <= 1) return null;
+        legIndex = (legIndex + 1) % legs.length;
+        metres = 0;
+        obey = followAdvice();
+      }
+      return { ...legs[legIndex]!.placeAt(metres), speedMs };
+    },
+  };
+}
+
+export type DemoCar = ReturnType<typeof demoCar>;
