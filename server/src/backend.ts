@@ -8,6 +8,7 @@ import type {
   TravelTime,
   Zone,
 } from '@tla/core';
+import type { ForecastScore } from './forecast/contract.ts';
 
 /** An answer before the route stamps it with the server's time. */
 export type Copy<Item> = Omit<Answer<Item>, 'serverTime'>;
@@ -27,12 +28,27 @@ export interface Feed<Item> {
   health(): FeedHealth;
 }
 
+/** Totals since start-up from a source that reads messages. */
+export interface SignalReport {
+  messages: number;
+  /** By reason. */
+  rejected: Record<string, number>;
+  crossings: number;
+  /** Those with no evidence from the last 10 s. */
+  silentCrossings: string[];
+  countdowns: ForecastScore;
+}
+
 /** A broker, a recording or a simulation: the routes cannot tell them apart. */
 export interface SignalSource {
   crossings: Feed<Crossing>;
-  /** Every covered crossing when `crossingIds` is null. `now` is epoch milliseconds. */
+  /**
+   * Every covered crossing when `crossingIds` is null. `now` is epoch milliseconds.
+   * A state is never changed in place, so routes may cache by identity.
+   */
   signals(crossingIds: readonly string[] | null, now: number): Copy<SignalState>;
   health(): FeedHealth;
+  report?(): SignalReport;
   close(): Promise<void>;
 }
 

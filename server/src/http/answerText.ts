@@ -1,0 +1,29 @@
+import type { Copy } from '../backend.ts';
+import { toInstant } from '../sources/reading.ts';
+
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
+let stamped = { at: NaN, text: '' };
+
+/** Many answers fall in one millisecond, and formatting a date is a good part of each. */
+export function serverTime(now: number) {
+  if (now !== stamped.at) stamped = { at: now, text: toInstant(now) };
+  return stamped.text;
+}
+
+/** Everything in an answer after its `serverTime`. `itemsJson` is the items, already serialised. */
+export const answerTail = ({ origin, updatedAt, stale }: Copy<unknown>, itemsJson: string) =>
+  `"origin":"${origin}","updatedAt":${JSON.stringify(updatedAt)},"stale":${stale},"items":${itemsJson}}`;
+
+export const answerText = (now: number, tail: string) =>
+  `{"serverTime":"${serverTime(now)}",${tail}`;
+
+/** Remembers what `work` made of each object for as long as that object lives. */
+export function oncePer<Key extends object, Value>(work: (key: Key) => Value) {
+  const made = new WeakMap<Key, Value>();
+  return (key: Key) => {
+    let value = made.get(key);
+    if (value === undefined) made.set(key, (value = work(key)));
+    return value;
+  };
+}

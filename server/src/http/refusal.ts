@@ -1,0 +1,4 @@
+import type { FastifyReply } from 'fastify';
+
+export const refuse = (reply: FastifyReply, status: number, error: string) =>
+  reply.code(status).send({ error });

@@ -1,0 +1,16 @@
+import type { FastifyInstance } from 'fastify';
+import type { Backend } from '../../backend.ts';
+import { serverTime } from '../answerText.ts';
+import { feedHealth } from '../feedHealth.ts';
+
+export function statusRoute(app: FastifyInstance, backend: Backend) {
+  app.get('/status', (_request, reply) => {
+    const feeds = feedHealth(backend);
+    return reply.header('cache-control', 'no-store').send({
+      serverTime: serverTime(Date.now()),
+      healthy: Object.values(feeds).every(({ state }) => state === 'ok' || state === 'off'),
+      feeds,
+      signalFeed: backend.signals.report?.(),
+    });
+  });
+}

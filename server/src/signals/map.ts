@@ -1,0 +1,203 @@
+import { planeAt, type Movement, type Place, type Point } from '@tla/core';
+import { z } from 'zod';
+import { bitString } from './bitString.ts';
+import type { Entry } from './envelope.ts';
+import { malformed, Rejection } from './rejection.ts';
+import { signalGroupSchema } from './spat.ts';
+
+/** A lane's nodes in metres from the crossing's centre, from the stop line outwards. */
+export type Shape = Point[];
+
+/** A lane given as another one, moved, turned clockwise and stretched about its first node. */
+export interface ComputedShape {
+  referenceLaneId: number;
+  offset: Point;
+  turnDeg: number;
+  scale: Point;
+}
+
+export interface Connection {
+  /** Null where the lane that it leads to belongs to another crossing. */
+  toLaneId: number | null;
+  signalGroup: number | undefined;
+  movements: Movement[];
+}
+
+export interface Lane {
+  id: number;
+  forVehicles: boolean;
+  /** Kept for buses, taxis or others: its signal is not a car's. */
+  reserved: boolean;
+  shape: Shape | ComputedShape;
+  limitKmh: number | undefined;
+  movements: Movement[];
+  connections: Connection[];
+}
+
+/** One intersection's MAP, or one layer of it. */
+export interface MapPart {
+  name: string | undefined;
+  revision: number;
+  centre: Place;
+  limitKmh: number | undefined;
+  lanes: Lane[];
+}
+
+const UNITS_PER_DEGREE = 1e7;
+const KMH_PER_SPEED_UNIT = 0.02 * 3.6;
+const DEGREES_PER_ANGLE_UNIT = 0.0125;
+const SCALE_STEP = 0.0005;
+const VEHICLE_MAX_SPEED = new Set<unknown>(['vehicleMaxSpeed', 5]);
+const STOP_LINE = new Set<unknown>(['stopLine', 1]);
+/** Nothing in a MAP lies this far from its centre unless a position is wrong. */
+const FARTHEST_NODE_M = 5_000;
+
+const MOVEMENTS = {
+  maneuverStraightAllowed: 'straight',
+  maneuverLeftAllowed: 'left',
+  maneuverRightAllowed: 'right',
+  maneuverUTurnAllowed: 'uTurn',
+} satisfies Record<string, Movement>;
+
+const movementsSchema = bitString(Object.keys(MOVEMENTS) as (keyof typeof MOVEMENTS)[])
+  .transform((bits) => bits.map((bit) => MOVEMENTS[bit]))
+  .default([]);
+
+const reservedSchema = bitString([
+  'isVehicleRevocableLane',
+  'isVehicleFlyOverLane',
+  'hovLaneUseOnly',
+  'restrictedToBusUse',
+  'restrictedToTaxiUse',
+  'restrictedFromPublicUse',
+]).transform((bits) => bits.some((bit) => bit.startsWith('restricted')));
+
+/** "Unknown" (8191) and a limit written in the wrong unit both fall outside what a street has. */
+const limitSchema = z
+  .array(z.object({ type: z.unknown(), speed: z.number() }))
+  .transform((limits) =>
+    limits
+      .filter(({ type }) => VEHICLE_MAX_SPEED.has(type))
+      .map(({ speed }) => Math.round(speed * KMH_PER_SPEED_UNIT))
+      .find((kmh) => kmh >= 10 && kmh <= 140),
+  )
+  .optional();
+
+const metres = z.number().transform((centimetres) => centimetres / 100);
+const offsetSchema = z.object({ x: metres, y: metres });
+
+const nodeSchema = z.object({
+  // A choice: its one key, node-XY1 to node-XY6 or node-LatLon, only names the size.
+  delta: z
+    .record(z.string(), z.unknown())
+    .transform((choice) => Object.values(choice)[0])
+    .pipe(z.union([offsetSchema, z.object({ lat: z.number(), lon: z.number() })])),
+  attributes: z
+    .object({
+      localNode: z.array(z.unknown()).optional(),
+      data: z.array(z.object({ speedLimits: limitSchema })).optional(),
+    })
+    .optional(),
+});
+
+const axisOffset = z.union([
+  z.object({ small: metres }).transform(({ small }) => small),
+  z.object({ large: metres }).transform(({ large }) => large),
+]);
+
+const computedSchema = z
+  .object({
+    referenceLaneId: z.int(),
+    offsetXaxis: axisOffset,
+    offsetYaxis: axisOffset,
+    rotateXY: z.number().default(0),
+    scaleXaxis: z.int().min(-2048).max(2047).default(0),
+    scaleYaxis: z.int().min(-2048).max(2047).default(0),
+  })
+  .transform((lane): ComputedShape => ({
+    referenceLaneId: lane.referenceLaneId,
+    offset: { x: lane.offsetXaxis, y: lane.offsetYaxis },
+    turnDeg: lane.rotateXY * DEGREES_PER_ANGLE_UNIT,
+    scale: { x: 1 + lane.scaleXaxis * SCALE_STEP, y: 1 + lane.scaleYaxis * SCALE_STEP },
+  }));
+
+const connectionSchema = z
+  .object({
+    connectingLane: z.object({ lane: z.int(), maneuver: movementsSchema }),
+    remoteIntersection: z.unknown().optional(),
+    signalGroup: signalGroupSchema.optional(),
+  })
+  .transform(({ connectingLane, remoteIntersection, signalGroup }): Connection => ({
+    toLaneId: remoteIntersection ? null : connectingLane.lane,
+    signalGroup,
+    movements: connectingLane.maneuver,
+  }));
+
+const laneSchema = z.object({
+  laneID: z.int().nonnegative(),
+  laneAttributes: z.object({ laneType: z.object({ vehicle: reservedSchema.optional() }) }),
+  maneuvers: movementsSchema,
+  nodeList: z.union([
+    z.object({ nodes: z.array(nodeSchema).max(255) }),
+    z.object({ computed: computedSchema }),
+  ]),
+  connectsTo: z.array(connectionSchema).max(64).default([]),
+});
+
+const intersectionSchema = z.object({
+  name: z.string().trim().optional(),
+  revision: z.int().default(0),
+  refPoint: z.object({ lat: z.number(), long: z.number() }),
+  speedLimits: limitSchema,
+  laneSet: z.array(laneSchema).max(256),
+});
+
+type Node = z.infer<typeof nodeSchema>;
+
+function drawNodes(nodes: Node[], toPoint: (place: Place) => Point): Shape {
+  let here: Point = { x: 0, y: 0 };
+  const points = nodes.map(({ delta }) => {
+    here = 'lat' in delta ? toPoint(delta) : { x: here.x + delta.x, y: here.y + delta.y };
+    return here;
+  });
+  const stopLine = nodes.findIndex(({ attributes }) =>
+    attributes?.localNode?.some((attribute) => STOP_LINE.has(attribute)),
+  );
+  return stopLine > 0 && stopLine < points.length - 1 ? points.slice(stopLine) : points;
+}
+
+const limitAlong = (nodes: Node[]) =>
+  nodes.flatMap(({ attributes }) => attributes?.data ?? []).find((data) => data.speedLimits)
+    ?.speedLimits;
+
+const isFar = ({ x, y }: Point) => !(Math.hypot(x, y) < FARTHEST_NODE_M);
+
+export function readMap({ intersection, inDegrees }: Entry): MapPart | Rejection {
+  const { data, error } = intersectionSchema.safeParse(intersection);
+  if (error) return malformed(error);
+
+  const unit = inDegrees ? 1 : UNITS_PER_DEGREE;
+  const inOurUnits = ({ lat, lon }: Place) => ({ lat: lat / unit, lon: lon / unit });
+  const centre = inOurUnits({ lat: data.refPoint.lat, lon: data.refPoint.long });
+  if (Math.abs(centre.lat) > 85 || Math.abs(centre.lon) > 180) {
+    return new Rejection('malformed', 'refPoint: not a place on the map');
+  }
+  const plane = planeAt(centre);
+  const toPoint = (place: Place) => plane.toPoint(inOurUnits(place));
+
+  const lanes = data.laneSet.map(({ nodeList, laneAttributes, ...lane }) => ({
+    id: lane.laneID,
+    forVehicles: laneAttributes.laneType.vehicle !== undefined,
+    reserved: laneAttributes.laneType.vehicle === true,
+    shape: 'nodes' in nodeList ? drawNodes(nodeList.nodes, toPoint) : nodeList.computed,
+    limitKmh: 'nodes' in nodeList ? limitAlong(nodeList.nodes) : undefined,
+    movements: lane.maneuvers,
+    connections: lane.connectsTo,
+  }));
+  const astray = lanes.find(({ shape }) =>
+    (Array.isArray(shape) ? shape : [shape.offset]).some(isFar),
+  );
+  if (astray) return new Rejection('malformed', `lane ${astray.id}: too far from refPoint`);
+
+  return { name: data.name, revision: data.revision, centre, limitKmh: data.speedLimits, lanes };
+}

@@ -1,0 +1,23 @@
+import type { z } from 'zod';
+import { describeIssue } from '../sources/reading.ts';
+
+export type RejectionReason =
+  | 'tooLarge'
+  | 'notJson'
+  | 'notSignalMessage'
+  | 'malformed'
+  | 'pastLimit'
+  | 'repeated'
+  | 'outOfOrder'
+  | 'retained'
+  | 'wrongTime';
+
+/** Why a message, or one intersection in it, was not used. Returned, since it is routine. */
+export class Rejection {
+  constructor(
+    readonly reason: RejectionReason,
+    readonly detail: string,
+  ) {}
+}
+
+export const malformed = (error: z.ZodError) => new Rejection('malformed', describeIssue(error));

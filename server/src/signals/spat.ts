@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import type { GroupReading } from '../forecast/contract.ts';
+import { bitString } from './bitString.ts';
+import type { Entry } from './envelope.ts';
+import { markTime, messageTime, type MessageTime } from './messageTime.ts';
+import { malformed, type Rejection } from './rejection.ts';
+
+/** `disturbed`: the colours hold but the timing may not. `down`: neither can be used. */
+export type Condition = 'normal' | 'disturbed' | 'down';
+
+/** One intersection's SPaT, with its times still on the controller's clock. */
+export interface Spat extends MessageTime {
+  condition: Condition;
+  readings: GroupReading[];
+}
+
+type Aspect = Pick<GroupReading, 'phase' | 'giveWay' | 'preGreen'>;
+
+const aspect = (phase: Aspect['phase'], more?: Partial<Aspect>): Aspect => ({
+  phase,
+  giveWay: false,
+  preGreen: false,
+  ...more,
+});
+
+const UNKNOWN = aspect('unknown');
+
+/** In the order of their numbers. */
+const EVENT_STATES = Object.entries({
+  unavailable: UNKNOWN,
+  dark: UNKNOWN,
+  'stop-Then-Proceed': aspect('red'),
+  'stop-And-Remain': aspect('red'),
+  'pre-Movement': aspect('red', { preGreen: true }),
+  'permissive-Movement-Allowed': aspect('green'),
+  'protected-Movement-Allowed': aspect('green'),
+  'permissive-clearance': aspect('amber'),
+  'protected-clearance': aspect('amber'),
+  'caution-Conflicting-Traffic': aspect('unknown', { giveWay: true }),
+});
+
+const ASPECTS = new Map<unknown, Aspect>([
+  ...EVENT_STATES,
+  ...EVENT_STATES.map(([, shown], number) => [number, shown] as const),
+]);
+
+/** Leftmost bit first. */
+const STATUS_MEANINGS = {
+  manualControlIsEnabled: 'disturbed',
+  stopTimeIsActivated: 'disturbed',
+  // Real controllers set this while their lights cycle; a true flash shows in the states.
+  failureFlash: 'normal',
+  preemptIsActive: 'disturbed',
+  signalPriorityIsActive: 'disturbed',
+  fixedTimeOperation: 'normal',
+  trafficDependentOperation: 'normal',
+  standbyOperation: 'down',
+  failureMode: 'down',
+  off: 'down',
+  recentMAPmessageUpdate: 'normal',
+  recentChangeInMAPassignedLanesIDsUsed: 'normal',
+  noValidMAPisAvailableAtThisTime: 'down',
+  noValidSPATisAvailableAtThisTime: 'down',
+} satisfies Record<string, Condition>;
+
+const conditionSchema = bitString(
+  Object.keys(STATUS_MEANINGS) as (keyof typeof STATUS_MEANINGS)[],
+).transform((bits): Condition => {
+  const meanings = bits.map((bit) => STATUS_MEANINGS[bit]);
+  return (['down', 'disturbed'] as const).find((worst) => meanings.includes(worst)) ?? 'normal';
+});
+
+// A state or a mark that cannot be read makes its own group unknown, and spares the others.
+const lenient = z.unknown().optional();
+const eventSchema = z.object({
+  eventState: lenient,
+  timing: z.object({ minEndTime: lenient, maxEndTime: lenient, likelyTime: lenient }).nullish(),
+});
+
+export const signalGroupSchema = z.int().min(0).max(255);
+
+const intersectionSchema = z.object({
+  status: conditionSchema.default('normal'),
+  moy: z.int().optional(),
+  timeStamp: z.int().optional(),
+  states: z
+    .array(
+      z.object({
+        signalGroup: signalGroupSchema,
+        'state-time-speed': z.array(eventSchema).optional(),
+      }),
+    )
+    .max(256),
+});
+
+export function readSpat(entry: Entry, receivedAt: number): Spat | Rejection {
+  const { data, error } = intersectionSchema.safeParse(entry.intersection);
+  if (error) return malformed(error);
+  const time = messageTime([data.moy, entry.minuteOfYear], data.timeStamp, receivedAt);
+
+  const readings = data.states.map(({ signalGroup, 'state-time-speed': events }) => {
+    const { eventState, timing } = events?.[0] ?? {};
+    const { phase, giveWay, preGreen } = ASPECTS.get(eventState) ?? UNKNOWN;
+    return {
+      signalGroup,
+      phase,
+      giveWay,
+      preGreen,
+      minEnd: markTime(timing?.minEndTime, time.at),
+      maxEnd: markTime(timing?.maxEndTime, time.at),
+      likelyEnd: markTime(timing?.likelyTime, time.at),
+    };
+  });
+  return { ...time, condition: data.status, readings };
+}
