@@ -1,12 +1,13 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { car } from './strings/car';
 import { device } from './strings/device';
 import { drive } from './strings/drive';
 import { pages } from './strings/pages';
 
-const en = { device: device.en, drive: drive.en, pages: pages.en };
-const es = { device: device.es, drive: drive.es, pages: pages.es };
+const en = { car: car.en, device: device.en, drive: drive.en, pages: pages.en };
+const es = { car: car.es, device: device.es, drive: drive.es, pages: pages.es };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

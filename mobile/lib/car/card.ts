@@ -1,0 +1,59 @@
+import type { Guidance } from '@tla/core';
+import { cardWords } from '@/components/drive/wording';
+import { arrowLines } from '@/constants/arrows';
+import { colors, roadColors, signalColors } from '@/constants/theme';
+import type { DriveSnapshot } from '@/lib/drive/driveStore';
+import { i18n } from '@/lib/i18n';
+import type { CarCard } from '@/modules/car';
+import { disc, line } from './strokes';
+
+const LAMPS = ['red', 'amber', 'green'] as const;
+
+/** Moves an arrow from its own square to the right of the lamps. */
+const besideLamps = (points: number[]) =>
+  points.map((value, index) => value * 1.4 + (index % 2 === 0 ? 38 : 16));
+
+function signalImage({ phase, arrow, advice }: Pick<Guidance, 'phase' | 'arrow' | 'advice'>) {
+  const lamps = LAMPS.map((lamp, row) =>
+    disc(lamp === phase ? signalColors[lamp] : roadColors.lampOff, 26, 20, 20 + row * 30),
+  );
+  const signal = [line(roadColors.housing, 38, [20, 20, 20, 80]), ...lamps];
+  if (!arrow) return signal;
+  const shape = arrowLines(arrow, advice?.kind === 'atLeast').map(besideLamps);
+  return [...signal, line(signalColors[arrow], 9, ...shape)];
+}
+
+/** Words beside a signal with no lamp lit. */
+export const unlitCard = (title: string, text: string): CarCard => ({
+  title,
+  text,
+  image: signalImage({ phase: null, arrow: null, advice: null }),
+  color: colors.card,
+});
+
+const joined = (...parts: (string | null | false)[]) => parts.filter(Boolean).join(' · ');
+
+/** It leaves out the distance: cars limit how often a card may change. */
+export function carCard({ guidance, location, demoRunning }: DriveSnapshot): CarCard {
+  if (!demoRunning && location !== 'granted' && location !== 'checking') {
+    return unlitCard(i18n.t(`drive.location.${location}.title`), i18n.t('car.seePhone'));
+  }
+  if (!demoRunning && guidance.session === 'locating' && !guidance.crossing) {
+    return unlitCard(i18n.t('drive.waiting'), i18n.t('drive.silence.noCrossing.why'));
+  }
+  const { countdownS, countdownStale, notice, demo, silence } = guidance;
+  const words = cardWords(guidance);
+  const warning = notice?.kind === 'warning';
+  // A template's text cannot be greyed, so a late countdown is left out.
+  const seconds = countdownS !== null && !countdownStale && `${countdownS} s`;
+  // In the title, which is all that a small screen may show.
+  const label = (demoRunning || (demo && silence !== 'demoData')) && i18n.t('drive.demo');
+  return {
+    title: warning
+      ? joined(label, i18n.t('drive.warning'))
+      : joined(label, seconds, words.headline),
+    text: joined(words.hint, words.crossing),
+    image: signalImage(guidance),
+    color: warning ? roadColors.warning : colors.card,
+  };
+}
