@@ -33,6 +33,7 @@ const config: ExpoConfig = {
   slug: 'traffic-light-assistant',
   scheme: 'traffic-light-assistant',
   version,
+  icon: './assets/images/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'dark',
   backgroundColor: SCREEN_COLOR,
@@ -46,6 +47,12 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: SCREEN_COLOR,
+    },
+    // Auto Backup would upload trips and places, and clone the device's id.
+    allowBackup: false,
     // Background fixes arrive as persisted jobs, which Android refuses without this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
@@ -53,13 +60,20 @@ const config: ExpoConfig = {
       'android.permission.ACTIVITY_RECOGNITION',
     ],
   },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
     'expo-router',
     'expo-sqlite',
     'expo-notifications',
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
-    ['expo-splash-screen', { backgroundColor: SCREEN_COLOR }],
+    [
+      'expo-splash-screen',
+      {
+        backgroundColor: SCREEN_COLOR,
+        image: './assets/images/adaptive-icon.png',
+        imageWidth: 200,
+      },
+    ],
     [
       'expo-location',
       {

@@ -13,3 +13,4 @@ export { initialDrive, type DriveState } from './drive/state.ts';
 export { step } from './drive/step.ts';
 export { alertHasEnded } from './notices/alerts.ts';
 export { zoneIsActive } from './notices/hours.ts';
+export { goesStraight } from './matching/stopLines.ts';

@@ -1,5 +1,3 @@
-import type { TextStyle, ViewStyle } from 'react-native';
-
 export const colors = {
   screen: '#120905',
   bar: '#170d08',
@@ -30,10 +28,34 @@ export const signalColors = {
   unknown: '#b9ad9c',
 } as const;
 
+export const mapColors = {
+  land: '#150c07',
+  water: '#0e1a21',
+  park: '#181509',
+  street: '#3a2a1d',
+  mainRoad: '#54402d',
+  casing: '#0b0503',
+  label: '#b9ad9c',
+  vehicle: '#ffffff',
+  carPark: '#2563eb',
+  zoneFill: 'rgba(96,165,250,0.13)',
+  zoneEdge: 'rgba(96,165,250,0.6)',
+} as const;
+
+/** Parts of the driving screen that imitate the road's own signs. */
+export const roadColors = {
+  housing: '#0b0503',
+  lampOff: '#33251b',
+  sign: '#ffffff',
+  signRing: '#d91e18',
+  warning: '#b80f0a',
+  zone: '#1d4ed8',
+} as const;
+
 export const radii = { tile: 8, card: 12, button: 14, chip: 20, sheet: 24 } as const;
 
 export const rounded = (kind: keyof typeof radii) =>
-  ({ borderRadius: radii[kind], borderCurve: 'continuous' }) satisfies ViewStyle;
+  ({ borderRadius: radii[kind], borderCurve: 'continuous' }) as const;
 
 export const spacing = { hair: 4, tight: 8, between: 12, edge: 16, group: 24 } as const;
 
@@ -44,6 +66,8 @@ export const fonts = {
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 } as const;
+
+const TABULAR = ['tabular-nums' as const];
 
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 26 },
@@ -57,6 +81,6 @@ export const typography = {
     letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
-  countdown: { fontFamily: fonts.bold, fontSize: 68, fontVariant: ['tabular-nums'] },
-  advice: { fontFamily: fonts.bold, fontSize: 32, fontVariant: ['tabular-nums'] },
-} satisfies Record<string, TextStyle>;
+  countdown: { fontFamily: fonts.bold, fontSize: 68, fontVariant: TABULAR },
+  advice: { fontFamily: fonts.bold, fontSize: 32, fontVariant: TABULAR },
+} as const;

@@ -1,7 +1,9 @@
 import {
   kmhToUnits,
   type Advice,
+  type Crossing,
   type Guidance,
+  type Movement,
   type Notice,
   type SignalView,
   type Units,
@@ -14,7 +16,8 @@ const METRES_PER_YARD = 0.9144;
 const METRES_PER_MILE = 1609.344;
 
 /** `speed` is already in the driver's units. */
-const speedWords = (speed: number, units: Units) => `${speed} ${i18n.t(`drive.units.${units}`)}`;
+export const speedWords = (speed: number, units: Units) =>
+  `${speed} ${i18n.t(`drive.units.${units}`)}`;
 
 /** Rounded down, so that a limit in mph is never above the real one. */
 export const limitIn = (units: Units, limitKmh: number) => Math.floor(kmhToUnits(limitKmh, units));
@@ -44,6 +47,9 @@ function hintFor({ arrow, advice, phase, countdownStale }: Guidance) {
   return phase === 'green' ? 'missGreen' : 'redOnArrival';
 }
 
+/** A light known only as a point has no name. */
+export const crossingName = ({ name }: Crossing) => name || i18n.t('drive.unnamed');
+
 export interface CardWords {
   /** The advice, or the few words that say why there is none. */
   headline: string;
@@ -56,7 +62,7 @@ export interface CardWords {
 export function cardWords(guidance: Guidance): CardWords {
   const { advice, silence, units, phase, arrow, crossing, distanceM } = guidance;
   const place = {
-    crossing: crossing?.name ?? null,
+    crossing: crossing && crossingName(crossing),
     distance: distanceM === null ? null : distanceWords(distanceM, units),
     phase: phase && i18n.t(`drive.phase.${phase}`),
   };
@@ -74,6 +80,9 @@ export function cardWords(guidance: Guidance): CardWords {
 }
 
 const sentence = (parts: (string | null | false)[]) => parts.filter(Boolean).join(', ');
+
+export const movementWords = (movements: Movement[]) =>
+  sentence(movements.map((movement) => i18n.t(`drive.movement.${movement}`)));
 
 /** A lamp, for a screen reader: "Green, 12 seconds". */
 export function signalSpoken({ phase, countdownS, countdownStale, giveWay }: SignalView) {

@@ -11,9 +11,8 @@ import { colors, rounded, spacing } from '@/constants/theme';
 import { formatMoment } from '@/lib/format';
 import { showOnMap } from '@/lib/map/focus';
 import { useSettings } from '@/lib/stores';
+import { isRecent } from './isRecent';
 import { openInMaps } from './openInMaps';
-
-const OLD_AFTER_MS = 15 * 60_000;
 
 function Spaces({ carPark: { freeSpaces, updatedAt }, now }: { carPark: CarPark; now: number }) {
   const { t } = useTranslation();
@@ -24,7 +23,7 @@ function Spaces({ carPark: { freeSpaces, updatedAt }, now }: { carPark: CarPark;
       </Text>
     );
   }
-  const old = updatedAt === null || now - Date.parse(updatedAt) > OLD_AFTER_MS;
+  const old = !isRecent({ updatedAt }, now);
   const full = freeSpaces === 0;
   const currentColor = full ? colors.error : colors.live;
   return (

@@ -1,0 +1,116 @@
+import { normalBearing, type Approach, type Crossing } from '@tla/core';
+import { format } from 'date-fns/format';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
+import { SignalHead } from '@/components/drive/card/SignalHead';
+import { crossingName, limitIn, movementWords, speedWords } from '@/components/drive/wording';
+import { CardSlice } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { colors, signalColors, spacing } from '@/constants/theme';
+import { useDrive } from '@/lib/drive/driveStore';
+import { signalView, watchCrossings } from '@/lib/drive/loop';
+import { useCrossings } from '@/lib/queries';
+import { useSettings } from '@/lib/stores';
+import { Sheet } from './Sheet';
+
+const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+
+function ApproachRow({ approach }: { approach: Approach }) {
+  const { t } = useTranslation();
+  const units = useSettings((settings) => settings.units);
+  const { phase, countdownS, countdownStale, giveWay } = useDrive(
+    useShallow(() => ({ ...signalView(approach.id), ageMs: null })),
+  );
+  const point = COMPASS[Math.round(normalBearing(approach.bearingDeg) / 45) % COMPASS.length]!;
+  const limit = speedWords(limitIn(units, approach.speedLimitKmh), units);
+  return (
+    <Row
+      leading={<SignalHead phase={phase} giveWay={giveWay} lampSize={11} />}
+      title={t(`drive.detail.heading.${point}`)}
+      details={[
+        approach.movements && movementWords(approach.movements),
+        t('drive.spoken.limit', { speed: limit }),
+      ]}
+      trailing={
+        <View style={styles.state}>
+          <Text variant="header" color={signalColors[giveWay ? 'amber' : phase]}>
+            {giveWay ? t('drive.silence.giveWay.words') : t(`drive.phase.${phase}`)}
+          </Text>
+          {countdownS !== null && (
+            <Text
+              variant="header"
+              color={countdownStale ? colors.muted : colors.text}
+              style={styles.figure}
+            >
+              {t('drive.seconds', { seconds: countdownS })}
+            </Text>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+/** When the newest of a crossing's signals was observed, and whether any is still known. */
+function heardFrom(crossing: Crossing | undefined) {
+  const signals = crossing?.approaches.map(({ id }) => signalView(id)) ?? [];
+  const ageMs = Math.min(...signals.map((signal) => signal.ageMs ?? Infinity));
+  return {
+    time: ageMs === Infinity ? null : format(Date.now() - ageMs, 'HH:mm:ss'),
+    known: signals.some((signal) => signal.phase !== 'unknown' || signal.giveWay),
+  };
+}
+
+export function CrossingDetail({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const crossings = useCrossings();
+  const crossing = crossings.items.find((one) => one.id === id);
+  const covered = crossing?.centralized ? crossing : undefined;
+  const { time, known } = useDrive(useShallow(() => heardFrom(covered)));
+
+  useEffect(() => {
+    if (!covered) return;
+    watchCrossings('detail', [covered.id]);
+    return () => watchCrossings('detail', null);
+  }, [covered]);
+
+  return (
+    <Sheet
+      title={crossing && crossingName(crossing)}
+      source={crossings}
+      freshness={time === null ? null : known ? 'fresh' : 'stale'}
+    >
+      {crossing && time === null && (
+        <CardSlice first last>
+          <Row
+            leading={<SignalHead phase="unknown" giveWay={false} lampSize={11} />}
+            title={t('drive.detail.notAvailable')}
+            details={[t(covered ? 'drive.silence.noData.words' : 'drive.detail.uncoveredWhy')]}
+          />
+        </CardSlice>
+      )}
+      {covered && time !== null && (
+        <>
+          <View>
+            {covered.approaches.map((approach, index, all) => (
+              <CardSlice key={approach.id} first={index === 0} last={index === all.length - 1}>
+                <ApproachRow approach={approach} />
+              </CardSlice>
+            ))}
+          </View>
+          <Text variant="caption" color={colors.soft} style={styles.figure}>
+            {t('drive.detail.updated', { time })}
+          </Text>
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { alignItems: 'flex-end', gap: spacing.hair },
+  figure: { fontVariant: ['tabular-nums'] },
+});

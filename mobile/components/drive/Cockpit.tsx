@@ -1,0 +1,92 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import { CityMap } from '@/components/map/CityMap';
+import { LayerChips } from '@/components/map/LayerChips';
+import { colors, spacing } from '@/constants/theme';
+import type { Size } from '@/lib/map/camera';
+import { useMapData } from '@/lib/map/useMapData';
+import { LocationBanner, NoticeBanner } from './Banners';
+import { GuidanceCard } from './card/GuidanceCard';
+import { cockpitLayout, MARGIN } from './cockpitLayout';
+import { EndDemoButton } from './MapButtons';
+import { useOnList } from './modes';
+import { RedFlash } from './RedFlash';
+import { StatusChips } from './StatusChips';
+
+interface Props {
+  insets: EdgeInsets;
+  /** Show the card, and follow the vehicle. */
+  guiding: boolean;
+  /** The map answers taps and drags. */
+  touchable: boolean;
+  footer: ReactNode;
+}
+
+/** The map with the card, the banners and the flash over it, on a screen of any shape. */
+export function Cockpit({ insets, guiding, touchable, footer }: Props) {
+  const window = useWindowDimensions();
+  const [measured, setMeasured] = useState<Size | null>(null);
+  const size = measured ?? window;
+  const inSight = !useOnList();
+  const data = useMapData(inSight);
+  const { beside, scale, cardWidth, covered } = cockpitLayout(size, insets);
+
+  const card = guiding && (
+    <View style={[styles.cardSlot, { width: cardWidth }]}>
+      <GuidanceCard scale={scale} />
+    </View>
+  );
+  const edges = {
+    top: insets.top + MARGIN,
+    bottom: insets.bottom + MARGIN,
+    left: insets.left + MARGIN,
+    right: insets.right + MARGIN,
+  };
+
+  return (
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout)}
+    >
+      <CityMap
+        data={data}
+        size={size}
+        covered={guiding ? { ...insets, ...covered } : insets}
+        guiding={guiding}
+        touchable={touchable}
+        inSight={inSight}
+      />
+      <View style={[styles.overlay, edges, beside && styles.across]}>
+        {beside && card}
+        <View style={styles.overMap}>
+          {!guiding && <LayerChips data={data} />}
+          <NoticeBanner scale={Math.min(scale, 1.4)} />
+          <View style={styles.status}>
+            <View style={styles.chips}>
+              <StatusChips demoLayers={data.demo} />
+            </View>
+            <EndDemoButton />
+          </View>
+          <LocationBanner />
+          <View style={styles.footer}>{footer}</View>
+        </View>
+        {!beside && card}
+      </View>
+      <RedFlash />
+    </View>
+  );
+}
+
+const passThrough = { pointerEvents: 'box-none' } as const;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.screen },
+  overlay: { ...passThrough, position: 'absolute', gap: MARGIN },
+  across: { flexDirection: 'row' },
+  cardSlot: { ...passThrough, justifyContent: 'flex-end' },
+  overMap: { ...passThrough, flex: 1, gap: spacing.tight },
+  status: { ...passThrough, flexDirection: 'row', alignItems: 'flex-start', gap: spacing.tight },
+  chips: { ...passThrough, flex: 1 },
+  footer: { ...passThrough, position: 'absolute', left: 0, right: 0, bottom: 0 },
+});

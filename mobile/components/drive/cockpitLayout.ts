@@ -1,0 +1,34 @@
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import { spacing } from '@/constants/theme';
+import type { Size } from '@/lib/map/camera';
+
+/** The card at scale 1, with a row of turn signals. */
+const CARD = { width: 366, height: 270, heightWithTurns: 324 };
+const MIN_WIDTH_BESIDE = 700;
+const MAX_SCALE = 1.75;
+const SHARE_BESIDE = 0.47;
+
+export const MARGIN = spacing.between;
+
+export interface CockpitLayout {
+  beside: boolean;
+  scale: number;
+  cardWidth: number;
+  /** What the card hides of the map. It is constant, so the view holds still between lights. */
+  covered: { left: number; bottom: number };
+}
+
+/** Where the card goes and how large it is. It never shrinks below its size on a phone. */
+export function cockpitLayout(screen: Size, insets: EdgeInsets): CockpitLayout {
+  const width = screen.width - insets.left - insets.right - 2 * MARGIN;
+  const height = screen.height - insets.top - insets.bottom - 2 * MARGIN;
+  const beside = screen.width > screen.height || screen.width >= MIN_WIDTH_BESIDE;
+  const room = beside ? Math.max(300, width * SHARE_BESIDE) : width;
+  const fit = Math.min(room / CARD.width, height / CARD.heightWithTurns / (beside ? 1 : 2));
+  const scale = Math.min(MAX_SCALE, Math.max(1, fit));
+  const cardWidth = beside ? Math.min(room, CARD.width * scale) : width;
+  const covered = beside
+    ? { left: insets.left + MARGIN + cardWidth, bottom: insets.bottom }
+    : { left: 0, bottom: insets.bottom + MARGIN + CARD.height * scale };
+  return { beside, scale, cardWidth, covered };
+}

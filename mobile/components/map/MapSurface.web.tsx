@@ -1,0 +1,111 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useEffect, useEffectEvent, useRef, useState, type ContextType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { colors, mapColors, spacing } from '@/constants/theme';
+import { ZOOM } from '@/lib/map/camera';
+import {
+  areaFeatures,
+  fillSource,
+  libreCamera,
+  libreStyle,
+  lineFeatures,
+  LoadedMap,
+  ZOOM_OFFSET,
+} from './mapLibre';
+import type { MapSurfaceProps } from './surface';
+
+const GLIDE_MS = 500;
+
+export function MapSurface(props: MapSurfaceProps) {
+  const { padding, touchable, zones, roads, children } = props;
+  const { t } = useTranslation();
+  const container = useRef<HTMLDivElement>(null);
+  const [loaded, setLoaded] = useState<ContextType<typeof LoadedMap>>(null);
+  const [failed, setFailed] = useState(false);
+  const map = loaded?.map;
+  const latest = useEffectEvent(() => props);
+
+  useEffect(() => {
+    let gone = false;
+    async function open() {
+      const { Map, Marker, setWorkerUrl } = await import('maplibre-gl');
+      if (gone || !container.current) return;
+      setWorkerUrl('/maplibre-gl-worker.mjs');
+      const map = new Map({
+        container: container.current,
+        style: libreStyle(),
+        ...libreCamera(latest().initialCamera),
+        minZoom: ZOOM.least - ZOOM_OFFSET,
+        maxZoom: ZOOM.most - ZOOM_OFFSET,
+        attributionControl: false,
+        dragRotate: false,
+        touchPitch: false,
+        fadeDuration: 0,
+        locale: { 'Map.Title': t('drive.map') },
+      });
+      map.touchZoomRotate.disableRotation();
+      map.keyboard.disableRotation();
+      let following = false;
+      map.on('movestart', ({ originalEvent }) => {
+        if (!originalEvent) return;
+        following = false;
+        latest().onDrag();
+      });
+      map.on('moveend', () => {
+        if (following) return;
+        const { lat, lng } = map.getCenter();
+        latest().onRest({ centre: { lat, lon: lng }, zoom: map.getZoom() + ZOOM_OFFSET });
+      });
+      map.on('style.load', () => {
+        setLoaded({ map, Marker });
+        latest().onReady({
+          jumpTo(camera) {
+            following = true;
+            map.jumpTo(libreCamera(camera));
+          },
+          glideTo(camera) {
+            following = false;
+            map.easeTo({ ...libreCamera(camera), duration: GLIDE_MS });
+          },
+        });
+      });
+      return map;
+    }
+    const opened = open().catch(() => setFailed(true));
+    return () => {
+      gone = true;
+      void opened.then((map) => map?.remove());
+    };
+  }, [t]);
+
+  const { top, right, bottom, left } = padding;
+  useEffect(
+    () => void map?.setPadding({ top, right, bottom, left }),
+    [map, top, right, bottom, left],
+  );
+  useEffect(() => map && fillSource(map, 'roads', lineFeatures(roads)), [map, roads]);
+  useEffect(
+    () => map && fillSource(map, 'zones', areaFeatures(zones.map((zone) => zone.polygon))),
+    [map, zones],
+  );
+
+  return (
+    <View style={[styles.ground, { pointerEvents: touchable ? 'auto' : 'none' }]}>
+      <div ref={container} inert={!touchable} style={{ position: 'absolute', inset: 0 }} />
+      {failed && <Text color={colors.soft}>{t('drive.noMap')}</Text>}
+      {loaded && <LoadedMap value={loaded}>{children}</LoadedMap>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.group,
+    backgroundColor: mapColors.land,
+  },
+});

@@ -1,0 +1,51 @@
+import { toRadians, type Crossing, type Place } from '@tla/core';
+import { vigo } from '@tla/sim/vigo';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Camera {
+  centre: Place;
+  /** On Google's scale, where the world is 256 points wide at 0. */
+  zoom: number;
+  headingDeg: number;
+  pitchDeg: number;
+}
+
+export const ZOOM = { least: 11, city: 15, place: 16.5, driving: 17.2, most: 19 } as const;
+export const DRIVING_PITCH_DEG = 45;
+
+const EQUATOR_M = 40_075_017;
+
+export const metresPerPoint = ({ centre, zoom }: Pick<Camera, 'centre' | 'zoom'>) =>
+  (EQUATOR_M * Math.cos(toRadians(centre.lat))) / (256 * 2 ** zoom);
+
+export const fromAbove = ({ lat, lon }: Place, zoom: number): Camera => ({
+  centre: { lat, lon },
+  zoom,
+  headingDeg: 0,
+  pitchDeg: 0,
+});
+
+export function inCity({ lat, lon }: Place) {
+  const { south, west, north, east } = vigo.bounds;
+  return lat >= south && lat <= north && lon >= west && lon <= east;
+}
+
+/** The city, unless all the crossings lie elsewhere, as those of a recording may. */
+export function homeCamera(crossings: readonly Crossing[]) {
+  const [first] = crossings;
+  return first && !crossings.some(inCity)
+    ? fromAbove(first, ZOOM.driving)
+    : fromAbove(vigo.centre, ZOOM.city);
+}
+
+/** A map centres on what its padding leaves, so padding the top puts the vehicle low on screen. */
+export function paddingToFollow(size: Size, covered: EdgeInsets): EdgeInsets {
+  const clear = size.height - covered.bottom;
+  const belowVehicle = Math.max(48, clear * 0.2);
+  return { ...covered, top: Math.max(0, clear - 2 * belowVehicle) };
+}
