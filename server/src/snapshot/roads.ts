@@ -66,7 +66,9 @@ export function pathTo(roads: readonly Road[], road: Road, alongM: number, lengt
   let path = road.line.slice(0, alongM);
   let before = roadBefore(roads, road);
   while (before && lineOf(path).lengthM < lengthM) {
-    path = [...before.line.path, ...path];
+    // Some run a little past the start of the next.
+    const { alongM: joinM } = before.line.nearest(placeOf(path[0]!));
+    path = [...before.line.slice(0, joinM), ...path];
     before = roadBefore(roads, before);
   }
   const whole = lineOf(path);

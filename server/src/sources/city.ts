@@ -1,8 +1,9 @@
 import { text } from 'node:stream/consumers';
 import type { CityFeeds } from '../backend.ts';
+import type { Log } from '../log.ts';
 import { readIncidents } from './datex/incidents.ts';
 import { mergeFeeds, offFeed } from './feeds.ts';
-import { poll, type Log, type Source } from './polledFeed.ts';
+import { poll, type Source } from './polledFeed.ts';
 import { BOUNDS } from './vigo/area.ts';
 import { readCarParks } from './vigo/carParks.ts';
 import { followJams } from './vigo/jams.ts';

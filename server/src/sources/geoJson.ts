@@ -2,8 +2,10 @@ import type { LatLon } from '@tla/core';
 import { z } from 'zod';
 import { parseJson } from './reading.ts';
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+const IN_DEGREES = 'expected WGS 84 degrees';
+
+export const latitudeSchema = z.number().min(-90, IN_DEGREES).max(90, IN_DEGREES);
+export const longitudeSchema = z.number().min(-180, IN_DEGREES).max(180, IN_DEGREES);
 
 /** GeoJSON puts longitude first, and may add a height. */
 export const positionSchema = z

@@ -1,10 +1,8 @@
-import type { Logger } from 'pino';
 import type { Feed, FeedHealth } from '../backend.ts';
+import type { Log } from '../log.ts';
 import { download, type Body, type Limits } from './download.ts';
 import { feedOf } from './feeds.ts';
 import { toInstant, type Reading } from './reading.ts';
-
-export type Log = Pick<Logger, 'info' | 'warn'>;
 
 export interface Source<Content> extends Limits {
   name: string;
@@ -22,11 +20,14 @@ export interface Poller<Content> {
 /** A source that still answers, but with a copy this old, has frozen. */
 const FROZEN_AFTER_MS = 15 * 60_000;
 const RETRY_MS = 15_000;
+const MAX_ERROR_CHARACTERS = 300;
 
-/** `fetch` keeps the reason, such as ECONNREFUSED, in the cause. */
-function describe(error: unknown) {
+/** For /status, which is public: a URL may hold a key, and a parser may quote at length. */
+function describe(error: unknown, url: string) {
+  // `fetch` keeps the reason, such as ECONNREFUSED, in the cause.
   const { message, cause } = error as Error & { cause?: NodeJS.ErrnoException };
-  return cause ? `${message}: ${cause.code ?? cause.message}` : message;
+  const text = cause ? `${message}: ${cause.code ?? cause.message}` : message;
+  return text.replaceAll(url, '(hidden)').slice(0, MAX_ERROR_CHARACTERS);
 }
 
 /** Fetches a source now and then on a timer. A failure keeps the last good copy, marked stale. */
@@ -36,7 +37,7 @@ export function poll<Content>(source: Source<Content>, log: Log): Poller<Content
   let failure: string | null = null;
   let rejected = 0;
   let closed = false;
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let request: AbortController;
 
   function accept(reading: Reading<Content>, lastModified: number | null) {
@@ -55,7 +56,7 @@ export function poll<Content>(source: Source<Content>, log: Log): Poller<Content
     request = new AbortController();
     const outcome = await download(source.url, source, request, async (body, lastModified) =>
       accept(await source.read(body, Date.now()), lastModified),
-    ).catch(describe);
+    ).catch((error: unknown) => describe(error, source.url));
     if (closed) return;
     if (outcome === null && failure !== null) log.info({ feed: source.name }, 'feed is back');
     if (outcome !== null && outcome !== failure) {

@@ -17,7 +17,7 @@ const toNumber = (value: unknown) =>
 /** A number, also where it comes in quotes. */
 export const figure = (schema: z.ZodNumber = z.number()) => z.preprocess(toNumber, schema);
 
-function describeIssue({ issues: [issue] }: z.ZodError) {
+export function describeIssue({ issues: [issue] }: z.ZodError) {
   return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
 }
 

@@ -1,9 +1,9 @@
 import type { LatLon, Zone } from '@tla/core';
 import { readFile, stat } from 'node:fs/promises';
 import { z } from 'zod';
+import type { Log } from '../log.ts';
 import { fixedFeed, soundHealth } from './feeds.ts';
 import { positionSchema, readFeatures } from './geoJson.ts';
-import type { Log } from './polledFeed.ts';
 import { figure, readRows, toInstant } from './reading.ts';
 
 const MAX_BYTES = 16e6;
@@ -50,7 +50,7 @@ const featureSchema = z.object({
   ]),
 });
 
-export function readZones(text: string) {
+function readZones(text: string) {
   const { rows, skipped } = readRows(readFeatures(text), featureSchema, 'feature');
   const taken = new Set<string>();
   const uniqueId = (wanted: string) => {

@@ -26,7 +26,7 @@ const SEVERITIES = new Map<string | undefined, Severity>([
 ]);
 /** Most records give no severity. */
 const USUAL_SEVERITY: Record<AlertKind, Severity> = {
-  closure: 'high',
+  closure: 'med',
   accident: 'high',
   jam: 'med',
   works: 'low',
@@ -76,14 +76,16 @@ const flatten = ({ fields, situation, points, ...ids }: SituationRecord) => ({
   points: points.map(({ role, fields: point }) => ({ ...Object.fromEntries(point), role })),
 });
 
+const takesMeasure = (incident: Incident, measures: string[]) =>
+  measures.includes(incident.roadOrCarriagewayOrLaneManagementType ?? '');
+
 /** The record's own type says what was done about it. What happened is in its cause. */
 function kindOf(incident: Incident): AlertKind | undefined {
-  const measure = incident.roadOrCarriagewayOrLaneManagementType ?? '';
-  if (CLOSURES.includes(measure)) return 'closure';
+  if (takesMeasure(incident, CLOSURES)) return 'closure';
   const kind = KINDS.get(incident.causeType);
   if (kind) return kind;
   if (incident.vehicleObstructionType === 'vehicleOnFire') return 'accident';
-  if (LANE_CLOSURES.includes(measure)) return 'closure';
+  if (takesMeasure(incident, LANE_CLOSURES)) return 'closure';
   return incident.abnormalTrafficType ? 'jam' : undefined;
 }
 
@@ -117,7 +119,7 @@ function toAlert(incident: Incident, bounds: Bounds): Alert | undefined {
     severity:
       SEVERITIES.get(incident.severity) ??
       SEVERITIES.get(incident.overallSeverity) ??
-      USUAL_SEVERITY[kind],
+      (takesMeasure(incident, CLOSURES) ? 'high' : USUAL_SEVERITY[kind]),
     startsAt: toInstant(incident.overallStartTime),
     endsAt: overallEndTime === undefined ? null : toInstant(overallEndTime),
   };

@@ -13,14 +13,18 @@ import {
 import { nameSchema, readLocalTime } from './councilRows.ts';
 
 const rowSchema = z.object({
-  // `id` is only the row's number of the day.
+  // The row's `id` is not stable.
   id_parking: figure(z.number().int()),
   nombre: nameSchema,
   lat: figure(latitudeSchema),
   lon: figure(longitudeSchema),
   totalplazas: figure(z.number().int().positive()).nullable().catch(null),
   plazaslibres: figure(z.number().int()).nullable().catch(null),
-  fechahora: z.string().catch(''),
+  // Without this check, a figure of any age would pass for one that has no time.
+  fechahora: z
+    .string()
+    .refine((text) => !text || readLocalTime(text, Infinity) !== null, 'not a time')
+    .nullish(),
 });
 
 /** Reads the council's car park occupancy. */
@@ -28,7 +32,7 @@ export function readCarParks(text: string, now: number): Reading<CarPark[]> {
   const given = parseJson(text, z.array(z.unknown()).min(1), 'a list of car parks');
   const { rows, skipped } = readRows(given, rowSchema);
   const timed = rows
-    .map((row) => ({ ...row, time: readLocalTime(row.fechahora, now) }))
+    .map((row) => ({ ...row, time: readLocalTime(row.fechahora ?? '', now) }))
     .sort((a, b) => a.id_parking - b.id_parking || (b.time ?? 0) - (a.time ?? 0));
   const carParks = timed.map((row) => ({
     id: String(row.id_parking),

@@ -7,7 +7,14 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 /** How far the council's clock may run ahead of ours. */
 const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
-export const nameSchema = z.string().trim().normalize().min(1).max(200);
+/** Stretches are found by name, so spacing and the form of an accent must not tell two apart. */
+export const nameSchema = z
+  .string()
+  .overwrite((name) => name.replace(/\s+/g, ' '))
+  .trim()
+  .normalize()
+  .min(1)
+  .max(200);
 
 const CLOCK = String.raw`[ T](?<hour>\d\d?)(?<rest>:\d\d:\d\d)$`;
 const WRITTEN_TIMES = [

@@ -1,4 +1,4 @@
-import { turnDeg, type Alert } from '@tla/core';
+import { distanceM, turnDeg, type Alert, type Place } from '@tla/core';
 import { toInstant } from '../reading.ts';
 import { parseStretchName } from './stretchNames.ts';
 import type { Stretch } from './traffic.ts';
@@ -6,11 +6,15 @@ import type { Stretch } from './traffic.ts';
 const SAME_CARRIAGEWAY_M = 10;
 const SAME_DIRECTION_DEG = 30;
 
-/** Whether the middle of a stretch is also part of another. */
-function liesOn({ line }: Stretch, other: Stretch) {
-  const middleM = line.lengthM / 2;
-  const { alongM, asideM } = other.line.nearest(line.at(middleM));
-  const turn = turnDeg(line.bearingAt(middleM), other.line.bearingAt(alongM));
+interface Jam extends Stretch {
+  middle: Place;
+}
+
+/** Whether the middle of a jam is also part of another. */
+function liesOn({ line, middle }: Jam, other: Jam) {
+  if (distanceM(middle, other.middle) > other.line.lengthM) return false;
+  const { alongM, asideM } = other.line.nearest(middle);
+  const turn = turnDeg(line.bearingAt(line.lengthM / 2), other.line.bearingAt(alongM));
   return asideM < SAME_CARRIAGEWAY_M && Math.abs(turn) < SAME_DIRECTION_DEG;
 }
 
@@ -21,16 +25,17 @@ const worstFirst = (a: Stretch, b: Stretch) =>
 export function followJams() {
   let previous: Alert[] = [];
   return (stretches: readonly Stretch[], updatedAt: number): Alert[] => {
-    const jammed: Stretch[] = [];
+    const jammed: Jam[] = [];
     for (const stretch of stretches.filter(({ jam }) => jam).sort(worstFirst)) {
-      if (!jammed.some((other) => liesOn(stretch, other))) jammed.push(stretch);
+      const jam = { ...stretch, middle: stretch.line.at(stretch.line.lengthM / 2) };
+      if (!jammed.some((other) => liesOn(jam, other))) jammed.push(jam);
     }
-    previous = jammed.map(({ name, line, jam }) => {
+    previous = jammed.map(({ name, middle, jam }) => {
       const id = `jam-${name}`;
       return {
         id,
         kind: 'jam',
-        ...line.at(line.lengthM / 2),
+        ...middle,
         street: parseStretchName(name).street,
         description: name,
         severity: jam!,

@@ -14,6 +14,7 @@ export interface Stretch {
   updatedAt: number | null;
 }
 
+const MAX_STRETCHES = 2000;
 /** A row this far behind the newest has stopped reporting. */
 const ROW_OUTDATED_MS = 15 * 60_000;
 
@@ -57,14 +58,17 @@ const saysNoData = ({ estado, style }: Row['properties']) =>
 
 /** Reads the council's traffic state, with all its fields or only name, state and seconds. */
 export function readTraffic(text: string, now: number): Reading<Stretch[]> {
-  const { rows, skipped } = readRows(readFeatures(text), rowSchema);
-  if (rows.length === 0) throw new Error('it lists no stretch');
+  const features = readFeatures(text);
+  if (features.length === 0) throw new Error('it lists no stretch');
+  if (features.length > MAX_STRETCHES) throw new Error(`it lists over ${MAX_STRETCHES} stretches`);
+  const { rows, skipped } = readRows(features, rowSchema);
+  const dated = rows.some(({ properties }) => properties.actualizacion);
   const times = rows.map(({ properties }) => readLocalTime(properties.actualizacion ?? '', now));
   const updatedAt = newestTime(times, now);
 
   const stretches = rows.map((row, index): Stretch => {
     const time = times[index] ?? null;
-    const outdated = updatedAt !== null && (time === null || updatedAt - time > ROW_OUTDATED_MS);
+    const outdated = dated && (time === null || updatedAt! - time > ROW_OUTDATED_MS);
     const known = !outdated && !saysNoData(row.properties);
     return {
       name: row.properties.nombre_tramo,

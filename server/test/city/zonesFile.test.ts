@@ -1,0 +1,100 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { liveCityFeeds } from '../../src/sources/city.ts';
+import { collection, quietLog } from './fixtures.ts';
+
+const RING = [
+  [-8.72, 42.23],
+  [-8.71, 42.23, 15],
+  [-8.71, 42.24],
+  [-8.72, 42.23],
+];
+const zone = (
+  properties: unknown,
+  geometry: unknown = { type: 'Polygon', coordinates: [RING] },
+) => ({
+  type: 'Feature',
+  properties,
+  geometry,
+});
+
+async function zonesOf(text: string) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'zones-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const zonesFile = path.join(folder, 'zones.geojson');
+  await writeFile(zonesFile, text);
+  return (await liveCityFeeds({ zonesFile }, quietLog())).zones;
+}
+
+test('a file saved on Windows gives its zones, latitude first', async () => {
+  const school = {
+    id: 'Colexio Ría',
+    kind: 'school',
+    limitKmh: 20,
+    activeHours: 'Mo-Fr 08:00-17:00',
+  };
+  const zones = await zonesOf(`\uFEFF\r\n${collection(zone(school))}\r\n`);
+  const polygon = [
+    [42.23, -8.72],
+    [42.23, -8.71],
+    [42.24, -8.71],
+  ];
+  expect(zones.read()).toMatchObject({ origin: 'live', stale: false });
+  expect(zones.read().items).toEqual([{ ...school, polygon }]);
+});
+
+test("OpenStreetMap's tags serve too, and blanks take the defaults", async () => {
+  const zones = await zonesOf(
+    collection(
+      zone({ maxspeed: '20', opening_hours: '24/7' }),
+      zone({ kind: '', limitKmh: null, activeHours: ' ' }),
+      zone(null),
+    ),
+  );
+  expect(zones.read().items).toMatchObject([
+    { id: 'zone-1', kind: 'limit30', limitKmh: 20, activeHours: '24/7' },
+    { id: 'zone-2', kind: 'limit30', limitKmh: 30, activeHours: null },
+    { id: 'zone-3', kind: 'limit30', limitKmh: 30, activeHours: null },
+  ]);
+});
+
+test('each part of a MultiPolygon is a zone with an id of its own', async () => {
+  const twoParts = { type: 'MultiPolygon', coordinates: [[RING], [RING]] };
+  const zones = await zonesOf(collection(zone({ id: 7 }, twoParts), zone({ id: '7-2' })));
+  expect(zones.read().items.map(({ id }) => id)).toEqual(['7', '7-2', '7-2-2']);
+});
+
+test('a bad feature is skipped, counted and named', async () => {
+  const zones = await zonesOf(
+    collection(
+      zone({ limitKmh: 'lento' }),
+      zone({ kind: 'park' }),
+      zone({}, { type: 'Point', coordinates: [-8.7, 42.2] }),
+      zone({}, { type: 'Polygon', coordinates: [RING.slice(0, 2)] }),
+      zone({}),
+    ),
+  );
+  expect(zones.read().items).toHaveLength(1);
+  expect(zones.health()).toMatchObject({
+    rejected: 4,
+    lastError: expect.stringMatching(/^feature 1: properties.limitKmh/),
+  });
+});
+
+const projected = { type: 'Polygon', coordinates: [RING.map(() => [523100, 4675200])] };
+
+test.each([
+  ['', /it is empty/],
+  ['[1]', /not a GeoJSON FeatureCollection/],
+  [collection(zone({}, projected)), /WGS 84/],
+])('a file that cannot be read stops the start: %#', async (text, cause) => {
+  await expect(zonesOf(text)).rejects.toThrow(cause);
+});
+
+test('a missing file names the setting', async () => {
+  await expect(liveCityFeeds({ zonesFile: 'nowhere.geojson' }, quietLog())).rejects.toThrow(
+    /ZONES_FILE nowhere.geojson: ENOENT/,
+  );
+});
