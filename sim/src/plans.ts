@@ -8,7 +8,7 @@ export interface SignalPlan {
   greenSeconds: number;
 }
 
-export interface PlannedSignal {
+interface PlannedSignal {
   phase: Phase;
   secondsToChange: number;
   nextPhase: Phase;

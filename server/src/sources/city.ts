@@ -12,7 +12,7 @@ import { followTravelTimes } from './vigo/travelTimes.ts';
 import { zonesFromFile } from './zonesFile.ts';
 
 /** A feed with no setting is off. */
-export interface CitySettings {
+interface CitySettings {
   carParksUrl?: string;
   trafficUrl?: string;
   incidentsUrl?: string;

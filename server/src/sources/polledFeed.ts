@@ -11,7 +11,7 @@ export interface Source<Content> extends Limits {
   read(body: Body, now: number): Promise<Reading<Content>>;
 }
 
-export interface Poller<Content> {
+interface Poller<Content> {
   /** A feed of what `select` makes of each good copy. */
   feed<Item>(select: (content: Content, updatedAt: number) => Item[]): Feed<Item>;
   close(): Promise<void>;

@@ -8,7 +8,7 @@ export interface Bounds {
   east: number;
 }
 
-export interface Credit {
+interface Credit {
   name: string;
   licence: string;
   /** The newest time in the data that was used, where it gives one. */

@@ -1,5 +1,5 @@
 /** A key point, and the council's stretches that lead to it, in driving order. */
-export interface KeyPoint {
+interface KeyPoint {
   id: string;
   destinationName: string;
   originName: string;
