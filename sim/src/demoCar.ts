@@ -15,6 +15,8 @@ const ACCELERATION_MS2 = 1.5;
 const FIRM_BRAKING_MS2 = 3;
 const EMERGENCY_BRAKING_MS2 = 6;
 const STOP_SHORT_M = 3;
+/** Braking this much ahead of need, the driver is seen to be stopping before a warning is due. */
+const IN_HAND_S = 1.5;
 const RUN_UP_M = 200;
 const CLEAR_OF_LINE_M = 40;
 /** Time enough to drive the run-up, with the light still red well after arrival. */
@@ -40,8 +42,8 @@ function chooseStart(legs: Leg[], signals: readonly SignalState[]) {
       const previousM = lights[index - 1]?.atM ?? -Infinity;
       const fromM = Math.max(0, atM - RUN_UP_M, previousM + CLEAR_OF_LINE_M);
       const signal = signals.find(({ approachId }) => approachId === approach.id);
-      // A late start would leave little of the route to drive.
-      const cost = unfitness(signal) + (100 * fromM) / lengthM;
+      // A late start leaves little of the route, and a short run-up little time to read the card.
+      const cost = unfitness(signal) + (200 * fromM) / lengthM - (atM - fromM) / 2;
       return { legIndex, fromM, cost: atM - fromM < RUN_UP_M / 2 ? Infinity : cost };
     }),
   );
@@ -72,7 +74,8 @@ export function demoCar(legs: Leg[], signals: readonly SignalState[]) {
 
     const advisedMs = obey({ ...sight, speedMs }, seconds);
     const barred = sight.distanceM !== null && mustStop(sight, speedMs);
-    const lineMs = barred ? speedToStopIn((sight.distanceM ?? 0) - STOP_SHORT_M) : Infinity;
+    const roomM = (sight.distanceM ?? 0) - STOP_SHORT_M - speedMs * IN_HAND_S;
+    const lineMs = barred ? speedToStopIn(roomM) : Infinity;
     return Math.min(freeMs, advisedMs, lineMs);
   }
 

@@ -1,7 +1,6 @@
-import type { Answer, UsageBatch } from '@tla/core';
+import { instantSchema, type Answer, type UsageBatch } from '@tla/core';
 import axios from 'axios';
 import { z } from 'zod';
-import { now } from '@/lib/device/clock';
 
 const TIMEOUT_MS = 10_000;
 const NOT_MODIFIED = 304;
@@ -9,19 +8,8 @@ const NOT_MODIFIED = 304;
 /** With no address, a browser asks the server that served the page. */
 const baseURL = process.env.EXPO_PUBLIC_API_URL?.trim() || undefined;
 
-interface Tagged {
-  etag: string;
-  answer: Answer<unknown>;
-  receivedAt: number;
-}
-
-const taggedByPath = new Map<string, Tagged>();
-
-/** An unchanged answer keeps its items, but the server's clock has moved on. */
-function renewed({ answer, receivedAt }: Tagged) {
-  const serverTime = Date.parse(answer.serverTime) + now() - receivedAt;
-  return { ...answer, serverTime: new Date(serverTime).toISOString() };
-}
+/** The last answer of each slow feed. */
+const taggedByPath = new Map<string, { etag: string; answer: Answer<unknown> }>();
 
 /** Rejects when the backend is unreachable, slow, refuses, or answers in another shape. */
 export async function fetchAnswer<Item>(
@@ -36,14 +24,17 @@ export async function fetchAnswer<Item>(
     headers: tagged && { 'If-None-Match': tagged.etag },
     validateStatus: (status) => status === 200 || (status === NOT_MODIFIED && !!tagged),
   });
-  if (tagged && response.status === NOT_MODIFIED) return renewed(tagged) as Answer<Item>;
+  if (tagged && response.status === NOT_MODIFIED) {
+    const serverTime = instantSchema.parse(response.headers['x-server-time']);
+    return { ...(tagged.answer as Answer<Item>), serverTime };
+  }
 
   const { data: answer, error } = schema.safeParse(response.data);
   if (error) throw new Error(`The answer to ${path} is malformed:\n${z.prettifyError(error)}`);
 
   const etag: unknown = response.headers.etag;
   if (typeof etag === 'string' && !path.startsWith('/signals')) {
-    taggedByPath.set(path, { etag, answer, receivedAt: now() });
+    taggedByPath.set(path, { etag, answer });
   }
   return answer;
 }

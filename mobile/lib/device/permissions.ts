@@ -13,9 +13,13 @@ const ONCE_ALLOWED: LocationStatus[] = ['granted', 'approximate', 'withdrawn'];
 async function statusOf(permission: Location.LocationPermissionResponse): Promise<LocationStatus> {
   // iOS reports the permission as denied while location is off, so this comes first.
   if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
-  if (permission.status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
+  const before = useDrive.getState().location;
+  if (permission.status === Location.PermissionStatus.UNDETERMINED) {
+    // A browser may go on saying so after a permission given for this visit only.
+    return !onPhone && before === 'granted' ? before : 'undetermined';
+  }
   if (permission.status === Location.PermissionStatus.DENIED) {
-    return ONCE_ALLOWED.includes(useDrive.getState().location) ? 'withdrawn' : 'denied';
+    return ONCE_ALLOWED.includes(before) ? 'withdrawn' : 'denied';
   }
   const coarse =
     permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse';

@@ -4,6 +4,7 @@ import { vigo } from '@tla/sim/vigo';
 import { shallow } from 'zustand/shallow';
 import { now } from '@/lib/device/clock';
 import { isDemo, queryClient, watchResource, type Resource } from '@/lib/queries';
+import { resourceQuery } from '@/lib/queries/resources';
 import { useSettings } from '@/lib/stores';
 import { feedStanding } from './drives';
 
@@ -64,7 +65,7 @@ export function watchSettings() {
 /** Off screen the queries' own timers do not run, so the drive loop calls this. */
 export function refreshCity() {
   for (const name of GUIDING_RESOURCES) {
-    void queryClient.refetchQueries({ queryKey: [name], stale: true }, { cancelRefetch: false });
+    void queryClient.prefetchQuery(resourceQuery(name));
   }
 }
 

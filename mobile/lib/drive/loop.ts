@@ -1,10 +1,9 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { initialDrive, viewSignal, type Happening } from '@tla/core';
 import { endDemoDrive } from '@/lib/demo';
 import { watchAcceleration } from '@/lib/device/acceleration';
 import { now } from '@/lib/device/clock';
 import { keepScreenAwake } from '@/lib/device/keepAwake';
-import { watchNetwork } from '@/lib/device/network';
 import { checkLocation } from '@/lib/device/permissions';
 import { devicePositions } from '@/lib/device/positions';
 import { inSight, usePresence, watchPresence } from '@/lib/device/presence';
@@ -15,7 +14,8 @@ import { announce, stopAnnouncing } from './announcer';
 import { allowBackgroundGuidance, steerBackground } from './backgroundGuidance';
 import { every, switched } from './cadence';
 import * as city from './cityData';
-import { drives, feedAll, feedStanding, restartRealDrive, shownDrive } from './drives';
+import { checkConnection, watchConnection } from './connection';
+import { drives, feedAll, restartRealDrive, shownDrive } from './drives';
 import { publish, useDrive } from './driveStore';
 import { signalPolling, type Watched } from './signalPolling';
 import { countUsage, sendUsage } from './usage';
@@ -104,6 +104,7 @@ export function pulse() {
   if (!isGuiding()) return runWhatIsNeeded();
   const at = now();
   restartAfterAbsence(at);
+  const online = checkConnection();
   drives.real.positions?.pulse(at);
   drives.demo?.positions?.pulse(at);
   feedAll({ type: 'tick', at });
@@ -118,14 +119,13 @@ export function pulse() {
   publish({
     guidance,
     demoAvailable: standing && !!city.demoCrossings(),
-    liveDataUnavailable:
-      !onlineManager.isOnline() || signals.missing(guidance) || city.cityUnreachable(),
+    liveDataUnavailable: !online || signals.missing(guidance) || city.cityUnreachable(),
   });
   announce(guidance);
   guidance.happenings.forEach(record);
   if (guidance.trip) recordTrip(guidance.trip, false);
 
-  if (onlineManager.isOnline()) signals.poll(guidance, inSight() ? [...watched.values()] : []);
+  signals.poll(guidance, inSight() ? [...watched.values()] : []);
   if (!usePresence.getState().onScreen && (inSight() || !real.parked)) refreshCity(at);
   recheckLocation(at);
   sendUsageNowAndThen(at);
@@ -143,11 +143,7 @@ async function start() {
   queryClient.mount();
   city.watchSettings();
   watchPresence();
-  watchNetwork((online) => {
-    onlineManager.setOnline(online);
-    feedStanding({ type: 'network', at: now(), online });
-    pulse();
-  });
+  watchConnection(pulse);
   usePresence.subscribe((presence, before) => {
     focusManager.setFocused(presence.onScreen);
     const opened = presence.onScreen && !before.onScreen;

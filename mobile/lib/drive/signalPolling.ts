@@ -10,7 +10,7 @@ const IN_VIEW_EVERY_MS = 2_000;
 const TIMEOUT_MS = 2_500;
 const MOST_IN_VIEW_DRIVING = 4;
 /** For more than this many, the server's one compressed answer for the city is cheaper. */
-const MOST_IN_VIEW_BROWSING = 30;
+const MOST_IN_VIEW_BROWSING = 10;
 
 export async function fetchSignals(ids: Watched): Promise<EventOf<'signals'>> {
   const query = ids === 'all' ? '' : `?crossingId=${ids.map(encodeURIComponent).join(',')}`;

@@ -15,6 +15,7 @@ export const backend = {
   reset() {
     Object.assign(backend, {
       origin: 'live',
+      onThisDevice: false,
       crossings: [standInCrossing()],
       alerts: [],
       zones: [],
@@ -56,10 +57,9 @@ function answer({ path, ids }, config) {
   }
   const items = backend[LISTS[path]];
   const etag = JSON.stringify([backend.origin, items]);
+  const headers = { etag, 'x-server-time': new Date().toISOString() };
   const unchanged = config.headers.get('If-None-Match') === etag;
-  return unchanged
-    ? { status: 304, data: '' }
-    : { status: 200, data: wrap(items), headers: { etag } };
+  return { headers, status: unchanged ? 304 : 200, data: unchanged ? '' : wrap(items) };
 }
 
 axios.defaults.adapter = async (config) => {
@@ -67,7 +67,8 @@ axios.defaults.adapter = async (config) => {
   const request = { path, ids: query?.split(',').map(decodeURIComponent) ?? null, at: Date.now() };
   backend.requests.push(request);
 
-  if (!device.online || backend.faults[path] === 'down') throw new AxiosError('Network Error');
+  const cutOff = !device.online && !backend.onThisDevice;
+  if (cutOff || backend.faults[path] === 'down') throw new AxiosError('Network Error');
   if (backend.faults[path] === 'stall') {
     await new Promise((resolve) => setTimeout(resolve, config.timeout));
     throw new AxiosError(`timeout of ${config.timeout}ms exceeded`);

@@ -1,7 +1,7 @@
 // A phone with the app freshly installed, for each test of a file that imports this.
 // The app's modules are loaded anew at each launch, so `require` them after it.
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanup } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { beforeLine } from '@tla/sim/stand-in';
 import { backend } from './backend';
 import { appState } from './doubles/appState';
@@ -19,7 +19,7 @@ const parts = [appState, device, gps, speaker];
 
 /** Kills the app. Its files stay, and so does the phone's own state. */
 export function killApp() {
-  cleanup();
+  if (!screen.isDetached) screen.unmount();
   jest.clearAllTimers();
   parts.forEach((part) => part.endProcess());
   // These would wake the queries of the app that has gone.

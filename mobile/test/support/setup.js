@@ -10,3 +10,8 @@ jest.mock('expo-network', () => require('./doubles/device').expoNetwork);
 jest.mock('expo-notifications', () => require('./doubles/device').expoNotifications);
 jest.mock('expo-sensors', () => require('./doubles/device').expoSensors);
 require('./doubles/appState');
+// expo-router's test library swaps Reanimated for this mock, which lacks the hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));

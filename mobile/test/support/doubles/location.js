@@ -1,6 +1,6 @@
 // expo-location and expo-task-manager, with the refusals and quirks of their native halves.
 const { Platform } = require('react-native');
-const types = jest.requireActual('expo-location/build/Location.types');
+const types = require('expo-location/build/Location.types');
 const { appState } = require('./appState');
 
 const android = Platform.OS === 'android';
