@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/theme';
 import { Banner, StorageBanner } from './Banner';
-import { useTranslation } from 'react-i18next';
 
 const MAX_WIDTH = 640;
 
@@ -23,8 +24,10 @@ interface FrameProps {
 
 function Frame({ offline, children }: FrameProps) {
   const { t } = useTranslation();
+  // Other tabs stay mounted, and their banners must not be announced too.
+  const hidden = !useIsFocused();
   return (
-    <View style={styles.fill}>
+    <View testID="page" aria-hidden={hidden} style={styles.fill}>
       <StorageBanner />
       {offline && <Banner icon="cloud-off-outline" words={t('drive.liveDataUnavailable')} />}
       {children}

@@ -6,11 +6,13 @@ import { MenuChoice, MenuGroup, MenuLink, MenuSwitch } from '@/components/settin
 import { Page } from '@/components/ui/Page';
 import { colors } from '@/constants/theme';
 import { onPhone } from '@/lib/device/permissions';
+import { useDrive } from '@/lib/drive/driveStore';
 import { changeSettings, useSettings } from '@/lib/stores';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
   const settings = useSettings();
+  const backgroundAllowed = useDrive((drive) => drive.backgroundAllowed);
 
   const flag = (name: 'tone' | 'voice' | 'keepAwake' | 'logTrips' | 'backgroundGuidance') => ({
     title: t(`pages.settings.${name}`),
@@ -52,6 +54,7 @@ export default function SettingsScreen() {
           <MenuSwitch
             icon="layers-outline"
             {...flag('backgroundGuidance')}
+            value={settings.backgroundGuidance && backgroundAllowed}
             onChange={setBackgroundGuidance}
           />
         )}
