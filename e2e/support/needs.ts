@@ -25,3 +25,5 @@ export const chromiumPath = () =>
   ]);
 
 export const mosquittoPath = () => needed('Mosquitto (on PATH)', onPath('mosquitto'));
+
+export const nginxPath = () => needed('nginx (on PATH)', onPath('nginx'));

@@ -1,11 +1,11 @@
 import { UNKNOWN_AFTER_MS, type SignalState } from '@tla/core';
 import { createForecast, type ForecastScore } from '../forecast/index.ts';
 import { MAX_CROSSINGS } from '../limits.ts';
-import { CrossingWatch, isFresh, type Arrival } from './crossingWatch.ts';
+import { CrossingWatch, isFresh } from './crossingWatch.ts';
 import { openMessage, type Entry } from './envelope.ts';
 import { Layouts } from './layouts.ts';
 import { Rejection } from './rejection.ts';
-import { readSpat } from './spat.ts';
+import { readSpat, type Arrival } from './spat.ts';
 
 export interface Receipt {
   /** The crossings that a SPaT message named, whether or not it was used. */
@@ -37,7 +37,7 @@ export class SignalBoard {
         continue;
       }
       const { crossingId, kind } = entry;
-      const outcome = kind === 'map' ? this.layouts.take(entry) : this.takeSpat(entry, arrival);
+      const outcome = this.takeEntry(entry, arrival);
       if (outcome !== false) this.standing.delete(crossingId);
       if (outcome instanceof Rejection) receipt.rejections.push({ crossingId, rejection: outcome });
       if (outcome === true) receipt.mapChanged = true;
@@ -82,9 +82,19 @@ export class SignalBoard {
     return total;
   }
 
+  /** Whatever one message sets off, such as nesting too deep to copy, the city carries on. */
+  private takeEntry(entry: Entry, arrival: Arrival) {
+    try {
+      return entry.kind === 'map' ? this.layouts.take(entry) : this.takeSpat(entry, arrival);
+    } catch (error) {
+      if (entry.kind === 'spat') this.watches.delete(entry.crossingId);
+      return new Rejection('failed', (error as Error).message);
+    }
+  }
+
   private takeSpat(entry: Entry, arrival: Arrival) {
-    const { receivedAt, recordedAt = receivedAt } = arrival;
-    const spat = readSpat(entry, recordedAt);
+    const { receivedAt } = arrival;
+    const spat = readSpat(entry, arrival);
     if (spat instanceof Rejection) return spat;
     const watch = this.watchFor(entry.crossingId, receivedAt);
     if (watch instanceof Rejection) return watch;

@@ -3,8 +3,9 @@ import type { Copy, FeedHealth, SignalReport, SignalSource } from '../backend.ts
 import { soundHealth } from '../sources/feeds.ts';
 import { toInstant } from '../sources/reading.ts';
 import { SignalBoard } from './board.ts';
-import { isFresh, type Arrival } from './crossingWatch.ts';
+import { isFresh } from './crossingWatch.ts';
 import type { Rejection, RejectionReason } from './rejection.ts';
+import type { Arrival } from './spat.ts';
 import { lightsApartFrom } from './uncoveredLights.ts';
 
 /** Brokers and radios do these all day, so they are counted but are nobody's error. */

@@ -5,6 +5,8 @@ import { Rejection } from './rejection.ts';
 const WINDOW_MS = 30_000;
 /** A countdown is right within this much. */
 const TOLERANCE_MS = 2_000;
+/** Longer than a hiccup on the link. */
+const PROMPT_WITHIN_MS = 6_000;
 
 /** Lag is a message's arrival less its own time. An old message and a slow clock look alike. */
 export function refuseLag(lagMs: number) {
@@ -19,6 +21,9 @@ export class ControllerClock {
   private windowStart = -Infinity;
   private leastNow = Infinity;
   private leastBefore = Infinity;
+  private promptAt = -Infinity;
+  /** Messages keep coming late: if the clock is slow and not the link, every end is off. */
+  doubtful = false;
 
   note(lagMs: number, receivedAt: number) {
     if (receivedAt - this.windowStart > WINDOW_MS) {
@@ -27,19 +32,12 @@ export class ControllerClock {
       this.leastNow = Infinity;
     }
     this.leastNow = Math.min(this.leastNow, lagMs);
-  }
-
-  private get leastLag() {
-    return Math.min(this.leastNow, this.leastBefore);
+    if (lagMs <= TOLERANCE_MS) this.promptAt = receivedAt;
+    this.doubtful = receivedAt - this.promptAt > PROMPT_WITHIN_MS;
   }
 
   /** No message arrives before it is sent, so a negative lag is the clock running ahead. */
   get leadMs() {
-    return Math.max(0, -this.leastLag);
-  }
-
-  /** Always late: if the clock is slow and not the link, every end is off by as much. */
-  get doubtful() {
-    return this.leastLag > TOLERANCE_MS;
+    return Math.max(0, -this.leastNow, -this.leastBefore);
   }
 }

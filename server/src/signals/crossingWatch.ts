@@ -4,21 +4,12 @@ import { toInstant } from '../sources/reading.ts';
 import type { GroupApproach } from './approaches.ts';
 import { ControllerClock, refuseLag } from './controllerClock.ts';
 import { Rejection } from './rejection.ts';
-import type { Spat } from './spat.ts';
+import type { Arrival, Spat } from './spat.ts';
 
 /** `at` is the last moment at which the reading was known to hold. */
 interface Held {
   reading: GroupReading;
   at: number;
-}
-
-export interface Arrival {
-  /** On the server's clock. */
-  receivedAt: number;
-  /** When a recording received it, which is the clock that its own times are judged by. */
-  recordedAt?: number;
-  /** The broker kept it from some time before we subscribed. */
-  retained?: boolean;
 }
 
 const UNKNOWN_GROUP = 0;
@@ -46,7 +37,9 @@ const cannotHaveEnded = ({ minEnd, maxEnd }: GroupReading, at: number) =>
   minEnd !== null && Math.min(minEnd, maxEnd ?? minEnd) > at;
 
 const sameContent = (a: Spat, b: Spat) =>
-  a.condition === b.condition && JSON.stringify(a.readings) === JSON.stringify(b.readings);
+  a.revision === b.revision &&
+  a.condition === b.condition &&
+  JSON.stringify(a.readings) === JSON.stringify(b.readings);
 
 /** What one crossing's SPaT messages prove about its lights, and until when. */
 export class CrossingWatch {
@@ -58,8 +51,8 @@ export class CrossingWatch {
 
   constructor(readonly forecast: CrossingForecast) {}
 
-  take(spat: Spat, { receivedAt, recordedAt = receivedAt, retained }: Arrival) {
-    const lagMs = recordedAt - spat.at;
+  take(spat: Spat, { receivedAt, retained }: Arrival) {
+    const lagMs = receivedAt - spat.at;
     const refusal =
       retained && !spat.dated
         ? new Rejection('retained', 'a retained SPaT message with no time of its own')
@@ -74,19 +67,20 @@ export class CrossingWatch {
     // Left to itself, a stamp with no minute would look new again each minute.
     const stuck = stamped && !spat.dated && spat.millisecond === last?.millisecond;
     if (last && stuck && spat.at !== last.at) return new Rejection('repeated', 'the same time');
-    if (last && stamped && last.millisecond !== null && spat.at < last.at) {
+    if (last && stamped && spat.at < last.at) {
       return new Rejection('outOfOrder', 'older than the message before it');
     }
     if (last && (!stamped || spat.at === last.at) && sameContent(spat, last)) {
       if (stamped) return new Rejection('repeated', 'the same time and states');
       // With no time it may be a copy, so it proves only what the controller had promised.
-      this.refreshUnchanged(receivedAt);
+      const promised = this.refreshUnchanged(receivedAt);
+      if (promised.length > 0) this.forecast.observe(this.observedAt, promised);
       return new Rejection('repeated', 'the same states, and no time');
     }
 
     this.clock.note(lagMs, receivedAt);
-    const toOurClock = receivedAt - recordedAt - (stamped ? this.clock.leadMs : 0);
-    const sentAt = Math.min(spat.at + toOurClock, receivedAt);
+    const toOurClock = stamped ? -this.clock.leadMs : 0;
+    const sentAt = spat.at + toOurClock;
     // A stuck clock stays as old as it was, whatever the states do.
     const unmoved = stamped && spat.at === last?.at;
     this.accept(spat, unmoved ? this.observedAt : Math.max(sentAt, this.observedAt), toOurClock);
@@ -154,12 +148,15 @@ export class CrossingWatch {
 
   /** Some feeds list only the groups that changed. One that has lapsed may have changed unseen. */
   private refreshUnchanged(at: number) {
+    const refreshed: GroupReading[] = [];
     for (const held of this.groups.values()) {
       if (at > held.at && isFresh(held.at, at) && cannotHaveEnded(held.reading, at)) {
         held.at = at;
         this.observedAt = Math.max(this.observedAt, at);
+        refreshed.push(held.reading);
       }
     }
+    return refreshed;
   }
 
   /** A refused message still shows that its groups exist, so they can be called unknown. */

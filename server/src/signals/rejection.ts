@@ -6,6 +6,7 @@ export type RejectionReason =
   | 'notJson'
   | 'notSignalMessage'
   | 'malformed'
+  | 'failed'
   | 'pastLimit'
   | 'repeated'
   | 'outOfOrder'

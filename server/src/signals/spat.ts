@@ -8,8 +8,19 @@ import { malformed, type Rejection } from './rejection.ts';
 /** `disturbed`: the colours hold but the timing may not. `down`: neither can be used. */
 export type Condition = 'normal' | 'disturbed' | 'down';
 
+export interface Arrival {
+  /** On the server's clock. */
+  receivedAt: number;
+  /** When a recording received it, which is the clock that its own times are judged by. */
+  recordedAt?: number;
+  /** The broker kept it from some time before we subscribed. */
+  retained?: boolean;
+}
+
 /** One intersection's SPaT, with its times still on the controller's clock. */
 export interface Spat extends MessageTime {
+  /** Some controllers count their messages with it, so it says nothing about the MAP. */
+  revision: unknown;
   condition: Condition;
   readings: GroupReading[];
 }
@@ -80,6 +91,7 @@ const eventSchema = z.object({
 export const signalGroupSchema = z.int().min(0).max(255);
 
 const intersectionSchema = z.object({
+  revision: lenient,
   status: conditionSchema.default('normal'),
   moy: z.int().optional(),
   timeStamp: z.int().optional(),
@@ -93,10 +105,18 @@ const intersectionSchema = z.object({
     .max(256),
 });
 
-export function readSpat(entry: Entry, receivedAt: number): Spat | Rejection {
+export function readSpat(
+  entry: Entry,
+  { receivedAt, recordedAt = receivedAt }: Arrival,
+): Spat | Rejection {
   const { data, error } = intersectionSchema.safeParse(entry.intersection);
   if (error) return malformed(error);
-  const time = messageTime([data.moy, entry.minuteOfYear], data.timeStamp, receivedAt);
+  const time = messageTime([data.moy, entry.minuteOfYear], data.timeStamp, recordedAt);
+  const playedLaterMs = receivedAt - recordedAt;
+  const endOf = (mark: unknown) => {
+    const end = markTime(mark, time.at);
+    return end === null ? null : end + playedLaterMs;
+  };
 
   const readings = data.states.map(({ signalGroup, 'state-time-speed': events }) => {
     const { eventState, timing } = events?.[0] ?? {};
@@ -106,10 +126,16 @@ export function readSpat(entry: Entry, receivedAt: number): Spat | Rejection {
       phase,
       giveWay,
       preGreen,
-      minEnd: markTime(timing?.minEndTime, time.at),
-      maxEnd: markTime(timing?.maxEndTime, time.at),
-      likelyEnd: markTime(timing?.likelyTime, time.at),
+      minEnd: endOf(timing?.minEndTime),
+      maxEnd: endOf(timing?.maxEndTime),
+      likelyEnd: endOf(timing?.likelyTime),
     };
   });
-  return { ...time, condition: data.status, readings };
+  return {
+    ...time,
+    at: time.at + playedLaterMs,
+    revision: data.revision,
+    condition: data.status,
+    readings,
+  };
 }

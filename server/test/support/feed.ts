@@ -1,0 +1,21 @@
+import { BoardSource } from '../../src/signals/boardSource.ts';
+import { mapMessage } from './messages.ts';
+
+export const T0 = Date.parse('2026-03-10T10:20:00Z');
+
+/** A source that knows crossing c1. Every message goes through JSON, as it does on the wire. */
+export function feedWith(...maps: object[]) {
+  const source = new BoardSource('live');
+  const send = (message: object, receivedAt = T0, retained = false) =>
+    source
+      .take(JSON.parse(JSON.stringify(message)), { receivedAt, retained })
+      .rejections.map(({ rejection }) => rejection.reason);
+  for (const map of maps.length > 0 ? maps : [mapMessage(1)]) send(map);
+  return {
+    source,
+    send,
+    approaches: () => source.crossings.read().items[0]!.approaches,
+    state: (now: number, group = 1) =>
+      source.signals(['c1'], now).items.find(({ signalGroup }) => signalGroup === group),
+  };
+}
