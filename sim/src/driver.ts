@@ -1,6 +1,14 @@
-import { kmhToMs, REACTION_SECONDS, unitsToKmh, type Advice, type Units } from '@tla/core';
+import {
+  HANDLING,
+  kmhToMs,
+  REACTION_SECONDS,
+  unitsToKmh,
+  type Advice,
+  type Units,
+} from '@tla/core';
 
 const SLOWING_MS2 = 1.5;
+const SHORT_OF_LINE_M = 1;
 /** Told to stop while barely moving, a driver still rolls up to the line at this speed. */
 const ROLLING_MS = kmhToMs(15);
 
@@ -11,13 +19,15 @@ export interface Glance {
   advice: Advice | null;
   units: Units;
   speedMs: number;
+  /** To the next stop line. With it, a driver told to stop brakes even while the lamp is green. */
+  lineM?: number;
 }
 
 /**
  * A driver who obeys advice a second late and slows at 1.5 m/s². Told to stop, they hold their
  * speed. Call it at every step with the step's length: it gives the highest speed that they will
  * drive at by the step's end, Infinity when advice does not hold them back. The limit, gathering
- * speed and braking at the line (`speedToStopIn`) are the caller's, as they are without advice.
+ * speed and stopping for the lamp (`brakeForLine`) are the caller's, as they are without advice.
  */
 export function followAdvice() {
   const unheeded: Glance[] = [];
@@ -37,10 +47,24 @@ export function followAdvice() {
     while (unheeded[0] && glance.at - unheeded[0].at >= REACTION_SECONDS * 1000) {
       heed(unheeded.shift()!, glance.speedMs);
     }
-    return Math.max(wantedMs, glance.speedMs - SLOWING_MS2 * stepSeconds);
+    const { speedMs, lineM = Infinity } = glance;
+    const advisedMs = Math.max(wantedMs, speedMs - SLOWING_MS2 * stepSeconds);
+    return holding ? Math.min(advisedMs, brakeForLine(speedMs, lineM, stepSeconds)) : advisedMs;
   };
 }
 
 /** The speed from which that driver's even braking ends in a standstill after `distanceM`. */
 export const speedToStopIn = (distanceM: number) =>
   Math.sqrt(2 * SLOWING_MS2 * Math.max(0, distanceM));
+
+/**
+ * The highest speed, one step on, of a driver who means to stop at the line. They brake at
+ * 1.5 m/s² where there is room and harder where there is not. Infinity when it is too late.
+ */
+export function brakeForLine(speedMs: number, lineM: number, stepSeconds: number) {
+  if (speedMs ** 2 > 2 * HANDLING.car.brakingMs2 * lineM) return Infinity;
+  const roomM = lineM - SHORT_OF_LINE_M;
+  if (roomM <= 0) return 0;
+  const evenlyMs = speedMs - (speedMs ** 2 / (2 * roomM)) * stepSeconds;
+  return Math.max(speedToStopIn(roomM - speedMs * stepSeconds), evenlyMs);
+}

@@ -1,4 +1,10 @@
-import { HANDLING, kmhToMs, REACTION_SECONDS, stoppingDistanceM } from '../model/driver.ts';
+import {
+  HANDLING,
+  kmhToMs,
+  MOVING_MS,
+  REACTION_SECONDS,
+  stoppingDistanceM,
+} from '../model/driver.ts';
 import type { Arrow, Decision, Situation } from './decision.ts';
 import { bandBetween, DUST } from './figures.ts';
 import {
@@ -10,9 +16,11 @@ import {
   slowestMs,
   type Green,
 } from './greens.ts';
+import { plan } from './plan.ts';
 
-const STANDING_MS = kmhToMs(5);
 const CRAWLING_MS = kmhToMs(10);
+/** A green once given up is taken back only with this much to spare, or the words would flicker. */
+const SECOND_THOUGHTS_SECONDS = 1;
 
 const arrowOnly = (arrow: Arrow | null): Decision => ({ arrow, advice: null, band: null });
 
@@ -27,18 +35,18 @@ const bandFor = (green: Green, { light, speedMs, vehicle, units }: Situation) =>
 
 /** The arrow, the words and the speed band for the next light. */
 export function decide(situation: Situation): Decision {
-  const { phase } = situation.light.outlook;
+  const { phase, plannable } = situation.light.outlook;
   if (phase === 'unknown') return arrowOnly(null);
-  if (situation.speedMs < STANDING_MS - DUST) return arrowOnly(phase);
+  if (situation.speedMs < MOVING_MS - DUST) return arrowOnly(phase);
 
   const decision = makeThisGreen(situation) ?? clearOnAmber(situation) ?? awaitGreen(situation);
   if (situation.speedMs < CRAWLING_MS - DUST) return arrowOnly(decision.arrow);
-  return decision;
+  return plannable ? plan(decision, situation) : decision;
 }
 
 function makeThisGreen(situation: Situation): Decision | null {
   const { light, speedMs } = situation;
-  const green = currentGreen(light.outlook);
+  const green = currentGreen(light.outlook, wasGivenUp(situation) ? SECOND_THOUGHTS_SECONDS : 0);
   if (!green) return null;
 
   const passes = !arrivesLate(green, light, speedMs);
@@ -46,6 +54,11 @@ function makeThisGreen(situation: Situation): Decision | null {
   if (!band) return passes ? arrowOnly('green') : null;
   if (!passes && !mayUrgeOn(situation)) return null;
   return { arrow: passes ? 'green' : 'amber', advice: { kind: 'atLeast', speed: band.from }, band };
+}
+
+function wasGivenUp({ light, previous }: Situation) {
+  if (!light.outlook.plannable || !previous?.advice) return false;
+  return previous.arrow === 'amber' && previous.advice.kind !== 'atLeast';
 }
 
 /** A bus is urged on only while, should it not speed up, there is still room to stop gently. */

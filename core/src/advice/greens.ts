@@ -12,9 +12,9 @@ export interface Green {
   closesIn: number;
 }
 
-export function currentGreen({ phase, secondsLeft }: Outlook): Green | null {
+export function currentGreen({ phase, secondsLeft }: Outlook, spareSeconds = 0): Green | null {
   if (phase !== 'green' || secondsLeft === null) return null;
-  return { opensIn: 0, closesIn: secondsLeft - CLOSING_SECONDS };
+  return { opensIn: 0, closesIn: secondsLeft - CLOSING_SECONDS - spareSeconds };
 }
 
 export function nextGreen({ secondsToGreen, greenSeconds, marginSeconds }: Outlook): Green | null {

@@ -1,0 +1,90 @@
+import { kmhToMs, type Units } from '../model/driver.ts';
+import type { Decision, LightAhead, Situation, SpeedBand } from './decision.ts';
+import { figureAbove, figureBelow, figureToMs, STEP } from './figures.ts';
+import { arrivesLate, currentGreen, nextGreen, type Green } from './greens.ts';
+
+/** A lane that gains a car every 20 s, each taking 2 s to leave. The traffic itself is not known. */
+const QUEUE_SECONDS_PER_SECOND = 0.1;
+const LONGEST_QUEUE_SECONDS = 6;
+/** Slowing by choice leaves this much more of the green to spare, for the cars behind too. */
+const SPARE_SECONDS = 4;
+/** Just above the slowest advice, so that GPS error does not turn it into "Stop". */
+const SLOW_LEG_MS = kmhToMs(16);
+
+/** Until the next green has started and the cars that got there first have moved off. */
+function secondsUntilClear({ distanceM, limitKmh, outlook }: LightAhead) {
+  const green = nextGreen(outlook);
+  if (!green) return 0;
+  const heldSeconds = outlook.phase === 'green' ? -(outlook.secondsLeft ?? 0) : outlook.heldSeconds;
+  const gatheringSeconds = Math.max(0, heldSeconds + distanceM / kmhToMs(limitKmh));
+  return (
+    green.opensIn + Math.min(LONGEST_QUEUE_SECONDS, gatheringSeconds * QUEUE_SECONDS_PER_SECOND)
+  );
+}
+
+const paceMs = (distanceM: number, seconds: number) =>
+  seconds > 0 ? distanceM / seconds : Infinity;
+
+/** The part of the following light's wait that the road between is too short to use up. */
+function paceForFollowingMs({ light, following }: Situation) {
+  if (!following) return Infinity;
+  const green = currentGreen(following.outlook);
+  if (green && !arrivesLate(green, following, Infinity)) return Infinity;
+  const legSeconds = (following.distanceM - light.distanceM) / SLOW_LEG_MS;
+  return paceMs(light.distanceM, secondsUntilClear(following) - legSeconds);
+}
+
+/** The figure on show stays until the speed is half a step outside what it stands for. */
+function steadyFigureBelow(speedMs: number, shown: number | null, units: Units) {
+  const holds =
+    shown !== null &&
+    speedMs > figureToMs(shown - STEP / 2, units) &&
+    speedMs < figureToMs(shown + STEP * 1.5, units);
+  return holds ? shown : figureBelow(speedMs, units);
+}
+
+/** The highest figure in the band that also misses the queue and suits the following light. */
+function ceiling(band: SpeedBand, green: Green, waiting: boolean, situation: Situation) {
+  const { light, units, previous } = situation;
+  const withSpareMs = paceMs(light.distanceM, green.closesIn - SPARE_SECONDS);
+  const lowest = Math.max(band.from, figureAbove(withSpareMs, units));
+
+  const queueMs = waiting ? paceMs(light.distanceM, secondsUntilClear(light)) : Infinity;
+  const followingMs = paceForFollowingMs(situation);
+  const savesAStop = figureAbove(followingMs, units) >= lowest;
+  const wantedMs = savesAStop ? Math.min(queueMs, followingMs) : queueMs;
+
+  const shown = previous?.advice?.kind === 'atMost' ? previous.advice.speed : null;
+  return Math.min(band.to, Math.max(lowest, steadyFigureBelow(wantedMs, shown, units)));
+}
+
+function holdFloor(decision: Decision, band: SpeedBand, situation: Situation): Decision {
+  const { speedMs, units, previous } = situation;
+  const from = band.from + STEP;
+  const shown = previous?.advice?.kind === 'atLeast' && previous.advice.speed === from;
+  if (!shown || from > band.to || speedMs <= figureToMs(band.from, units)) return decision;
+  return { ...decision, advice: { kind: 'atLeast', speed: from }, band: { ...band, from } };
+}
+
+/**
+ * Allows for the queue and the following light, and holds a figure steady.
+ * It only ever narrows the band, so planned advice is never less careful than plain advice.
+ */
+export function plan(decision: Decision, situation: Situation): Decision {
+  const { arrow, advice, band } = decision;
+  const { light, speedMs, units } = situation;
+  const waiting = advice?.kind === 'atMost';
+  const green = waiting ? nextGreen(light.outlook) : currentGreen(light.outlook);
+  if (!band || !green) return decision;
+
+  const mustSpeedUp = !waiting && arrow !== 'green';
+  const to = mustSpeedUp ? band.to : ceiling(band, green, waiting, situation);
+  if (to === band.to) return waiting ? decision : holdFloor(decision, band, situation);
+
+  const mustSlow = arrow === 'green' && speedMs >= figureToMs(to + STEP, units);
+  return {
+    arrow: mustSlow ? 'amber' : arrow,
+    advice: { kind: 'atMost', speed: to },
+    band: { ...band, to },
+  };
+}

@@ -1,0 +1,44 @@
+import { decide } from '../../src/advice/decide.ts';
+import type { LightAhead, Situation } from '../../src/advice/decision.ts';
+import { kmhToMs } from '../../src/model/driver.ts';
+import type { Phase } from '../../src/model/signal.ts';
+import { NO_SIGNAL } from '../../src/signals/ageing.ts';
+import type { Outlook } from '../../src/signals/outlook.ts';
+
+/** A sure light. As in the feed, `secondsToGreen` or `greenSeconds` lets advice plan. */
+export function light(
+  phase: Phase,
+  secondsLeft: number,
+  distanceM: number,
+  { limitKmh = 50, ...fields }: Partial<Outlook> & { limitKmh?: number } = {},
+): LightAhead {
+  const outlook = {
+    ...NO_SIGNAL,
+    gap: null,
+    phase,
+    secondsLeft,
+    secondsToGreen: phase === 'red' ? secondsLeft : null,
+    plannable: fields.secondsToGreen != null || fields.greenSeconds != null,
+    ...fields,
+  };
+  return { distanceM, limitKmh, outlook };
+}
+
+export const decideAt = (kmh: number, ahead: LightAhead, more: Partial<Situation> = {}) =>
+  decide({
+    light: ahead,
+    following: null,
+    speedMs: kmhToMs(kmh),
+    vehicle: 'car',
+    units: 'kmh',
+    previous: null,
+    ...more,
+  });
+
+/** A decision as the card reads, such as "red ≤ 35". */
+export function said(...situation: Parameters<typeof decideAt>) {
+  const { arrow, advice } = decideAt(...situation);
+  if (!advice) return `${arrow}`;
+  if (!('speed' in advice)) return `${arrow} ${advice.kind}`;
+  return `${arrow} ${advice.kind === 'atMost' ? '≤' : '≥'} ${advice.speed}`;
+}
