@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, rounded, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useStorageHealth, useStorageTrouble } from '@/lib/storage/database';
 import { saveChanges } from '@/lib/storage/records';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TextButton } from './TextButton';
 
 interface Props {
   icon: IconName;
@@ -18,13 +18,7 @@ export function Banner({ icon, words, action }: Props) {
     <View role="alert" style={styles.banner}>
       <Icon name={icon} color={colors.stale} />
       <Text style={styles.words}>{words}</Text>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="title" color={colors.accent}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {action && <TextButton {...action} />}
     </View>
   );
 }
@@ -50,11 +44,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.between,
-    paddingHorizontal: spacing.edge,
+    paddingLeft: spacing.edge,
+    paddingRight: spacing.hair,
     backgroundColor: colors.inset,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.hairline,
   },
   words: { flex: 1, paddingVertical: spacing.between },
-  action: { ...rounded('tile'), alignItems: 'center', justifyContent: 'center' },
 });

@@ -98,13 +98,7 @@ export function FeedCards({ cards }: { cards: FeedCard[] }) {
 }
 
 const styles = StyleSheet.create({
-  pills: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    justifyContent: 'flex-end',
-    gap: spacing.hair,
-  },
+  pills: { alignItems: 'flex-end', gap: spacing.hair },
   note: { paddingHorizontal: spacing.edge, paddingBottom: spacing.between },
   cardEnd: { paddingBottom: spacing.between },
 });

@@ -49,12 +49,12 @@ test('a demo drive is marked, and clearing all trips asks first', async () => {
   expect(screen.getAllByText('Demo')).toHaveLength(1);
   expect(screen.getByText('22 min · 4.6 mi')).toBeOnTheScreen();
 
-  await press('Clear all trips');
+  await press('Clear all');
   await answerDialog('Cancel');
   expect(listedTrips()).toHaveLength(2);
 
-  await press('Clear all trips');
-  await answerDialog('Clear all trips');
+  await press('Clear all');
+  await answerDialog('Clear all');
   killApp();
   await launchAt('/trips', null);
   expect(screen.getByText(EMPTY)).toBeOnTheScreen();

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { TripCard } from '@/components/trips/TripCard';
 import { showPrompt } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { CardGap, ListPage } from '@/components/ui/Page';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { colors } from '@/constants/theme';
+import { TextButton } from '@/components/ui/TextButton';
 import { useDrive } from '@/lib/drive/driveStore';
 import { useSettings } from '@/lib/stores';
 import { clearTrips, loadMoreTrips, useTrips, type Trip } from '@/lib/stores/trips';
@@ -34,14 +33,7 @@ export default function TripLogScreen() {
       action: { label: t('pages.trips.clear'), run: clearTrips },
     });
   const clearButton = () =>
-    listed.length > 0 && (
-      <IconButton
-        icon="delete-sweep-outline"
-        color={colors.accent}
-        label={t('pages.trips.clear')}
-        onPress={askToClear}
-      />
-    );
+    listed.length > 0 && <TextButton label={t('pages.trips.clear')} onPress={askToClear} />;
   const empty = t(logging ? 'pages.trips.empty' : 'pages.trips.loggingOff');
 
   return (

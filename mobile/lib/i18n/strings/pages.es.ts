@@ -86,7 +86,7 @@ export const pagesEs = {
     redRiskWarnings: 'Avisos de rojo',
     delete: 'Eliminar el trayecto del {{date}}',
     deleteTitle: '¿Eliminar este trayecto?',
-    clear: 'Borrar todos los trayectos',
+    clear: 'Vaciar',
     clearTitle: '¿Vaciar el registro?',
     clearBody: 'Se eliminarán todos los trayectos. No se puede deshacer.',
   },

@@ -90,7 +90,7 @@ export const pages = translated(
       redRiskWarnings: 'Red-risk warnings',
       delete: 'Delete the trip of {{date}}',
       deleteTitle: 'Delete this trip?',
-      clear: 'Clear all trips',
+      clear: 'Clear all',
       clearTitle: 'Clear the trip log?',
       clearBody: 'Every trip is deleted. This cannot be undone.',
     },
