@@ -64,6 +64,18 @@ describe('with background guidance', () => {
     expect(speaker.musicLowered).toBe(false);
   });
 
+  it('guides when the driver leaves just as the service starts', async () => {
+    backend.play(['green', 60]);
+    gps.background = 'granted';
+    const app = await launchLoop();
+    app.changeSettings({ backgroundGuidance: true });
+    app.pulse();
+    await Promise.resolve();
+    await leave();
+    await driveTo(100, 40, 4, sleep);
+    expect(app.shown().arrow).toBe('green');
+  });
+
   it('keeps the alerts fresh on a locked phone', async () => {
     await launchWithBackground();
     await leave();

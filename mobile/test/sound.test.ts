@@ -91,7 +91,7 @@ describe('the voice', () => {
     const app = await launchLoop();
     await driveTo(600, 40, 1);
     app.changeSettings({ muted: true });
-    await wait(0.1);
+    await wait(0.2);
     expect([speaker.said.length, speaker.speaking, speaker.musicLowered]).toEqual([1, null, false]);
   });
 });

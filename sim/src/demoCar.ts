@@ -9,7 +9,6 @@ import {
 import type { Leg } from './demoLegs.ts';
 import { followAdvice, speedToStopIn } from './driver.ts';
 
-const CRUISING_KMH = 50;
 const ACCELERATION_MS2 = 1.5;
 /** The hardest that the driver brakes for an amber. Nearer than that allows, they go through. */
 const FIRM_BRAKING_MS2 = 3;
@@ -61,12 +60,13 @@ function mustStop({ phase, distanceM, advice }: Sight, speedMs: number) {
  */
 export function demoCar(legs: Leg[], signals: readonly SignalState[]) {
   let { legIndex, fromM: metres } = chooseStart(legs, signals);
-  let speedMs = kmhToMs(CRUISING_KMH);
+  const cruisingKmh = () => legs[legIndex]?.lights[0]?.approach.speedLimitKmh ?? 0;
+  let speedMs = kmhToMs(cruisingKmh());
   let obey = followAdvice();
   let warnedAt = Infinity;
 
   function wantedSpeed(sight: Sight, seconds: number) {
-    const limitMs = kmhToMs(sight.limitKmh ?? CRUISING_KMH);
+    const limitMs = kmhToMs(sight.limitKmh ?? cruisingKmh());
     const gentlyMs = speedMs - HANDLING.car.gentleBrakingMs2 * seconds;
     const freeMs = Math.min(speedMs + ACCELERATION_MS2 * seconds, Math.max(limitMs, gentlyMs));
     if (sight.warnings > 0) warnedAt = Math.min(warnedAt, sight.at);
@@ -88,7 +88,7 @@ export function demoCar(legs: Leg[], signals: readonly SignalState[]) {
       const before = speedMs;
       speedMs = Math.max(wantedSpeed(sight, seconds), speedMs - EMERGENCY_BRAKING_MS2 * seconds, 0);
       metres += ((before + speedMs) / 2) * seconds;
-      if (metres > (legs[legIndex]?.lengthM ?? 0)) {
+      if (metres >= (legs[legIndex]?.lengthM ?? 0)) {
         if (legs.length <= 1) return null;
         legIndex = (legIndex + 1) % legs.length;
         metres = 0;

@@ -58,6 +58,7 @@ function ask(pace: Pace) {
     .then(
       () => publish({ backgroundRunning: pace !== 'off' }),
       () => {
+        if (pace !== 'off' && !usePresence.getState().onScreen) noticeGuidanceOff('location');
         asked = { ...asked, pace: 'off' };
         refusedAt = now();
         publish({ backgroundRunning: false });

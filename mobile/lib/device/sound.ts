@@ -5,12 +5,16 @@ import {
   type AudioPlayer,
 } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 import TONE from '@/assets/sounds/warning.wav';
 import { i18n } from '@/lib/i18n';
 import { now } from './clock';
 
 /** A sound that has not reported its end by then has failed. */
 const LONGEST_MS = { tone: 3_000, speech: 15_000 };
+const RELEASE_RETRIES = 10;
+/** Left to itself, iOS closes the session just after a pause, under the tone that follows it. */
+const PLAYER_OPTIONS = { keepAudioSessionActive: true };
 const VOICES: Record<string, string> = { en: 'en-GB', es: 'es-ES' };
 
 interface Sound {
@@ -18,21 +22,27 @@ interface Sound {
   startedAt: number;
 }
 
-let players: Record<Sound['kind'], AudioPlayer> | undefined;
+const players: Partial<Record<Sound['kind'], AudioPlayer>> = {};
 let current: Sound | null = null;
+let releaseRetries = 0;
 
 function cutShort() {
   if (current?.kind === 'speech') Speech.stop().catch(console.warn);
-  if (current) players?.[current.kind].pause();
+  if (current) players[current.kind]?.pause();
   current = null;
+}
+
+/** iOS refuses while a voice is still winding down. */
+function release(retries: number) {
+  releaseRetries = 0;
+  setIsAudioActiveAsync(false).catch(() => (releaseRetries = retries));
 }
 
 /** Ends whatever is sounding, and lets other apps' music come back up. */
 export function hush() {
   if (!current) return;
   cutShort();
-  // iOS refuses while a voice is still winding down; pausing the player has it try again.
-  setIsAudioActiveAsync(false).catch(() => {});
+  release(RELEASE_RETRIES);
 }
 
 export function preloadSounds() {
@@ -41,13 +51,15 @@ export function preloadSounds() {
     shouldPlayInBackground: true,
     interruptionMode: 'duckOthers',
   }).catch(console.warn);
-  const tone = createAudioPlayer(TONE);
-  tone.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
+  players.tone = createAudioPlayer(TONE, PLAYER_OPTIONS);
+  players.tone.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
     if (current?.kind === 'tone' && (didJustFinish || error)) hush();
   });
   // Android's voice does not lower music by itself, so a silent player runs beside it.
-  const speech = Object.assign(createAudioPlayer(TONE), { muted: true, loop: true });
-  players = { tone, speech };
+  if (Platform.OS !== 'android') return;
+  players.speech = createAudioPlayer(TONE, PLAYER_OPTIONS);
+  players.speech.muted = true;
+  players.speech.loop = true;
 }
 
 async function begin(kind: Sound['kind'], speak?: (done: () => void) => void) {
@@ -55,9 +67,9 @@ async function begin(kind: Sound['kind'], speak?: (done: () => void) => void) {
   const sound = (current = { kind, startedAt: now() });
   const done = () => void (current === sound && hush());
   try {
-    await Promise.all([setIsAudioActiveAsync(true), players?.[kind].seekTo(0)]);
+    await Promise.all([setIsAudioActiveAsync(true), players[kind]?.seekTo(0)]);
     if (current !== sound) return;
-    players?.[kind].play();
+    players[kind]?.play();
     speak?.(done);
   } catch (error) {
     console.warn(error);
@@ -80,4 +92,5 @@ export const say = (text: string) =>
 /** Called by the drive loop, since timers stop on a locked phone. */
 export function endHungSound() {
   if (current && now() - current.startedAt > LONGEST_MS[current.kind]) hush();
+  if (!current && releaseRetries > 0) release(releaseRetries - 1);
 }

@@ -26,7 +26,6 @@ const TICK_MS = 100;
 const LONG_ABSENCE_MS = 5 * 60_000;
 
 const watched = new Map<string, Watched>();
-const listeners = new Set<(happening: Happening) => void>();
 
 const isGuiding = () => inSight() || useDrive.getState().backgroundRunning;
 
@@ -95,7 +94,6 @@ function record(happening: Happening) {
   } else if ('crossingId' in happening && !drives.demo && city.backendIsLive()) {
     countUsage(happening);
   }
-  listeners.forEach((listener) => listener(happening));
 }
 
 /** One turn of the loop: by the timer, on a fix, on an answer, or by the car display's beat. */
@@ -150,6 +148,10 @@ async function start() {
     if (opened || (presence.carConnected && !before.carConnected)) onOpened();
     pulse();
   });
+  // The task may come up just after the driver has left, when no timer is running.
+  useDrive.subscribe((drive, before) => {
+    if (drive.backgroundRunning !== before.backgroundRunning) pulse();
+  });
   if (inSight()) onOpened();
   countUsage({ kind: 'appOpened' });
   pulse();
@@ -167,11 +169,6 @@ export const signalView = (approachId: string) => viewSignal(shownDrive().state,
 export function watchCrossings(key: string, ids: Watched | null) {
   if (ids) watched.set(key, ids);
   else watched.delete(key);
-}
-
-export function onHappening(listener: (happening: Happening) => void) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
 }
 
 /** While a car's display is connected, guidance goes on as if the app were on screen. */

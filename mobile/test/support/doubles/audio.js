@@ -1,4 +1,6 @@
 // expo-audio and expo-speech, with the audio focus that decides whether music is lowered.
+const { Platform } = require('react-native');
+
 const TONE_MS = 1_440;
 const SPEECH_MS = 4_000;
 
@@ -19,6 +21,8 @@ const speaker = {
 speaker.reset();
 speaker.endProcess();
 
+const ducking = () => speaker.mode.interruptionMode === 'duckOthers';
+
 class Player {
   listeners = [];
   atEnd = false;
@@ -33,7 +37,7 @@ class Player {
     if (speaker.fault === 'throws') throw new Error('Session activation failed');
     // A finished player stays at its end, and plays nothing until it is wound back.
     if (!speaker.enabled || this.atEnd) return;
-    speaker.musicLowered = speaker.mode.interruptionMode === 'duckOthers';
+    speaker.musicLowered = ducking();
     if (!this.muted) speaker.tones += 1;
     if (this.loop || speaker.fault === 'hangs') return;
     this.timer = setTimeout(() => {
@@ -50,8 +54,11 @@ const expoAudio = {
   createAudioPlayer: () => speaker.players[speaker.players.push(new Player()) - 1],
   setAudioModeAsync: async (mode) => void (speaker.mode = mode),
   async setIsAudioActiveAsync(enabled) {
+    const ios = Platform.OS === 'ios';
+    if (ios && !enabled && speaker.speaking) throw new Error('The session is busy');
     speaker.enabled = enabled;
-    if (!enabled) speaker.musicLowered = false;
+    // iOS lowers music as the session opens, and Android once a player plays.
+    if (ios || !enabled) speaker.musicLowered = enabled && ducking();
   },
 };
 
