@@ -1,5 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { include: ['{core,sim,server,cli}/test/**/*.test.ts'], testTimeout: 60_000 },
+  test: {
+    include: ['{core,sim,server,cli}/test/**/*.test.ts', 'e2e/build/*.test.ts'],
+    testTimeout: 60_000,
+  },
 });

@@ -7,7 +7,7 @@ import type { Crossing } from '../model/city.ts';
 import { viewOf } from '../signals/ageing.ts';
 import type { Pose } from '../tracking/pose.ts';
 import type { Card, Silence } from './guidance.ts';
-import { signalsAt, type ApproachSignal } from './lineSignals.ts';
+import { mostCautiousFirst, signalsAt, type ApproachSignal } from './lineSignals.ts';
 import type { Moment } from './moment.ts';
 import type { DriveState } from './state.ts';
 
@@ -49,8 +49,12 @@ function followingLight(state: DriveState, moment: Moment, { after, distanceM }:
 }
 
 function coveredCard(state: DriveState, moment: Moment, pose: Pose, match: Match): Card {
-  const { own, turns } = signalsAt(state, match.line, moment.at);
+  const signalsOf = (line: StopLine) => signalsAt(state, line, moment.at);
+  const { own, turns } = match.rivals
+    .map(signalsOf)
+    .reduce((a, b) => (mostCautiousFirst(a.own[0], b.own[0]) > 0 ? b : a), signalsOf(match.line));
   const [lead, ...alternatives] = own;
+  const bay = match.bay?.crossing.centralized ? signalsOf(match.bay).own : [];
   const light = lightAhead(moment, match.line, lead, Math.max(0, match.distanceM));
   const silence = silenceOf(lead);
   const { guidance, vehicle, units } = state;
@@ -77,7 +81,7 @@ function coveredCard(state: DriveState, moment: Moment, pose: Pose, match: Match
     phase,
     countdownS,
     countdownStale,
-    turns: [...alternatives, ...turns].map((signal) => ({
+    turns: [...alternatives, ...turns, ...bay].map((signal) => ({
       ...viewOf(signal),
       approachId: signal.approach.id,
       movements: signal.approach.movements ?? [],

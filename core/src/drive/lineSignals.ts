@@ -30,7 +30,7 @@ function allowedSignal(state: DriveState, approachId: string, at: number, realVe
 /** When the driver could be under any of several signals, green leads only if all are green. */
 const CAUTION = { red: 0, amber: 1, unknown: 2, green: 3 };
 
-const mostCautiousFirst = (a: AgedSignal, b: AgedSignal) =>
+export const mostCautiousFirst = (a: AgedSignal, b: AgedSignal) =>
   CAUTION[a.phase] - CAUTION[b.phase] ||
   (a.phase === 'green' ? (a.secondsLeft ?? 0) - (b.secondsLeft ?? 0) : 0);
 
@@ -41,8 +41,12 @@ export function signalsAt(state: DriveState, line: StopLine, at: number): LineSi
     approach,
   }));
   const straight = all.filter(({ approach }) => goesStraight(approach));
-  const own = (straight.length > 0 ? straight : all).sort(mostCautiousFirst);
-  return { own: own as LineSignals['own'], turns: all.filter((signal) => !own.includes(signal)) };
+  // A second head for the same movement, such as a filter arrow, is dark most of the time.
+  const lit = straight.filter(({ gap }) => gap !== 'noData');
+  const own = [...([lit, straight].find((signals) => signals.length > 0) ?? all)];
+  own.sort(mostCautiousFirst);
+  const turns = straight.length > 0 ? all.filter((signal) => !straight.includes(signal)) : [];
+  return { own: own as LineSignals['own'], turns };
 }
 
 /** For markers and the detail sheet. Demo signals may be browsed, but not from a real drive. */
@@ -55,7 +59,7 @@ export function viewSignal(
   const underWay =
     session.state === 'driving' ||
     session.state === 'paused' ||
-    (track?.measuredMs ?? 0) > MOVING_MS;
+    (track?.pace?.measuredMs ?? 0) > MOVING_MS;
   const observedAt = state.signals.get(approachId)?.observedAt;
   return {
     ...viewOf(allowedSignal(state, approachId, at, underWay && !track?.simulated)),

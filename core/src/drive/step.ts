@@ -22,7 +22,7 @@ function takeCity(state: DriveState, city: EventOf<'city'>): DriveState {
 function takeFix(state: DriveState, fix: EventOf<'fix'>): DriveState {
   const otherVehicle = state.track && state.track.simulated !== (fix.simulated ?? false);
   const base = otherVehicle ? { ...state, ...NEW_JOURNEY } : state;
-  const track = addFix(base.track, fix);
+  const track = addFix(base.track, fix, base.inertia);
   const change = base.track && track && speedChange(base.track, track);
   return { ...base, track, inertia: change ? checkAgainstGps(base.inertia, change) : base.inertia };
 }

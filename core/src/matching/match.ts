@@ -2,12 +2,16 @@ import { MOVING_MS } from '../model/driver.ts';
 import type { Pose } from '../tracking/pose.ts';
 import { REACH_M } from './corridor.ts';
 import { leadsOver, lineAfter, linesAhead, sight, type Sighting } from './roadAhead.ts';
-import type { Lights, StopLine } from './stopLines.ts';
+import { goesStraight, type Lights, type StopLine } from './stopLines.ts';
 
 /** The stop line that the vehicle is driving up to. */
 export interface Match extends Sighting {
   /** The line after it, measured from this one. */
   after: Sighting | null;
+  /** Other branches into the same crossing, which the position cannot yet tell from this one. */
+  rivals: StopLine[];
+  /** A signalled turn off the road, before this line. */
+  bay: StopLine | null;
 }
 
 export interface Matching {
@@ -27,6 +31,7 @@ const UNSURE_HEADING_OFFSET_M = 5;
 /** Turning off this close to the line is going through the crossing. */
 const AT_THE_LINE_M = 15;
 const JUST_BEHIND_M = 15;
+const RIVAL = { offsetM: 4, distanceM: 25 };
 
 /** The slower the vehicle, the more a position past the line may be only GPS error. */
 function clearlyPast(distanceM: number, speedMs: number) {
@@ -34,15 +39,32 @@ function clearlyPast(distanceM: number, speedMs: number) {
   return distanceM < (speedMs > MOVING_MS ? -9 : -20);
 }
 
+/** Only its turns are signalled, and the map shows the road going on past it. */
+const isTurnBay = (line: StopLine, farther: StopLine) =>
+  !line.approaches.some(goesStraight) && leadsOver(farther, line) === 'mapped';
+
 /** Of lines on one road the nearest comes first; of rival roads, the one the vehicle is on. */
 function choose(sightings: Sighting[], held: Sighting | null) {
   const misfitM = (seen: Sighting) => seen.offsetM - (seen === held ? STICKINESS_M : 0);
   let best: Sighting | null = null;
   for (const seen of sightings) {
-    if (!best) best = seen;
-    else if (misfitM(seen) < misfitM(best) - 1 && !leadsOver(seen.line, best.line)) best = seen;
+    const fitsBetter =
+      best && misfitM(seen) < misfitM(best) - 1 && !leadsOver(seen.line, best.line);
+    if (!best || fitsBetter || isTurnBay(best.line, seen.line)) best = seen;
   }
   return best;
+}
+
+function surroundings(next: Sighting, sightings: Sighting[]) {
+  const others = sightings.filter((seen) => seen !== next);
+  const isRival = ({ line, offsetM, distanceM }: Sighting) =>
+    line.crossing === next.line.crossing &&
+    offsetM < next.offsetM + RIVAL.offsetM &&
+    Math.abs(distanceM - next.distanceM) < RIVAL.distanceM;
+  return {
+    rivals: others.filter(isRival).map(({ line }) => line),
+    bay: others.find(({ line }) => isTurnBay(line, next.line))?.line ?? null,
+  };
 }
 
 export function updateMatching(
@@ -70,8 +92,7 @@ export function updateMatching(
   if (held) sightings.push(held);
   sightings.sort((a, b) => a.distanceM - b.distanceM);
 
-  const waiting = held && (pose.speedMs <= MOVING_MS || held.distanceM < AT_THE_LINE_M);
-  const next = waiting ? held : choose(sightings, held);
+  const next = held && held.distanceM < AT_THE_LINE_M ? held : choose(sightings, held);
   const after = next && (match && next === held ? match.after : lineAfter(lights, next.line));
-  return { match: next && { ...next, after }, behind, passed };
+  return { match: next && { ...next, ...surroundings(next, sightings), after }, behind, passed };
 }

@@ -11,6 +11,7 @@ export const HEADING_TOLERANCE_DEG = 30;
 const ANY_HEADING = 180;
 /** A stop line this close to another's path stands on the same road. */
 const SAME_ROAD_M = 9;
+const SAME_GUESSED_ROAD_M = 15;
 
 export function sight(line: StopLine, place: Place, headingDeg: number, toleranceDeg: number) {
   let best: Sighting | null = null;
@@ -31,12 +32,13 @@ export function linesAhead(lights: Lights, place: Place, headingDeg: number): Si
   return sightings.sort((a, b) => a.distanceM - b.distanceM);
 }
 
-/** Whether the road to `farther` runs over `nearer`. */
+/** Whether the road to `farther` runs over `nearer`: on the map, by its straight extension, or not. */
 export function leadsOver(farther: StopLine, nearer: StopLine) {
   const seen = sight(farther, nearer, nearer.bearingDeg, 2 * HEADING_TOLERANCE_DEG);
-  if (!seen || seen.distanceM <= 0) return false;
-  const guessed = farther.corridors.every((corridor) => seen.distanceM > corridor.mappedM);
-  return guessed || seen.offsetM <= SAME_ROAD_M;
+  if (!seen || seen.distanceM <= 0) return null;
+  const mapped = farther.corridors.some((corridor) => seen.distanceM <= corridor.mappedM);
+  if (mapped) return seen.offsetM <= SAME_ROAD_M ? 'mapped' : null;
+  return seen.offsetM <= SAME_GUESSED_ROAD_M ? 'guessed' : null;
 }
 
 /** The next stop line for a vehicle that carries straight on, unless the road forks. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 const id = z.string().min(1);
 const lat = z.number().min(-90).max(90);
 const lon = z.number().min(-180).max(180);
-const limitKmh = z.number().positive();
+const limitKmh = z.number().min(1).max(600);
 const latLon = z.tuple([lat, lon]);
 
 export const instantSchema = z.iso.datetime({ offset: true });
@@ -13,7 +13,7 @@ export const movementSchema = z.enum(['straight', 'left', 'right', 'uTurn']);
 export const approachSchema = z.object({
   id,
   crossingId: id,
-  bearingDeg: z.number(),
+  bearingDeg: z.number().min(-360).max(360),
   stopLineLat: lat,
   stopLineLon: lon,
   speedLimitKmh: limitKmh,

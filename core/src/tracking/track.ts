@@ -1,7 +1,7 @@
 import type { EventOf } from '../drive/events.ts';
 import { bearingDeg, distanceM, movePlace, turnDeg, type Place } from '../geo/plane.ts';
 import { MOVING_MS } from '../model/driver.ts';
-import type { SpeedChange } from './inertia.ts';
+import { feltMs2, type Inertia, type SpeedChange } from './inertia.ts';
 import { updatePace, type Pace } from './pace.ts';
 
 interface Footprint extends Place {
@@ -13,7 +13,6 @@ export interface Track extends Footprint {
   receivedAt: number;
   accuracyM: number;
   simulated: boolean;
-  measuredMs: number | null;
   pace: Pace | null;
   /** The last heading seen in motion. */
   headingDeg: number | null;
@@ -53,7 +52,7 @@ function settle(previous: Place, place: Place): Place {
   return movePlace(previous, bearingDeg(previous, place), metres * WANDER_SHARE);
 }
 
-export function addFix(track: Track | null, fix: EventOf<'fix'>): Track | null {
+export function addFix(track: Track | null, fix: EventOf<'fix'>, inertia: Inertia): Track | null {
   const takenAt = Math.min(fix.takenAt ?? fix.at, fix.at);
   if (!Number.isFinite(fix.lat + fix.lon + takenAt)) return track;
   if (track && takenAt < track.takenAt) return track;
@@ -68,13 +67,18 @@ export function addFix(track: Track | null, fix: EventOf<'fix'>): Track | null {
   const measuredMs = known(fix.speedMs, FASTEST_MS) ?? derived.speedMs;
   const heading = known(fix.headingDeg, 360) ?? derived.headingDeg;
   const seconds = track ? (takenAt - track.takenAt) / 1000 : 0;
-  const pace = measuredMs === null ? null : updatePace(track?.pace ?? null, measuredMs, seconds);
+  const felt = track && feltMs2(inertia, track.takenAt, takenAt);
+  const pace =
+    measuredMs === null ? null : updatePace(track?.pace ?? null, measuredMs, seconds, felt);
 
   const moving = measuredMs !== null && measuredMs > MOVING_MS;
   const stillStanding = Math.max(pace?.speedMs ?? 1, track?.pace?.speedMs ?? 1) < STANDING_MS;
   const place = track && stillStanding ? settle(track, footprint) : footprint;
   const takesHeading = heading !== null && (moving || !track?.headingSure);
-  const drivenM = track && moving && accurate ? distanceM(track.trail[0] ?? track, place) : 0;
+  const from = track?.trail[0];
+  const stepM = from && moving && accurate ? distanceM(from, place) : 0;
+  // A jump that no vehicle could make is a glitch, not distance driven.
+  const drivenM = from && stepM <= (FASTEST_MS * (takenAt - from.takenAt)) / 1000 ? stepM : 0;
 
   return {
     lat: place.lat,
@@ -83,7 +87,6 @@ export function addFix(track: Track | null, fix: EventOf<'fix'>): Track | null {
     receivedAt: fix.at,
     accuracyM,
     simulated: fix.simulated ?? false,
-    measuredMs,
     pace,
     headingDeg: takesHeading ? heading : (track?.headingDeg ?? null),
     headingSure: (moving && heading !== null) || (track?.headingSure ?? false),
@@ -94,11 +97,11 @@ export function addFix(track: Track | null, fix: EventOf<'fix'>): Track | null {
 
 export function speedChange(before: Track, after: Track): SpeedChange | null {
   const seconds = (after.takenAt - before.takenAt) / 1000;
-  if (before.measuredMs === null || after.measuredMs === null || seconds <= 0) return null;
+  if (!before.pace || !after.pace || seconds <= 0) return null;
   return {
     from: before.takenAt,
     to: after.takenAt,
-    ms2: (after.measuredMs - before.measuredMs) / seconds,
+    ms2: (after.pace.measuredMs - before.pace.measuredMs) / seconds,
     turning: Math.abs(turnDeg(before.headingDeg ?? 0, after.headingDeg ?? 0)) > TURNING_DEG,
   };
 }

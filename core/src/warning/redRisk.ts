@@ -8,9 +8,11 @@ const SLOWEST_WARNED_MS = kmhToMs(15);
 /** Slower than this, a driver may be taking a turn that is open. */
 const FASTEST_TURN_MS = kmhToMs(25);
 /** Less than this is coasting, or noise. */
-const CLEAR_BRAKING_MS2 = 0.45;
+const CLEAR_BRAKING_MS2 = 0.37;
 /** Measured braking lags the real thing, so a part of what the stop needs is enough. */
-const ENOUGH_BRAKING_SHARE = 0.4;
+const ENOUGH_BRAKING_SHARE = 0.3;
+/** An emergency stop, as a multiple of the braking that the warning counts on. */
+const EMERGENCY = 1.5;
 
 export interface LineAhead {
   distanceM: number;
@@ -35,13 +37,21 @@ function isStopping({ speedMs, brakingMs2 }: Pose, distanceM: number) {
   return brakingMs2 >= Math.max(CLEAR_BRAKING_MS2, neededMs2 * ENOUGH_BRAKING_SHARE);
 }
 
+/** A hint of braking puts the warning off, at most to the last point for an emergency stop. */
+function triggerM({ speedMs, brakingHint }: Pose, vehicle: Vehicle) {
+  const { brakingMs2 } = HANDLING[vehicle];
+  const usualM = stoppingDistanceM(speedMs, brakingMs2) + SAFETY_MARGIN_M;
+  const lastChanceM = stoppingDistanceM(speedMs, brakingMs2 * EMERGENCY);
+  return usualM + (lastChanceM - usualM) * brakingHint;
+}
+
 /** `stepSeconds` is the wait for the next check: a trigger crossed before then fires now. */
 export function risksRed(line: LineAhead, pose: Pose, vehicle: Vehicle, stepSeconds: number) {
   const { distanceM, own, turns } = line;
   const { speedMs } = pose;
   if (speedMs < SLOWEST_WARNED_MS || distanceM <= 0) return false;
-  const reachM = stoppingDistanceM(speedMs, HANDLING[vehicle].brakingMs2) + speedMs * stepSeconds;
-  if (reachM < distanceM - SAFETY_MARGIN_M || isStopping(pose, distanceM)) return false;
+  if (distanceM - speedMs * stepSeconds > triggerM(pose, vehicle)) return false;
+  if (isStopping(pose, distanceM)) return false;
 
   const seconds = distanceM / speedMs;
   const isRed = (signal: AgedSignal) => redOnArrival(signal, seconds);

@@ -1,0 +1,138 @@
+import { liveAnswer } from '@tla/sim/stand-in';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { zoneIsActive } from '../src/index.ts';
+import { beforeLine, EPOCH, Road } from './road.ts';
+
+const zone = (more = {}, from = 280, to = -20): any => ({
+  id: 'z1',
+  kind: 'school',
+  limitKmh: 30,
+  activeHours: null,
+  polygon: [
+    beforeLine(from, -50),
+    beforeLine(from, 50),
+    beforeLine(to, 50),
+    beforeLine(to, -50),
+  ].map(({ lat, lon }) => [lat, lon]),
+  ...more,
+});
+const iso = (ms) => new Date(ms).toISOString();
+const alert = (id, metres, more = {}) => ({
+  id,
+  kind: 'accident',
+  ...beforeLine(metres),
+  street: 'Gran Vía',
+  description: '',
+  severity: 'high',
+  startsAt: iso(EPOCH - 1000),
+  endsAt: null,
+  ...more,
+});
+const tell = (road, alerts, origin = 'live') =>
+  road.send({ type: 'alerts', answer: { ...liveAnswer(alerts, road.now), origin } });
+const spoken = (road) =>
+  road.happenings.filter(({ kind }) => kind === 'speakAlert').map((each) => each.alert.id);
+
+describe('zones', () => {
+  afterEach(() => void vi.unstubAllEnvs());
+
+  test('check 7: the banner shows on entry and again every two minutes', () => {
+    const road = new Road({ zones: [zone({ activeHours: 'Mo-Fr 08:30-09:30' })] }).play([
+      ['red', 900],
+    ]);
+    road.place(300, 36).run(3).place(270, 0).run(250);
+    const starts = road.ticks.filter((tick, index) => tick.notice && !road.ticks[index - 1].notice);
+    expect(starts.map((tick) => Math.round(tick.at / 1000))).toEqual([2, 122, 242]);
+    expect(starts[0].notice).toMatchObject({ kind: 'zone', zone: { limitKmh: 30 } });
+  });
+
+  test.each([
+    ['Mo-Fr 08:30-09:30', 30],
+    ['Mo-Fr 14:00-15:00', 50],
+  ])('A7: with hours "%s" the advice is capped at %i', (activeHours, speed) => {
+    const road = new Road({ zones: [zone({ activeHours })] }).signal('red', 5).fix(250, 25);
+    expect(road.tick().advice).toEqual({ kind: 'atMost', speed });
+  });
+
+  test('a zone round the stop line caps the advice before it is entered', () => {
+    const road = new Road({ zones: [zone({}, 60)] }).signal('red', 5).fix(250, 25);
+    expect(road.tick()).toMatchObject({ advice: { speed: 30 }, notice: null });
+  });
+
+  test('a demo zone does not apply to a real car', () => {
+    const drive = (simulated) =>
+      new Road({ zones: [zone()], zonesOrigin: 'simulated' }).fix(250, 25, { simulated }).tick();
+    expect(drive(false)).toMatchObject({ limitKmh: 50, notice: null });
+    expect(drive(true)).toMatchObject({ limitKmh: 30, notice: { kind: 'zone' } });
+  });
+
+  describe.each(['Europe/Madrid', 'Europe/London', 'America/Los_Angeles', 'Asia/Tokyo'])(
+    'N4: on a phone set to %s',
+    (deviceZone) => {
+      test.each([
+        ['Mo-Fr 08:30-09:30', '2027-01-13T07:30:00Z', true],
+        ['Mo-Fr 08:30-09:30', '2027-01-13T08:30:00Z', false],
+        ['Mo-Fr 08:30-09:30', '2027-01-16T08:00:00Z', false],
+        ['Su 08:00-09:00', '2027-03-28T06:30:00Z', true],
+        ['Su 08:00-09:00', '2027-03-28T07:30:00Z', false],
+        ['Su 01:00-02:00', '2027-03-28T00:30:00Z', true],
+        ['Su 08:00-09:00', '2027-10-31T06:30:00Z', false],
+        ['Su 08:00-09:00', '2027-10-31T07:30:00Z', true],
+        ['Sep-Jun Mo-Fr 08:00-10:00', '2027-07-14T07:00:00Z', false],
+        ['Mo-Fr 08:00-10:00; PH off', '2027-01-06T08:00:00Z', false],
+        ['Mo-Fr 08:00-10:00; PH off', '2027-01-07T08:00:00Z', true],
+        ['cuando hay clase', '2027-01-16T03:00:00Z', true],
+      ])('"%s" at %s is %s', (activeHours, time, active) => {
+        vi.stubEnv('TZ', deviceZone);
+        expect(zoneIsActive(zone({ activeHours }), Date.parse(time), 'Europe/Madrid')).toBe(active);
+      });
+    },
+  );
+});
+
+describe('alerts', () => {
+  test('those within 2 km ahead, current and of a chosen kind are listed nearest first', () => {
+    const road = tell(new Road(), [
+      alert('far', 100),
+      alert('near', 1500),
+      alert('beyond', -100),
+      alert('behind', 2100),
+      alert('aside', 0, beforeLine(1900, 800)),
+      alert('ended', 1000, { endsAt: iso(EPOCH) }),
+      alert('planned', 1000, { startsAt: iso(EPOCH + 60_000) }),
+      alert('unwanted', 1000, { kind: 'jam' }),
+    ]);
+    road.send({ type: 'settings', alertKinds: ['accident'] }).fix(2000, 40);
+    expect(road.tick().alertsAhead.map((each) => each.alert.id)).toEqual(['near', 'far']);
+  });
+
+  test('N5: only severe alerts ahead are spoken, once each', () => {
+    const alerts = [
+      alert('a', 500),
+      alert('b', 600),
+      alert('mild', 700, { severity: 'med' }),
+      alert('behind', 2100),
+    ];
+    const road = tell(new Road(), alerts).place(2000, 30).run(100);
+    expect(spoken(tell(road, structuredClone(alerts)).run(120))).toEqual(['b', 'a']);
+  });
+
+  test('a demo alert never reaches a real car', () => {
+    expect(
+      tell(new Road(), [alert('a', 500)], 'simulated')
+        .fix(900, 40)
+        .tick().notice,
+    ).toBeNull();
+  });
+
+  test('N6: the warning comes first, then the zone, then the alert', () => {
+    const road = tell(new Road({ zones: [zone({}, 280, -900)] }), [alert('a', -800)]).play([
+      ['red', 60],
+    ]);
+    road.place(30, 50).run(2);
+    expect(spoken(road)).toEqual([]);
+    const kinds = road.run(10).ticks.map((tick) => tick.notice.kind);
+    expect([...new Set(kinds)]).toEqual(['warning', 'zone', 'alert']);
+    expect(spoken(road)).toEqual(['a']);
+  });
+});

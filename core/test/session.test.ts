@@ -1,0 +1,76 @@
+import { expect, test } from 'vitest';
+import { Road } from './road.ts';
+
+const slowly = { tickMs: 1000 };
+
+test('the session follows speed: locating, driving after 3 s, paused after 60 s, driving again', () => {
+  const road = new Road();
+  expect(road.guidance.session).toBe('idle');
+  expect(road.place(9000, 5).run(10).guidance.session).toBe('locating');
+  expect(road.place(9000, 30).run(3).guidance.session).toBe('locating');
+  expect(road.run(0.1).guidance.session).toBe('driving');
+  expect(road.run(0.9).place(9000, 3).run(90, slowly).guidance.session).toBe('driving');
+  expect(road.place(9000, 0).run(60, slowly).guidance.session).toBe('driving');
+  expect(road.run(1).guidance.session).toBe('paused');
+  expect(road.place(9000, 6).run(1).guidance.session).toBe('driving');
+});
+
+test('one noisy fix does not restart the wait for a pause', () => {
+  const road = new Road().place(9000, 30).run(5).place(9000, 0).run(30);
+  expect(road.place(9000, 3).run(1).place(9000, 0).run(31).guidance.session).toBe('paused');
+});
+
+test('N2: a trip continues after a short pause and closes after five minutes paused', () => {
+  const road = new Road()
+    .play([['green', 900]])
+    .place(250, 36)
+    .run(40);
+  road.place(road.metres, 0).run(200, slowly).place(road.metres, 36).run(10);
+  road.place(road.metres, 0).run(359, slowly);
+  expect(road.guidance).toMatchObject({
+    session: 'paused',
+    parked: false,
+    trip: { startedAt: 3000 },
+  });
+  expect(road.run(3).guidance).toMatchObject({ parked: true, trip: null });
+  expect(road.happenings).toMatchObject([
+    { kind: 'greenPass', crossingId: 'c1' },
+    {
+      kind: 'tripClosed',
+      trip: {
+        endedAt: 249_900,
+        distanceKm: expect.closeTo(0.46, 1),
+        lightsMet: 1,
+        greenPasses: 1,
+        redRiskWarnings: 0,
+      },
+    },
+  ]);
+});
+
+test('a trip that ends underground, with no fix, still closes', () => {
+  const road = new Road()
+    .place(9000, 30)
+    .run(10)
+    .run(370, { ...slowly, fix: null });
+  expect(road.happenings).toMatchObject([{ kind: 'tripClosed' }]);
+});
+
+test('a simulated drive never continues a real trip', () => {
+  const road = new Road()
+    .place(9000, 30)
+    .run(10)
+    .run(10, { fix: { simulated: true } });
+  expect(road.happenings).toMatchObject([{ kind: 'tripClosed', trip: { simulated: false } }]);
+  expect(road.guidance.trip).toMatchObject({ simulated: true, startedAt: 13_000 });
+});
+
+test('N3: the lock follows 10 km/h, and outlasts a lost fix by 60 s', () => {
+  const road = new Road();
+  expect(road.fix(900, 10).tick().locked).toBe(false);
+  expect(road.wait(5000).place(900, 11).run(1).guidance.locked).toBe(true);
+  expect(road.run(60, { fix: null }).guidance.locked).toBe(true);
+  expect(road.run(3, { fix: null }).guidance.locked).toBe(false);
+  expect(road.fix(900, 40).tick().locked).toBe(true);
+  expect(road.wait(1000).fix(900, 0).tick().locked).toBe(false);
+});
