@@ -7,6 +7,7 @@ import { useShallow } from 'zustand/shallow';
 import { SignalHead } from '@/components/drive/card/SignalHead';
 import { crossingName, limitIn, movementWords, speedWords } from '@/components/drive/wording';
 import { CardSlice } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors, signalColors, spacing } from '@/constants/theme';
@@ -28,27 +29,34 @@ function ApproachRow({ approach }: { approach: Approach }) {
   const limit = speedWords(limitIn(units, approach.speedLimitKmh), units);
   return (
     <Row
-      leading={<SignalHead phase={phase} giveWay={giveWay} lampSize={11} />}
+      leading={
+        <View style={{ transform: [{ rotate: `${approach.bearingDeg}deg` }] }}>
+          <Icon name="arrow-up" size={24} color={colors.soft} />
+        </View>
+      }
       title={t(`drive.detail.heading.${point}`)}
       details={[
         approach.movements && movementWords(approach.movements),
         t('drive.spoken.limit', { speed: limit }),
       ]}
       trailing={
-        <View style={styles.state}>
-          <Text variant="header" color={signalColors[giveWay ? 'amber' : phase]}>
-            {giveWay ? t('drive.silence.giveWay.words') : t(`drive.phase.${phase}`)}
-          </Text>
-          {countdownS !== null && (
-            <Text
-              variant="header"
-              color={countdownStale ? colors.muted : colors.text}
-              style={styles.figure}
-            >
-              {t('drive.seconds', { seconds: countdownS })}
+        <>
+          <View style={styles.state}>
+            <Text variant="header" color={signalColors[giveWay ? 'amber' : phase]}>
+              {giveWay ? t('drive.silence.giveWay.words') : t(`drive.phase.${phase}`)}
             </Text>
-          )}
-        </View>
+            {countdownS !== null && (
+              <Text
+                variant="header"
+                color={countdownStale ? colors.muted : colors.text}
+                style={styles.figure}
+              >
+                {t('drive.seconds', { seconds: countdownS })}
+              </Text>
+            )}
+          </View>
+          <SignalHead phase={phase} giveWay={giveWay} lampSize={11} />
+        </>
       }
     />
   );

@@ -13,25 +13,33 @@ import { noticeWords } from './wording';
 
 const ZONE_ICONS = { school: 'human-male-child', limit30: 'speedometer-slow' } as const;
 
+/** None is a signal's colour. An alert may stay up for minutes, so only a grave one is bright. */
+const TONES = {
+  zone: { fill: roadColors.zone, ink: roadColors.sign },
+  high: { fill: colors.text, ink: colors.screen },
+  med: { fill: colors.inset, ink: colors.text },
+  low: { fill: colors.inset, ink: colors.text },
+};
+
 function noticeView({ guidance: { notice, units } }: DriveSnapshot) {
   if (!notice || notice.kind === 'warning') return null;
   const icon: IconName =
     notice.kind === 'zone' ? ZONE_ICONS[notice.zone.kind] : ALERT_ICONS[notice.alert.kind];
-  return { ...noticeWords(notice, units), icon, kind: notice.kind };
+  const tone = notice.kind === 'zone' ? 'zone' : notice.alert.severity;
+  return { ...noticeWords(notice, units), icon, ...TONES[tone] };
 }
 
-/** The zone or alert that the core chose. Neither wears a signal's colour. */
-export function NoticeBanner({ scale }: { scale: number }) {
+/** The zone or alert that the core chose. */
+export function NoticeBanner({ scale, narrow }: { scale: number; narrow: boolean }) {
   const notice = useDrive(useShallow(noticeView));
   if (!notice) return null;
-  const [fill, ink] =
-    notice.kind === 'zone' ? [roadColors.zone, roadColors.sign] : [colors.text, colors.screen];
+  const { fill, ink } = notice;
   return (
     <CardScale value={scale}>
       <View role="alert" style={[styles.banner, styles.row, { backgroundColor: fill }]}>
-        <Icon name={notice.icon} size={32 * scale} color={ink} />
+        <Icon name={notice.icon} size={28 * scale} color={ink} />
         <View style={styles.words}>
-          <CardText variant="display" size={21} color={ink}>
+          <CardText variant="display" size={narrow ? 18 : 22} color={ink}>
             {notice.title}
           </CardText>
           {notice.detail && (

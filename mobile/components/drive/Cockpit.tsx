@@ -30,11 +30,11 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
   const size = measured ?? window;
   const inSight = !useOnList();
   const data = useMapData(inSight);
-  const { beside, scale, cardWidth, covered } = cockpitLayout(size, insets);
+  const { beside, scale, bannerScale, narrow, cardWidth, covered } = cockpitLayout(size, insets);
 
   const card = guiding && (
     <View style={[styles.cardSlot, { width: cardWidth }]}>
-      <GuidanceCard scale={scale} />
+      <GuidanceCard scale={scale} narrow={narrow} />
     </View>
   );
   const edges = {
@@ -53,6 +53,7 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
         data={data}
         size={size}
         covered={guiding ? { ...insets, ...covered } : insets}
+        scale={scale}
         guiding={guiding}
         touchable={touchable}
         inSight={inSight}
@@ -61,7 +62,7 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
         {beside && card}
         <View style={styles.overMap}>
           {!guiding && <LayerChips data={data} />}
-          <NoticeBanner scale={Math.min(scale, 1.4)} />
+          <NoticeBanner scale={bannerScale} narrow={narrow} />
           <View style={styles.status}>
             <View style={styles.chips}>
               <StatusChips demoLayers={data.demo} />

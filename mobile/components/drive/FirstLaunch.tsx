@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, Switch, View } from 'react-native';
+import { ScrollView, StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { colors, rounded, spacing } from '@/constants/theme';
 import { askForBackground, askForLocation, onPhone } from '@/lib/device/permissions';
 import { changeSettings } from '@/lib/stores';
+
+const MIN_HEIGHT_FOR_EMBLEM = 760;
 
 const SAFETY_POINTS = [
   ['mount', 'cellphone-dock'],
@@ -17,6 +19,7 @@ const SAFETY_POINTS = [
 
 export function FirstLaunch() {
   const { t } = useTranslation();
+  const roomy = useWindowDimensions().height >= MIN_HEIGHT_FOR_EMBLEM;
   const [inBackground, setInBackground] = useState(false);
 
   function accept() {
@@ -29,9 +32,11 @@ export function FirstLaunch() {
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={[styles.column, styles.notice]}>
         <View style={styles.intro}>
-          <View style={styles.emblem}>
-            <Icon name="traffic-light" size={40} color={colors.accent} />
-          </View>
+          {roomy && (
+            <View style={styles.emblem}>
+              <Icon name="traffic-light" size={40} color={colors.accent} />
+            </View>
+          )}
           <Text variant="display" role="heading" style={styles.centred}>
             {t('drive.welcome.title')}
           </Text>
@@ -75,7 +80,7 @@ export function FirstLaunch() {
         </Text>
       </ScrollView>
       <View style={styles.column}>
-        <Button label={t('drive.welcome.accept')} icon="navigation-variant" onPress={accept} />
+        <Button label={t('drive.welcome.accept')} onPress={accept} />
       </View>
     </SafeAreaView>
   );

@@ -10,12 +10,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { Text } from '@/components/ui/Text';
-import { roadColors, spacing } from '@/constants/theme';
+import { colors, roadColors, spacing } from '@/constants/theme';
 import { useDrive } from '@/lib/drive/driveStore';
 import { SignalHead } from './card/SignalHead';
 
 const FIRST_PULSE_MS = 350;
-const DIP = { opacity: 0.5, halfMs: 150 };
+const DIP = { opacity: 0.35, halfMs: 150 };
 
 /** It starts at full strength, so the first frame already warns. One dip makes it two pulses. */
 function Flash() {
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.group,
     padding: spacing.edge,
+    backgroundColor: colors.screen,
     // Mute stays one tap away.
     pointerEvents: 'none',
   },

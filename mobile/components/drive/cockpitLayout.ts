@@ -2,17 +2,20 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/theme';
 import type { Size } from '@/lib/map/camera';
 
-/** The card at scale 1, with a row of turn signals. */
-const CARD = { width: 366, height: 270, heightWithTurns: 324 };
+/** The card at scale 1. */
+const CARD = { width: 366, roomyWidth: 332, height: 270, heightWithTurns: 324 };
 const MIN_WIDTH_BESIDE = 700;
 const MAX_SCALE = 1.75;
-const SHARE_BESIDE = 0.47;
+const SHARE_BESIDE = 0.52;
 
 export const MARGIN = spacing.between;
 
 export interface CockpitLayout {
   beside: boolean;
   scale: number;
+  bannerScale: number;
+  /** The main figures must be set smaller to fit. */
+  narrow: boolean;
   cardWidth: number;
   /** What the card hides of the map. It is constant, so the view holds still between lights. */
   covered: { left: number; bottom: number };
@@ -27,8 +30,11 @@ export function cockpitLayout(screen: Size, insets: EdgeInsets): CockpitLayout {
   const fit = Math.min(room / CARD.width, height / CARD.heightWithTurns / (beside ? 1 : 2));
   const scale = Math.min(MAX_SCALE, Math.max(1, fit));
   const cardWidth = beside ? Math.min(room, CARD.width * scale) : width;
+  const bannerScale = beside
+    ? Math.max(1, Math.min(scale, (width - cardWidth) / CARD.width))
+    : scale;
   const covered = beside
     ? { left: insets.left + MARGIN + cardWidth, bottom: insets.bottom }
     : { left: 0, bottom: insets.bottom + MARGIN + CARD.height * scale };
-  return { beside, scale, cardWidth, covered };
+  return { beside, scale, bannerScale, narrow: cardWidth < CARD.roomyWidth, cardWidth, covered };
 }

@@ -39,12 +39,13 @@ function adviceWords(advice: Advice, units: Units, form: 'advice' | 'spoken' = '
     : i18n.t(`drive.advice.${advice.kind}`);
 }
 
-function hintFor({ arrow, advice, phase, countdownStale }: Guidance) {
+function hintFor({ arrow, advice, phase, countdownStale, position, units }: Guidance) {
   if (countdownStale) return 'late';
   if (!advice) return null;
-  if (advice.kind === 'atLeast') return arrow === 'green' ? 'pass' : 'speedUp';
-  if (advice.kind === 'atMost') return arrow === 'green' ? 'pass' : 'slowDown';
-  return phase === 'green' ? 'missGreen' : 'redOnArrival';
+  if (!('speed' in advice)) return phase === 'green' ? 'missGreen' : 'redOnArrival';
+  if (arrow === 'green') return 'pass';
+  const tooFast = kmhToUnits(position?.speedKmh ?? 0, units) > advice.speed;
+  return advice.kind === 'atMost' && tooFast ? 'slowDown' : 'toMeetGreen';
 }
 
 /** A light known only as a point has no name. */

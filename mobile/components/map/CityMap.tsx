@@ -1,31 +1,21 @@
-import { useEffect, useId, useMemo, useState } from 'react';
+import { useEffect, useId, useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { isRecent } from '@/components/parking/isRecent';
 import { watchCrossings } from '@/lib/drive/loop';
 import { roadTo } from '@/lib/map/approaches';
-import {
-  homeCamera,
-  inCity,
-  paddingToFollow,
-  ZOOM,
-  type Camera,
-  type Size,
-} from '@/lib/map/camera';
+import { homeCamera, inCity, paddingToFollow, ZOOM, type Size } from '@/lib/map/camera';
+import { chooseMarkers } from '@/lib/map/chooseMarkers';
 import { leaveToDriver } from '@/lib/map/focus';
 import { useLayers } from '@/lib/map/layers';
-import { useMapCamera, type MapControl } from '@/lib/map/useMapCamera';
+import { useMapCamera } from '@/lib/map/useMapCamera';
 import type { MapData } from '@/lib/map/useMapData';
 import { useSteady } from '@/lib/map/useSteady';
-import { placesIn, viewOf } from '@/lib/map/view';
 import { ApproachArrow } from './ApproachArrow';
 import { MapSurface } from './MapSurface';
 import { PIN_IMAGES } from './pinImages';
 import { AlertPin, CarParkPin, CrossingPin, VehiclePin } from './pins';
 
-/** Further out than this, numbers would overlap. */
-const NUMBERS_FROM_ZOOM = ZOOM.city - 0.2;
-const MOST_NUMBERS = { driving: 4, browsing: 40 };
 const ROAD_LENGTH_M = 350;
 
 interface Props {
@@ -33,25 +23,32 @@ interface Props {
   size: Size;
   /** The edges that bars and the card hide. */
   covered: EdgeInsets;
+  /** How much larger than on a phone the card is drawn. */
+  scale: number;
   guiding: boolean;
   touchable: boolean;
   inSight: boolean;
 }
 
-export function CityMap({ data, size, covered, guiding, touchable, inSight }: Props) {
+export function CityMap({ data, size, covered, scale, guiding, touchable, inSight }: Props) {
   const layers = useLayers();
   const home = useSteady(useMemo(() => homeCamera(data.crossings), [data.crossings]));
-  const [map, setMap] = useState<MapControl | null>(null);
-  const [resting, setResting] = useState<Pick<Camera, 'centre' | 'zoom'>>(home);
-  const ahead = useMapCamera({ map, home, size, guiding });
-  const following = ahead !== null;
-  const view = ahead ?? viewOf(resting, size);
-  const padding = following ? paddingToFollow(size, covered) : covered;
+  const drivingZoom = ZOOM.driving + Math.log2(scale);
+  const { seen, atTheWheel, following, onReady, onRest } = useMapCamera({
+    home,
+    guiding,
+    drivingZoom,
+  });
+  const padding = atTheWheel ? paddingToFollow(size, covered) : covered;
 
-  const crossings = layers.crossings || guiding ? placesIn(view, data.crossings) : [];
-  const readable = view.zoom >= NUMBERS_FROM_ZOOM;
-  const near = readable ? crossings.slice(0, MOST_NUMBERS[following ? 'driving' : 'browsing']) : [];
-  const watched = useSteady(crossings.filter((one) => one.centralized).map(({ id }) => id));
+  const { shown, numbered, coveredIds } = chooseMarkers({
+    data,
+    layers,
+    camera: seen,
+    size,
+    driving: atTheWheel,
+  });
+  const watched = useSteady(coveredIds);
   const watcher = useId();
   useEffect(() => {
     watchCrossings(watcher, inSight ? watched : null);
@@ -69,13 +66,7 @@ export function CityMap({ data, size, covered, guiding, touchable, inSight }: Pr
   );
   const zones = useSteady(layers.zones ? data.zones : []);
 
-  // In the feed's order, since moving a marker among its siblings makes the map add it again.
-  const shown = new Set<object>([
-    ...crossings,
-    ...(layers.alerts ? placesIn(view, data.alerts) : []),
-    ...(layers.carParks ? placesIn(view, data.carParks) : []),
-  ]);
-
+  // Markers keep the feed's order, since one moved among its siblings is added to the map again.
   return (
     <>
       <MapSurface
@@ -84,9 +75,9 @@ export function CityMap({ data, size, covered, guiding, touchable, inSight }: Pr
         touchable={touchable}
         zones={zones}
         roads={roads}
-        onReady={setMap}
+        onReady={onReady}
         onDrag={leaveToDriver}
-        onRest={setResting}
+        onRest={onRest}
       >
         <ApproachArrow />
         {data.crossings.map(
@@ -94,8 +85,8 @@ export function CityMap({ data, size, covered, guiding, touchable, inSight }: Pr
             shown.has(crossing) && (
               <CrossingPin
                 key={crossing.id}
-                {...{ crossing, index, touchable, following }}
-                near={near.includes(crossing)}
+                {...{ crossing, index, touchable, atTheWheel }}
+                near={numbered.has(crossing)}
               />
             ),
         )}
@@ -109,7 +100,7 @@ export function CityMap({ data, size, covered, guiding, touchable, inSight }: Pr
               <CarParkPin
                 key={carPark.id}
                 {...{ carPark, index, touchable }}
-                counted={readable && isRecent(carPark, data.minute)}
+                counted={numbered.has(carPark) && isRecent(carPark, data.minute)}
               />
             ),
         )}

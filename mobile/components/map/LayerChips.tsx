@@ -36,13 +36,15 @@ export function LayerChips({ data }: { data: MapData }) {
             pressedColor={on ? colors.accentPressed : colors.pressed}
             style={[styles.chip, { backgroundColor: on ? colors.accent : colors.inset }]}
           >
-            <Icon name={ICONS[layer]} size={18} color={ink} />
-            <Text variant="title" color={ink}>
+            <Icon name={ICONS[layer]} size={16} color={ink} />
+            <Text variant="title" color={ink} style={styles.words}>
               {t(`drive.layers.${layer}`)}
             </Text>
             {/* A feed that has not answered must not read as "0 alerts". */}
             {(data[layer].length > 0 || data.vouched[layer]) && (
-              <Text color={ink}>{data[layer].length}</Text>
+              <Text color={ink} style={styles.words}>
+                {data[layer].length}
+              </Text>
             )}
           </Touchable>
         );
@@ -54,12 +56,12 @@ export function LayerChips({ data }: { data: MapData }) {
 const styles = StyleSheet.create({
   bleed: { flexGrow: 0, marginHorizontal: -spacing.between },
   row: { gap: spacing.tight, paddingHorizontal: spacing.between },
+  words: { fontSize: 13 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingLeft: spacing.between,
-    paddingRight: spacing.edge,
+    gap: spacing.hair,
+    paddingHorizontal: spacing.between,
     borderRadius: touchSize.standard / 2,
   },
 });

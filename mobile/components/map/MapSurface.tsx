@@ -28,7 +28,12 @@ export function MapSurface(props: MapSurfaceProps) {
     const camera = await map.current?.getCamera().catch(() => null);
     if (!camera) return;
     const centre = { lat: camera.center.latitude, lon: camera.center.longitude };
-    onRest({ centre, zoom: camera.zoom ?? ZOOM.city });
+    onRest({
+      centre,
+      zoom: camera.zoom ?? ZOOM.city,
+      headingDeg: camera.heading,
+      pitchDeg: camera.pitch,
+    });
   }
 
   return (

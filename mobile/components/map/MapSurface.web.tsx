@@ -56,7 +56,12 @@ export function MapSurface(props: MapSurfaceProps) {
       map.on('moveend', () => {
         if (following) return;
         const { lat, lng } = map.getCenter();
-        latest().onRest({ centre: { lat, lon: lng }, zoom: map.getZoom() + ZOOM_OFFSET });
+        latest().onRest({
+          centre: { lat, lon: lng },
+          zoom: map.getZoom() + ZOOM_OFFSET,
+          headingDeg: map.getBearing(),
+          pitchDeg: map.getPitch(),
+        });
       });
       map.on('style.load', () => {
         setLoaded({ map, Marker });

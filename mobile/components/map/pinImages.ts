@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an image by its require. */
 import { PIN_SIZES } from '@/constants/markers';
 
 export interface PinImage {

@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/shallow';
 import { crossingName, signalSpoken } from '@/components/drive/wording';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
 import { signalView } from '@/lib/drive/loop';
-import { approachShown } from '@/lib/map/approaches';
+import { approachMet, mainApproach } from '@/lib/map/approaches';
 import { MapPin } from './MapPin';
 import { PIN_IMAGES } from './pinImages';
 
@@ -29,13 +29,14 @@ interface CrossingProps extends PinProps {
   crossing: Crossing;
   /** Near enough to read a number on. */
   near: boolean;
-  following: boolean;
+  atTheWheel: boolean;
 }
 
-function lampView({ guidance }: DriveSnapshot, { crossing, near, following }: CrossingProps) {
+function lampView({ guidance }: DriveSnapshot, { crossing, near, atTheWheel }: CrossingProps) {
   const next = guidance.crossing?.id === crossing.id;
-  const headingDeg = following ? (guidance.position?.headingDeg ?? null) : null;
-  const approach = next ? guidance.approach : approachShown(crossing, headingDeg);
+  const headingDeg = guidance.position?.headingDeg ?? null;
+  const facing = atTheWheel ? approachMet(crossing, headingDeg) : mainApproach(crossing.approaches);
+  const approach = next ? guidance.approach : facing;
   const signal = approach && crossing.centralized ? signalView(approach.id) : null;
   const large = near || next;
   return {

@@ -16,7 +16,7 @@ export interface MapSurfaceProps {
   roads: Place[][];
   onReady: (map: MapControl) => void;
   onDrag: () => void;
-  onRest: (camera: Pick<Camera, 'centre' | 'zoom'>) => void;
+  onRest: (camera: Camera) => void;
   children: ReactNode;
 }
 
@@ -37,4 +37,4 @@ export interface MapLinesProps {
   color: string;
 }
 
-export const LINE_WIDTH = 9;
+export const LINE_WIDTH = 8;

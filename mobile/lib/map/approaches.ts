@@ -11,17 +11,17 @@ import {
 
 const FACING_DEG = 45;
 
-/**
- * The approach whose lamp a crossing's marker shows. To a driver it is the one met on this heading,
- * or none, since another road's green would mislead. On a browsed map it is the first.
- */
-export function approachShown({ approaches }: Crossing, headingDeg: number | null) {
-  const facing = approaches.filter(
-    (approach) =>
-      headingDeg === null || Math.abs(turnDeg(headingDeg, approach.bearingDeg)) <= FACING_DEG,
+export const mainApproach = (approaches: Approach[]) =>
+  approaches.find(goesStraight) ?? approaches[0];
+
+/** The approach met on this heading, or none: another road's green would mislead a driver. */
+export const approachMet = ({ approaches }: Crossing, headingDeg: number | null) =>
+  mainApproach(
+    approaches.filter(
+      (approach) =>
+        headingDeg !== null && Math.abs(turnDeg(headingDeg, approach.bearingDeg)) <= FACING_DEG,
+    ),
   );
-  return facing.find(goesStraight) ?? facing[0];
-}
 
 /** The road's last `lengthM` in driving order. A short or missing path runs on straight back. */
 export function roadTo(approach: Approach, lengthM: number): Place[] {
@@ -41,12 +41,17 @@ export function roadTo(approach: Approach, lengthM: number): Place[] {
   return [movePlace(last, backDeg, leftM), ...road];
 }
 
-const ARROW = { lengthM: 110, barbM: 15, barbDeg: 35 };
+/** The tip stops short of the line, where the crossing's marker would hide it. */
+const ARROW = { lengthM: 120, shortM: 10, barbM: 16, barbDeg: 32 };
 
-/** A shaft along the road and a head at the stop line, as two lines. */
+/** A shaft along the road and a head near the stop line, as two lines. */
 export function arrowOnRoad(approach: Approach): Place[][] {
-  const tip = { lat: approach.stopLineLat, lon: approach.stopLineLon };
+  const [tip, ...beyond] = roadTo(approach, ARROW.shortM) as [Place, ...Place[]];
+  const shaft = roadTo(approach, ARROW.lengthM).slice(0, -beyond.length);
   const barb = (side: number) =>
     movePlace(tip, approach.bearingDeg + 180 + side * ARROW.barbDeg, ARROW.barbM);
-  return [roadTo(approach, ARROW.lengthM), [barb(-1), tip, barb(1)]];
+  return [
+    [...shaft, tip],
+    [barb(-1), tip, barb(1)],
+  ];
 }

@@ -15,12 +15,12 @@ export interface Camera {
   pitchDeg: number;
 }
 
-export const ZOOM = { least: 11, city: 15, place: 16.5, driving: 17.2, most: 19 } as const;
+export const ZOOM = { least: 11, city: 15.2, place: 16.5, driving: 17.6, most: 19 } as const;
 export const DRIVING_PITCH_DEG = 45;
 
 const EQUATOR_M = 40_075_017;
 
-export const metresPerPoint = ({ centre, zoom }: Pick<Camera, 'centre' | 'zoom'>) =>
+export const metresPerPoint = ({ centre, zoom }: Camera) =>
   (EQUATOR_M * Math.cos(toRadians(centre.lat))) / (256 * 2 ** zoom);
 
 export const fromAbove = ({ lat, lon }: Place, zoom: number): Camera => ({
@@ -46,6 +46,6 @@ export function homeCamera(crossings: readonly Crossing[]) {
 /** A map centres on what its padding leaves, so padding the top puts the vehicle low on screen. */
 export function paddingToFollow(size: Size, covered: EdgeInsets): EdgeInsets {
   const clear = size.height - covered.bottom;
-  const belowVehicle = Math.max(48, clear * 0.2);
+  const belowVehicle = Math.max(56, clear * 0.2);
   return { ...covered, top: Math.max(0, clear - 2 * belowVehicle) };
 }

@@ -8,7 +8,7 @@ import {
 } from '@tla/core';
 import { now } from '@/lib/device/clock';
 import { useDrive } from '@/lib/drive/driveStore';
-import { DRIVING_PITCH_DEG, ZOOM, type Camera } from './camera';
+import { DRIVING_PITCH_DEG, type Camera } from './camera';
 
 /** Thirty frames a second look smooth and leave the battery enough for a shift. */
 const FRAME_MS = 30;
@@ -17,13 +17,12 @@ const LONGEST_GUESS_MS = 300;
 const JUMP_BEYOND_M = 150;
 const SETTLED = { metres: 0.1, degrees: 0.1 };
 
-function aimAt(position: VehiclePosition, ageMs: number, lastHeadingDeg: number): Camera {
+function aimAt(position: VehiclePosition, ageMs: number, lastHeadingDeg: number) {
   const headingDeg = position.headingDeg ?? lastHeadingDeg;
   const sinceM = (kmhToMs(position.speedKmh) * Math.min(ageMs, LONGEST_GUESS_MS)) / 1000;
   return {
     centre: movePlace(position, headingDeg, sinceM),
     headingDeg,
-    zoom: ZOOM.driving,
     pitchDeg: DRIVING_PITCH_DEG,
   };
 }
@@ -51,7 +50,7 @@ const hasSettled = (camera: Camera, aim: Camera) =>
  * Glides a camera after the vehicle, frame by frame and outside React, and rests when it stands.
  * Google's own camera animation cannot do this: it eases in and out, and iOS ignores its duration.
  */
-export function followVehicle(show: (camera: Camera) => void) {
+export function followVehicle(zoom: number, show: (camera: Camera) => void) {
   let position = useDrive.getState().guidance.position;
   let heardAt = now();
   let shown: { camera: Camera; at: number } | null = null;
@@ -62,7 +61,7 @@ export function followVehicle(show: (camera: Camera) => void) {
     const at = now();
     if (!position) return;
     if (!shown || at - shown.at >= FRAME_MS) {
-      const aim = aimAt(position, at - heardAt, shown?.camera.headingDeg ?? 0);
+      const aim = { ...aimAt(position, at - heardAt, shown?.camera.headingDeg ?? 0), zoom };
       const camera = shown ? easeTowards(shown.camera, aim, at - shown.at) : aim;
       const resting = shown !== null && hasSettled(shown.camera, aim);
       shown = { camera, at };

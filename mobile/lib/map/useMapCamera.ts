@@ -1,49 +1,51 @@
 import { distanceM } from '@tla/core';
 import { useEffect, useState } from 'react';
 import { useDrive } from '@/lib/drive/driveStore';
-import { fromAbove, inCity, ZOOM, type Camera, type Size } from './camera';
+import { fromAbove, inCity, ZOOM, type Camera } from './camera';
 import { returnToVehicle, useMapFocus } from './focus';
 import { followVehicle } from './followVehicle';
-import { viewAhead, type MapView } from './view';
+import { aheadOf } from './view';
 
 export interface MapControl {
   jumpTo(camera: Camera): void;
   glideTo(camera: Camera): void;
 }
 
-/** Markers are chosen afresh when the view has moved this far. */
+/** Markers are chosen afresh when a followed vehicle has gone this far. */
 const RECULL_AFTER_M = 60;
 
 interface Options {
-  map: MapControl | null;
   home: Camera;
-  size: Size;
   guiding: boolean;
+  drivingZoom: number;
 }
 
-/** Moves the map's camera. Gives the view ahead while it follows the vehicle, and otherwise null. */
-export function useMapCamera({ map, home, size: { width, height }, guiding }: Options) {
+/** Moves the map's camera, and says roughly where it is: `seen` changes seldom. */
+export function useMapCamera({ home, guiding, drivingZoom }: Options) {
+  const [map, onReady] = useState<MapControl | null>(null);
+  const [seen, onRest] = useState(home);
   const focus = useMapFocus();
   const placed = useDrive((drive) => drive.guidance.position !== null);
-  const mustFollow = useDrive((drive) => drive.guidance.locked || drive.demoRunning);
-  const following = guiding && placed && focus.kind === 'vehicle';
-  const [ahead, setAhead] = useState<MapView | null>(null);
+  const locked = useDrive((drive) => drive.guidance.locked);
+  const demoRunning = useDrive((drive) => drive.demoRunning);
+  const atTheWheel = guiding && placed && focus.kind !== 'place';
+  const following = atTheWheel && focus.kind === 'vehicle';
 
   useEffect(() => {
-    if (mustFollow) returnToVehicle();
-  }, [mustFollow]);
+    if (locked || demoRunning) returnToVehicle();
+  }, [locked, demoRunning]);
 
   useEffect(() => {
     if (!map || !following) return;
-    let culled: MapView | null = null;
-    return followVehicle((camera) => {
+    let culled: Camera | null = null;
+    return followVehicle(drivingZoom, (camera) => {
       map.jumpTo(camera);
-      const view = viewAhead(camera, { width, height });
-      if (culled && distanceM(culled.centre, view.centre) < RECULL_AFTER_M) return;
-      culled = view;
-      setAhead(view);
+      const moved = !culled || distanceM(aheadOf(culled), aheadOf(camera)) >= RECULL_AFTER_M;
+      if (!moved) return;
+      culled = camera;
+      onRest(camera);
     });
-  }, [map, following, width, height]);
+  }, [map, following, drivingZoom]);
 
   useEffect(() => {
     if (!map || following || focus.kind === 'dragged') return;
@@ -52,5 +54,5 @@ export function useMapCamera({ map, home, size: { width, height }, guiding }: Op
     map.glideTo(position && inCity(position) ? fromAbove(position, ZOOM.place) : home);
   }, [map, following, focus, home]);
 
-  return following ? ahead : null;
+  return { seen, atTheWheel, following, onReady, onRest };
 }

@@ -1,41 +1,36 @@
 import { distanceM, movePlace, type Place } from '@tla/core';
 import { metresPerPoint, type Camera, type Size } from './camera';
 
-/** A circle that holds all the ground on screen. */
-export interface MapView {
-  centre: Place;
-  radiusM: number;
-  zoom: number;
-  /** Set while the map follows the vehicle. */
-  headingDeg: number | null;
-}
-
 /** Room for a short drag, so that markers do not appear at the edge. */
 const SLACK = 1.3;
+/** A tilted map shows far more of the road ahead than of the road behind. */
 const AHEAD_M = 250;
 
-export const viewOf = (camera: Pick<Camera, 'centre' | 'zoom'>, size: Size): MapView => ({
-  centre: camera.centre,
-  radiusM: (SLACK * metresPerPoint(camera) * Math.hypot(size.width, size.height)) / 2,
-  zoom: camera.zoom,
-  headingDeg: null,
-});
+const leadM = (camera: Camera) => (camera.pitchDeg > 0 ? AHEAD_M : 0);
 
-/** A tilted map shows far more of the road ahead than of the road behind. */
-export function viewAhead(camera: Camera, size: Size): MapView {
-  const view = viewOf(camera, size);
-  return {
-    ...view,
-    centre: movePlace(camera.centre, camera.headingDeg, AHEAD_M),
-    radiusM: view.radiusM + AHEAD_M,
-    headingDeg: camera.headingDeg,
-  };
-}
+/** The middle of the ground on screen. */
+export const aheadOf = (camera: Camera) =>
+  movePlace(camera.centre, camera.headingDeg, leadM(camera));
 
-/** Those in view, nearest to its centre first. */
-export const placesIn = <Item extends Place>(view: MapView, items: readonly Item[]) =>
-  items
-    .map((item) => ({ item, metres: distanceM(view.centre, item) }))
-    .filter(({ metres }) => metres <= view.radiusM)
+/** Those in view, nearest to its middle first. */
+export function placesInView<Item extends Place>(camera: Camera, size: Size, items: Item[]) {
+  const middle = aheadOf(camera);
+  const diagonalM = metresPerPoint(camera) * Math.hypot(size.width, size.height);
+  const radiusM = (SLACK * diagonalM) / 2 + leadM(camera);
+  return items
+    .map((item) => ({ item, metres: distanceM(middle, item) }))
+    .filter(({ metres }) => metres <= radiusM)
     .sort((a, b) => a.metres - b.metres)
     .map(({ item }) => item);
+}
+
+/** Up to `most` places, in order, that keep `gapM` from each other and from those `taken`. */
+export function spacedOut(places: Place[], taken: Place[], gapM: number, most: number) {
+  const chosen: Place[] = [];
+  for (const place of places) {
+    if (chosen.length === most) break;
+    const clear = (other: Place) => distanceM(place, other) >= gapM;
+    if (chosen.every(clear) && taken.every(clear)) chosen.push(place);
+  }
+  return chosen;
+}

@@ -1,64 +1,56 @@
-import type { Movement, SignalView } from '@tla/core';
+import type { SignalView } from '@tla/core';
 import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, signalColors, spacing, typography } from '@/constants/theme';
-import { movementWords, signalSpoken } from '../wording';
+import { signalColors, spacing } from '@/constants/theme';
+import { signalSpoken } from '../wording';
 import { CardScale, CardText } from './CardText';
 import { SignalHead } from './SignalHead';
-import { MovementIcons } from './TurnSignals';
 
-const TWO_DIGIT_SIZE = 92;
+const FIGURE_SIZES = { roomy: { short: 92, long: 68 }, narrow: { short: 76, long: 64 } };
+const WORD_SIZES = { lit: 40, unlit: 20 };
 
 interface Props extends SignalView {
-  /** Given where the stop line has other signals, to say which one this is. */
-  movements: Movement[] | undefined;
+  narrow: boolean;
 }
 
 /** The lamps with their seconds, or with the phase in a word while the seconds are hidden. */
-export const Countdown = memo(function Countdown({ movements, ...signal }: Props) {
+export const Countdown = memo(function Countdown({ narrow, ...signal }: Props) {
   const { t } = useTranslation();
   const scale = useContext(CardScale);
   const { phase, countdownS, countdownStale, giveWay } = signal;
-  const color = signalColors[countdownStale ? 'unknown' : phase];
-  const lane = movements && (
-    <MovementIcons movements={movements} size={26 * scale} color={colors.text} />
-  );
+  const color = signalColors[giveWay ? 'amber' : countdownStale ? 'unknown' : phase];
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`${movements ? `${movementWords(movements)}: ` : ''}${signalSpoken(signal)}`}
+      aria-label={signalSpoken(signal)}
       style={[styles.row, { gap: spacing.between * scale }]}
     >
       <SignalHead phase={phase} giveWay={giveWay} lampSize={25 * scale} />
       {countdownS === null ? (
-        !giveWay && (
-          <View>
-            {lane}
-            <CardText variant="advice" color={color}>
-              {t(`drive.phase.${phase}`)}
-            </CardText>
-          </View>
-        )
+        <CardText
+          variant="countdown"
+          size={WORD_SIZES[phase === 'unknown' ? 'unlit' : 'lit']}
+          color={color}
+        >
+          {t(giveWay ? 'drive.flashing' : `drive.phase.${phase}`)}
+        </CardText>
       ) : (
         <View style={styles.figure}>
           <CardText
             testID="countdown"
             variant="countdown"
-            size={countdownS < 100 ? TWO_DIGIT_SIZE : typography.countdown.fontSize}
+            size={FIGURE_SIZES[narrow ? 'narrow' : 'roomy'][countdownS < 100 ? 'short' : 'long']}
             color={color}
             style={{ lineHeight: 96 * scale, letterSpacing: -2 * scale }}
           >
             {countdownS}
           </CardText>
-          <View style={{ paddingBottom: 9 * scale }}>
-            {lane}
-            <CardText variant="display" color={color} maxFontSizeMultiplier={1}>
-              s
-            </CardText>
-          </View>
+          <CardText variant="countdown" size={26} color={color}>
+            s
+          </CardText>
         </View>
       )}
     </View>
@@ -67,5 +59,5 @@ export const Countdown = memo(function Countdown({ movements, ...signal }: Props
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  figure: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.hair },
+  figure: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.hair },
 });

@@ -5,12 +5,12 @@ import { useShallow } from 'zustand/shallow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { colors, rounded, spacing } from '@/constants/theme';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
-import { cardWords, headlineSpoken, limitIn } from '../wording';
+import { cardWords, headlineSpoken, limitIn, movementWords } from '../wording';
 import { ArrowTile } from './ArrowTile';
 import { CardScale, CardText } from './CardText';
 import { Countdown } from './Countdown';
 import { SpeedBand } from './SpeedBand';
-import { TurnSignals } from './TurnSignals';
+import { MovementIcons, TurnSignals } from './TurnSignals';
 
 const SILENCE_ICONS: Record<Silence, IconName> = {
   noCrossing: 'road-variant',
@@ -24,7 +24,12 @@ const SILENCE_ICONS: Record<Silence, IconName> = {
   demoData: 'flask-outline',
 };
 
-const TILE_SIZE = 84;
+const TILE_SIZES = { roomy: 84, narrow: 62 };
+
+interface Props {
+  scale: number;
+  narrow: boolean;
+}
 
 /** Only what is drawn, rounded as it is drawn, so that most ticks redraw nothing. */
 function cardView({ guidance }: DriveSnapshot) {
@@ -34,16 +39,17 @@ function cardView({ guidance }: DriveSnapshot) {
     ...cardWords(guidance),
     ...{ phase, countdownS, countdownStale, arrow, advice, band, silence, turns, units },
     spoken: headlineSpoken(guidance),
+    // Says which of the stop line's signals leads the card.
     movements: turns.length > 0 ? approach?.movements : undefined,
     speed: position && Math.round(kmhToUnits(position.speedKmh, units)),
     limit: limitKmh && limitIn(units, limitKmh),
   };
 }
 
-export const GuidanceCard = memo(function GuidanceCard({ scale }: { scale: number }) {
+export const GuidanceCard = memo(function GuidanceCard({ scale, narrow }: Props) {
   const view = useDrive(useShallow(cardView));
   const { phase, arrow, silence, speed, limit } = view;
-  const tile = TILE_SIZE * scale;
+  const tile = TILE_SIZES[narrow ? 'narrow' : 'roomy'] * scale;
 
   const silenceIcon = silence && (
     <Icon name={SILENCE_ICONS[silence]} size={40 * scale} color={colors.soft} />
@@ -53,7 +59,7 @@ export const GuidanceCard = memo(function GuidanceCard({ scale }: { scale: numbe
       <View style={phase && { minHeight: 39 * scale, justifyContent: 'flex-end' }}>
         <CardText
           variant={view.advice ? 'advice' : 'display'}
-          size={view.advice ? undefined : 22}
+          size={view.advice ? undefined : narrow ? 20 : 24}
           aria-label={view.spoken}
         >
           {view.headline}
@@ -74,6 +80,11 @@ export const GuidanceCard = memo(function GuidanceCard({ scale }: { scale: numbe
         {view.turns.length > 0 && <TurnSignals turns={view.turns} />}
         {view.crossing !== null && (
           <View style={styles.row}>
+            {view.movements && (
+              <View accessible role="img" aria-label={movementWords(view.movements)}>
+                <MovementIcons movements={view.movements} size={20 * scale} color={colors.text} />
+              </View>
+            )}
             <CardText variant="title" color={colors.soft} numberOfLines={1} style={styles.grow}>
               {view.crossing}
             </CardText>
@@ -90,7 +101,7 @@ export const GuidanceCard = memo(function GuidanceCard({ scale }: { scale: numbe
                 countdownS={view.countdownS}
                 countdownStale={view.countdownStale}
                 giveWay={silence === 'giveWay'}
-                movements={view.movements}
+                narrow={narrow}
               />
               {arrow ? (
                 <ArrowTile arrow={arrow} faster={view.advice?.kind === 'atLeast'} size={tile} />

@@ -70,7 +70,7 @@ export const SpeedBand = memo(function SpeedBand({ band, speed, limit, units }: 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  scale: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', marginLeft: spacing.tight },
+  scale: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', marginLeft: spacing.edge },
   track: { backgroundColor: colors.pressed, overflow: 'hidden' },
   green: { position: 'absolute', height: '100%', backgroundColor: signalColors.green },
   thumb: {

@@ -23,9 +23,9 @@ export const drive = translated(
     },
     hint: {
       pass: 'Green on arrival',
-      speedUp: 'To meet the green',
+      toMeetGreen: 'To meet the green',
       slowDown: 'Slow down to meet the green',
-      missGreen: 'This green ends first',
+      missGreen: 'You will miss this green',
       redOnArrival: 'Red on arrival',
       wait: 'Wait for green',
       watch: 'Watch the light',
@@ -58,6 +58,7 @@ export const drive = translated(
     stopBackground: 'Stop background guidance',
     map: 'City map',
     unnamed: 'Traffic light',
+    flashing: 'Flashing',
     noMap: 'This browser cannot draw the map. Guidance still works.',
     layers: { crossings: 'Lights', alerts: 'Alerts', zones: 'Zones', carParks: 'Car parks' },
     location: {
@@ -145,7 +146,7 @@ export const drive = translated(
     },
     hint: {
       pass: 'Llegas en verde',
-      speedUp: 'Para llegar en verde',
+      toMeetGreen: 'Para llegar en verde',
       slowDown: 'Reduce para llegar en verde',
       missGreen: 'No llegas a este verde',
       redOnArrival: 'Llegas en rojo',
@@ -180,6 +181,7 @@ export const drive = translated(
     stopBackground: 'Parar la guía en segundo plano',
     map: 'Mapa de la ciudad',
     unnamed: 'Semáforo',
+    flashing: 'Intermitente',
     noMap: 'Este navegador no puede dibujar el mapa. La guía sigue funcionando.',
     layers: { crossings: 'Semáforos', alerts: 'Avisos', zones: 'Zonas', carParks: 'Parkings' },
     location: {
@@ -234,7 +236,7 @@ export const drive = translated(
       },
       usage:
         'La app envía recuentos de aperturas, pasos en verde, paradas y avisos por cruce, con un identificador aleatorio y sin hora ni posición.',
-      accept: 'Aceptar y permitir la ubicación',
+      accept: 'Aceptar y permitir ubicación',
     },
   },
 );
