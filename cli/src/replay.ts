@@ -2,13 +2,7 @@ import { driveEventSchema, initialDrive, replayLine, step, type DriveState } fro
 import { z } from 'zod';
 import { readJsonLines, writeJsonLines } from './jsonLines.ts';
 
-const named = { drive: z.string().optional() };
-const [first, ...others] = driveEventSchema.options.map((event: z.ZodObject) =>
-  event.extend(named),
-);
-const lineSchema = z.discriminatedUnion('type', [first!, ...others]) as unknown as z.ZodType<
-  z.infer<typeof driveEventSchema> & { drive?: string }
->;
+const lineSchema = driveEventSchema.and(z.object({ drive: z.string().optional() }));
 
 export async function replay(file?: string) {
   const drives = new Map<string | undefined, DriveState>();

@@ -1,0 +1,42 @@
+import fs from 'node:fs';
+import { build } from 'esbuild';
+
+const OUT_DIR = 'dist/cli';
+
+fs.rmSync(OUT_DIR, { recursive: true, force: true });
+const { metafile } = await build({
+  entryPoints: ['cli/src/main.ts'],
+  outdir: OUT_DIR,
+  bundle: true,
+  splitting: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  metafile: true,
+  // CommonJS libraries need `require` for Node's own modules.
+  banner: {
+    js: [
+      '#!/usr/bin/env node',
+      "import { createRequire as makeRequire } from 'node:module';",
+      'const require = makeRequire(import.meta.url);',
+    ].join('\n'),
+  },
+});
+fs.chmodSync(`${OUT_DIR}/main.js`, 0o755);
+
+// The bundle holds other people's code, so their licences travel with it.
+const packages = new Set(
+  Object.keys(metafile.inputs).flatMap(
+    (file) => /^.*node_modules\/(@[^/]+\/)?[^/]+/.exec(file)?.[0] ?? [],
+  ),
+);
+const licences = [...packages].sort().flatMap((folder) =>
+  fs
+    .readdirSync(folder, { withFileTypes: true })
+    .filter((entry) => entry.isFile() && /^licen[cs]e/i.test(entry.name))
+    .map(
+      ({ name }) =>
+        `# ${folder.split('node_modules/').at(-1)}\n\n${fs.readFileSync(`${folder}/${name}`, 'utf8')}`,
+    ),
+);
+fs.writeFileSync(`${OUT_DIR}/LICENSES.txt`, licences.join('\n\n'));
