@@ -2,6 +2,9 @@ import { createServer, type Backend, type ListenSettings, type Log } from '@tla/
 import type { AddressInfo } from 'node:net';
 import { findWebRoot } from './paths.ts';
 
+/** After a restart, every driver connects again within a second. */
+const BACKLOG = 16_384;
+
 function explain(error: NodeJS.ErrnoException, { HOST, PORT }: ListenSettings) {
   if (error.code === 'EADDRINUSE') return `Port ${PORT} is already in use. Set PORT to another.`;
   if (error.code === 'EACCES')
@@ -25,9 +28,11 @@ export async function listen(backend: Backend, settings: ListenSettings, log: Lo
   const app = createServer(backend, { webRoot, log });
   const stopped = stopSignal();
   try {
-    await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error) => {
-      throw new Error(explain(error, settings));
-    });
+    await app
+      .listen({ host: settings.HOST, port: settings.PORT, backlog: BACKLOG })
+      .catch((error) => {
+        throw new Error(explain(error, settings));
+      });
     const { address, family, port } = app.server.address() as AddressInfo;
     const host = family === 'IPv6' ? `[${address}]` : address;
     if (!webRoot) log.warn('The web app is not built, so only the API is served.');

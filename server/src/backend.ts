@@ -44,7 +44,7 @@ export interface SignalSource {
   crossings: Feed<Crossing>;
   /**
    * Every covered crossing when `crossingIds` is null. `now` is epoch milliseconds.
-   * A state is never changed in place, so routes may cache by identity.
+   * `items` is never changed in place, so routes may cache by identity.
    */
   signals(crossingIds: readonly string[] | null, now: number): Copy<SignalState>;
   health(): FeedHealth;

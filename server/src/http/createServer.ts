@@ -1,8 +1,10 @@
 import fastifyCompress from '@fastify/compress';
-import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyError } from 'fastify';
 import { Registry } from 'prom-client';
 import type { Backend } from '../backend.ts';
 import type { Log } from '../log.ts';
+import { allowAnyOrigin } from './anyOrigin.ts';
+import { serverWithDriversLane } from './driversLane.ts';
 import { refuse } from './refusal.ts';
 import { eventsRoute } from './routes/events.ts';
 import { metricsRoute } from './routes/metrics.ts';
@@ -17,28 +19,14 @@ export interface ServerOptions {
   log?: Log;
 }
 
-/** The API is public and takes no cookies, so a page on any origin may use it. */
-function allowAnyOrigin(app: FastifyInstance) {
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('access-control-allow-origin', '*');
-    done();
-  });
-  app.options('/*', (_request, reply) =>
-    reply
-      .code(204)
-      .headers({
-        'access-control-allow-methods': 'GET, POST',
-        'access-control-allow-headers': 'content-type, if-none-match',
-        'access-control-max-age': '86400',
-      })
-      .send(),
-  );
-}
-
 export function createServer(backend: Backend, { webRoot, log }: ServerOptions = {}) {
   const { signals, city } = backend;
   // A request says where a driver is, so Fastify gets no logger that could record one.
-  const app = Fastify({ logger: false, requestTimeout: 10_000, forceCloseConnections: true });
+  const app = Fastify({
+    logger: false,
+    forceCloseConnections: true,
+    serverFactory: (routes) => serverWithDriversLane(signals, routes),
+  });
 
   app.setErrorHandler((error: FastifyError, _request, reply) => {
     const status = error.statusCode ?? 500;
@@ -47,11 +35,11 @@ export function createServer(backend: Backend, { webRoot, log }: ServerOptions =
     return refuse(reply, status, 'The server failed.');
   });
 
-  allowAnyOrigin(app);
   signalsRoute(app, signals);
 
-  // In a context of their own, so that compression adds nothing to a driver's request.
+  // In a context of their own, so that /signals is compressed only in its own way.
   app.register(async (others) => {
+    allowAnyOrigin(others);
     await others.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
     slowFeedRoute(others, '/crossings', signals.crossings);
     slowFeedRoute(others, '/alerts', city.alerts);

@@ -2,10 +2,26 @@ import type { SignalState } from '@tla/core';
 import type { SignalSource } from '../backend.ts';
 import { answerTail, answerText, oncePer } from './answerText.ts';
 
-const stateJson = oncePer((state: SignalState) => JSON.stringify(state));
+const escaped = (character: string) =>
+  `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
-/** The body of `/signals`. A state is serialised once, however many drivers ask for it. */
+const asciiJson = (states: SignalState[]) =>
+  JSON.stringify(states).replace(/[\u0080-\uffff]/g, escaped);
+
+const listed = oncePer((states: SignalState[]) => asciiJson(states).slice(1, -1));
+
+/**
+ * The body of `/signals`. A crossing is serialised once, however many drivers ask for it, and in
+ * ASCII, so that the text can be measured and sent without being encoded.
+ */
 export function signalsText(source: SignalSource, ids: readonly string[] | null, now: number) {
-  const copy = source.signals(ids, now);
-  return answerText(now, answerTail(copy, `[${copy.items.map(stateJson).join()}]`));
+  let copy;
+  let items = '';
+  for (const id of new Set(ids)) {
+    copy = source.signals([id], now);
+    if (copy.items.length > 0) items += (items && ',') + listed(copy.items);
+  }
+  if (copy) return answerText(now, answerTail(copy, `[${items}]`));
+  const whole = source.signals(ids, now);
+  return answerText(now, answerTail(whole, asciiJson(whole.items)));
 }

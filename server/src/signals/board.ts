@@ -53,7 +53,7 @@ export class SignalBoard {
     return watch;
   }
 
-  /** The same objects for as long as nothing about the crossing changes. */
+  /** The same array for as long as nothing about the crossing changes. */
   states(crossingId: string, now: number): SignalState[] {
     const standing = this.standing.get(crossingId);
     if (standing && now >= standing.from && now < standing.until) return standing.states;

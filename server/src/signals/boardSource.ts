@@ -74,8 +74,10 @@ export class BoardSource implements SignalSource {
 
   signals(crossingIds: readonly string[] | null, now: number): Copy<SignalState> {
     const { board, origin } = this;
-    const items: SignalState[] = [];
-    for (const id of crossingIds ?? board.layouts.byId.keys()) items.push(...board.states(id, now));
+    const items =
+      crossingIds?.length === 1
+        ? board.states(crossingIds[0]!, now)
+        : [...(crossingIds ?? board.layouts.byId.keys())].flatMap((id) => board.states(id, now));
     const at = board.observedAt;
     if (at !== this.newest.at) this.newest = { at, iso: isoTime(at) };
     const stale = origin !== 'none' && (at === null || !isFresh(at, now));

@@ -93,6 +93,36 @@ describe('/signals', () => {
     ).toBeUndefined();
   });
 
+  test('over a socket, where drivers have a lane of their own, the answers are the same', async () => {
+    const { app, get, source } = await start();
+    const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+    async function expectSame(query: string, status: number) {
+      const url = `/signals?crossingId=${query}`;
+      const [direct, routed] = [await fetch(origin + url), await get(url)];
+      expect([direct.status, await direct.text()]).toEqual([status, routed.body]);
+      for (const name of [
+        'content-type',
+        'content-length',
+        'cache-control',
+        'access-control-allow-origin',
+      ]) {
+        expect(direct.headers.get(name)).toBe(routed.headers[name]);
+      }
+      return routed.json();
+    }
+    for (const query of ['c1', 'c2,none,c1,c2', 'none', 'c1%2Cc3']) await expectSame(query, 200);
+    await expectSame('c1,'.repeat(MAX_IDS_PER_REQUEST + 1), 400);
+
+    const copy = source.signals(['c1'], T0);
+    const signals = vi.spyOn(source, 'signals');
+    signals.mockReturnValue({ ...copy, items: [{ ...copy.items[0]!, approachId: 'Vía 🚦' }] });
+    expect((await expectSame('c1', 200)).items[0].approachId).toBe('Vía 🚦');
+    signals.mockImplementation(() => {
+      throw new Error('broken');
+    });
+    await expectSame('c1', 500);
+  });
+
   test('refuses more ids than the limit', async () => {
     const { get } = await start();
     const ask = (count: number) =>

@@ -1,12 +1,20 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { promisify } from 'node:util';
 import { constants, gzip } from 'node:zlib';
 import type { SignalSource } from '../../backend.ts';
 import { inTurns } from '../../inTurns.ts';
 import { MAX_IDS_PER_REQUEST } from '../../limits.ts';
 import { JSON_TYPE } from '../answerText.ts';
+import { ANY_ORIGIN } from '../anyOrigin.ts';
 import { refuse } from '../refusal.ts';
 import { signalsText } from '../signalsText.ts';
+
+export const SIGNALS_HEADERS = {
+  ...ANY_ORIGIN,
+  'cache-control': 'no-store',
+  'content-type': JSON_TYPE,
+};
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/;
 
 const compress = promisify(gzip);
 
@@ -17,29 +25,24 @@ export function signalsRoute(app: FastifyInstance, source: SignalSource) {
     return { plain, gzipped: await compress(plain, { level: constants.Z_BEST_SPEED }) };
   });
 
-  app.get<{ Querystring: { crossingId?: string | string[] } }>('/signals', (request, reply) => {
-    reply.header('cache-control', 'no-store').header('content-type', JSON_TYPE);
-    const { crossingId } = request.query;
-    if (crossingId === undefined) {
-      const gzipAccepted = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(
-        request.headers['accept-encoding'] ?? '',
-      );
-      return wholeCity().then(({ plain, gzipped }) => {
-        reply.header('vary', 'accept-encoding');
-        if (gzipAccepted) reply.header('content-encoding', 'gzip');
-        return gzipAccepted ? gzipped : plain;
-      });
-    }
+  async function sendWholeCity(reply: FastifyReply, acceptEncoding = '') {
+    const { plain, gzipped } = await wholeCity();
+    reply.header('vary', 'accept-encoding');
+    if (!ACCEPTS_GZIP.test(acceptEncoding)) return plain;
+    reply.header('content-encoding', 'gzip');
+    return gzipped;
+  }
 
-    const ids = String(crossingId).split(',', MAX_IDS_PER_REQUEST + 1);
+  app.get<{ Querystring: { crossingId?: string | string[] } }>('/signals', (request, reply) => {
+    reply.headers(SIGNALS_HEADERS);
+    const { crossingId } = request.query;
+    if (crossingId === undefined) return sendWholeCity(reply, request.headers['accept-encoding']);
+
+    const ids = String(crossingId).split(',');
     if (ids.length > MAX_IDS_PER_REQUEST) {
-      refuse(
-        reply,
-        400,
-        `Ask for at most ${MAX_IDS_PER_REQUEST} crossings, or give no id for all.`,
-      );
-      return;
+      const cause = `Ask for at most ${MAX_IDS_PER_REQUEST} crossings, or give no id for all.`;
+      return refuse(reply, 400, cause);
     }
-    return signalsText(source, ids.length > 1 ? [...new Set(ids)] : ids, Date.now());
+    return reply.send(signalsText(source, ids, Date.now()));
   });
 }
