@@ -92,7 +92,7 @@ describe('M2: an uncovered light before a covered one', () => {
 });
 
 test.each([0, null, -1, 250])(
-  'M3: standing at the line with heading %s, the approach holds',
+  'M3 and N1: standing at the line with heading %s, the approach holds',
   (headingDeg) => {
     const east = withApproach(standInCrossing(), { bearingDeg: 90 });
     const at = (metres, aside = 0) => beforeLine(aside, -metres);
