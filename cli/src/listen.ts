@@ -12,15 +12,8 @@ function explain(error: NodeJS.ErrnoException, { HOST, PORT }: ListenSettings) {
   return `Cannot listen on HOST ${HOST}: ${error.message}`;
 }
 
-/** A second signal finds no listener, and so ends the process at once. */
-const stopSignal = () =>
-  new Promise<void>((resolve) => {
-    const stop = () => {
-      process.off('SIGINT', stop).off('SIGTERM', stop);
-      resolve();
-    };
-    process.on('SIGINT', stop).on('SIGTERM', stop);
-  });
+/** The listeners stay: npm passes on a Ctrl-C that we also get, and it must not cut the save short. */
+const stopSignal = () => new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
 
 /** Prints the address and serves until told to stop, then closes the feeds, which save. */
 export async function listen(backend: Backend, settings: ListenSettings, log: Log) {

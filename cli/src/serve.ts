@@ -1,3 +1,4 @@
+import './silenceMqttDebug.ts';
 import { backendSettings, createLog, listenSettings, liveBackend } from '@tla/server';
 import { setFlagsFromString } from 'node:v8';
 import { listen } from './listen.ts';

@@ -51,6 +51,18 @@ test('a bad setting or a port in use stops the start with a clear message', asyn
   expect(mistyped.output.stderr).not.toContain('secret');
 });
 
+test('the password is not logged, even under DEBUG', async () => {
+  const broker = await startBroker();
+  const server = command(['serve'], {
+    MQTT_URL: broker.url.replace('//', '//user:hunter2@'),
+    DEBUG: '*',
+  });
+  await Promise.all([broker.subscribed, server.address()]);
+  await server.stop();
+  expect(server.output.stderr).toContain('Connected to the broker');
+  expect(server.output.stdout + server.output.stderr).not.toContain('hunter2');
+});
+
 test('crossings survive a kill, and a stop saves and exits cleanly', SLOW, async () => {
   const broker = await startBroker();
   const env = { MQTT_URL: broker.url, DATA_DIR: testFolder() };

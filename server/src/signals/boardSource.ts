@@ -1,6 +1,6 @@
 import type { Crossing, Origin, SignalState } from '@tla/core';
 import type { Copy, FeedHealth, SignalReport, SignalSource } from '../backend.ts';
-import { soundHealth } from '../sources/feeds.ts';
+import { feedOf, soundHealth } from '../sources/feeds.ts';
 import { toInstant } from '../sources/reading.ts';
 import { SignalBoard } from './board.ts';
 import { isFresh } from './crossingWatch.ts';
@@ -58,19 +58,14 @@ export class BoardSource implements SignalSource {
     this.count(rejection, null);
   }
 
-  readonly crossings = {
-    read: (): Copy<Crossing> => ({
-      origin: this.crossingsOrigin(),
-      updatedAt: isoTime(this.mapChangedAt),
-      stale: false,
-      items: (this.crossingList ??= this.listCrossings()),
-    }),
-    health: (): FeedHealth => {
+  readonly crossings = feedOf(
+    () => (this.crossingList ??= this.listCrossings()),
+    (): FeedHealth => {
       const health = soundHealth(this.crossingsOrigin(), isoTime(this.mapChangedAt));
       const awaited = this.origin !== 'none' && this.mapChangedAt === null;
       return awaited ? { ...health, state: 'waiting' } : health;
     },
-  };
+  );
 
   signals(crossingIds: readonly string[] | null, now: number): Copy<SignalState> {
     const { board, origin } = this;

@@ -17,13 +17,13 @@ const J2735_MAP = 18;
 const J2735_SPAT = 19;
 
 const bodySchema = z.object({
-  timeStamp: z.number().optional(),
-  layerID: z.int().default(0),
+  timeStamp: z.int().nullish(),
+  layerID: z.int().nullish(),
   intersections: z.array(z.unknown()).min(1).max(MAX_INTERSECTIONS_PER_MESSAGE),
 });
 
 const idNumber = z.int().nonnegative();
-const namedSchema = z.object({ id: z.object({ region: idNumber.optional(), id: idNumber }) });
+const namedSchema = z.object({ id: z.object({ region: idNumber.nullish(), id: idNumber }) });
 
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
@@ -53,10 +53,10 @@ export function openMessage(message: unknown): (Entry | Rejection)[] {
     const { region, id } = named.data.id;
     return {
       kind: found.kind,
-      crossingId: region === undefined ? `c${id}` : `c${region}-${id}`,
+      crossingId: region == null ? `c${id}` : `c${region}-${id}`,
       inDegrees: found.inDegrees,
-      layer: body.layerID,
-      minuteOfYear: body.timeStamp,
+      layer: body.layerID ?? 0,
+      minuteOfYear: body.timeStamp ?? undefined,
       intersection,
     };
   });

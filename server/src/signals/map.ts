@@ -2,6 +2,7 @@ import { planeAt, type Movement, type Place, type Point } from '@tla/core';
 import { z } from 'zod';
 import { bitString } from './bitString.ts';
 import type { Entry } from './envelope.ts';
+import { parseIntersection } from './parseIntersection.ts';
 import { malformed, Rejection } from './rejection.ts';
 import { signalGroupSchema } from './spat.ts';
 
@@ -173,7 +174,7 @@ const limitAlong = (nodes: Node[]) =>
 const isFar = ({ x, y }: Point) => !(Math.hypot(x, y) < FARTHEST_NODE_M);
 
 export function readMap({ intersection, inDegrees }: Entry): MapPart | Rejection {
-  const { data, error } = intersectionSchema.safeParse(intersection);
+  const { data, error } = parseIntersection(intersectionSchema, intersection);
   if (error) return malformed(error);
 
   const unit = inDegrees ? 1 : UNITS_PER_DEGREE;

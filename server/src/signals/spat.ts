@@ -3,6 +3,7 @@ import type { GroupReading } from '../forecast/contract.ts';
 import { bitString } from './bitString.ts';
 import type { Entry } from './envelope.ts';
 import { markTime, messageTime, type MessageTime } from './messageTime.ts';
+import { parseIntersection } from './parseIntersection.ts';
 import { malformed, type Rejection } from './rejection.ts';
 
 /** `disturbed`: the colours hold but the timing may not. `down`: neither can be used. */
@@ -109,7 +110,7 @@ export function readSpat(
   entry: Entry,
   { receivedAt, recordedAt = receivedAt }: Arrival,
 ): Spat | Rejection {
-  const { data, error } = intersectionSchema.safeParse(entry.intersection);
+  const { data, error } = parseIntersection(intersectionSchema, entry.intersection);
   if (error) return malformed(error);
   const time = messageTime([data.moy, entry.minuteOfYear], data.timeStamp, recordedAt);
   const playedLaterMs = receivedAt - recordedAt;

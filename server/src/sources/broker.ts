@@ -28,8 +28,6 @@ export function subscribe({ url, topics, onMessage }: Subscription, log: Log) {
     resubscribe: false,
     // A session kept by the broker would queue up old signal states for us.
     clean: true,
-    // Its debug output includes the password.
-    log: () => {},
   });
 
   function ask(topic: string) {

@@ -6,7 +6,11 @@ import type { Log } from '../log.ts';
 import { BoardSource } from '../signals/boardSource.ts';
 
 export const recordedMessageSchema = z.object({
-  receivedAt: instantSchema.transform(Date.parse),
+  receivedAt: z
+    .string()
+    .transform((text) => text.replace(' ', 'T'))
+    .pipe(instantSchema)
+    .transform(Date.parse),
   message: z.unknown().refine((message) => message !== undefined, 'missing'),
 });
 

@@ -318,6 +318,8 @@ describe('the web app', () => {
   test('a file that is missing, or outside the folder, is not served', async () => {
     const { get } = await start(webRoot());
     expect((await get('/js/gone.js')).statusCode).toBe(404);
+    expect((await get('/signal', { accept: 'application/json' })).statusCode).toBe(404);
+    expect((await get('/car')).statusCode).toBe(200);
     expect((await get('/..%2fprivate.txt')).statusCode).toBeGreaterThanOrEqual(400);
   });
 

@@ -20,6 +20,7 @@ test('a lost broker ends in unknown, and the feed comes back with it', async () 
   const first = await startBroker();
   const { source, phase } = await serve({ MQTT_URL: first.url });
   expect(source.health().state).toBe('waiting');
+  expect(source.crossings.read()).toMatchObject({ updatedAt: null, stale: true });
   await first.subscribed;
   await first.publish(mapMessage(1));
   await first.publish(showing('green'));

@@ -102,6 +102,13 @@ test('an unreadable state makes only its own group unknown', () => {
   expect([state(T0 + 1000, 1)!.phase, state(T0 + 1000, 2)!.phase]).toEqual(['unknown', 'green']);
 });
 
+test('null stands for a field that is absent', () => {
+  const id = { region: null, id: 1 };
+  const { send, state } = feedWith(mapMessage(1, undefined, { id, name: null, speedLimits: null }));
+  send(spatMessage(1, null, [group(1, 'red')], { id, moy: null, timeStamp: null, status: null }));
+  expect(state(T0)!.phase).toBe('red');
+});
+
 test('a bad intersection does not cost the others in its message', () => {
   const { send, state } = feedWith();
   const good = spatMessage(1, T0, [group(1, 'red')]).spat.intersections[0];

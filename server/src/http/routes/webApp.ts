@@ -1,10 +1,16 @@
 import fastifyStatic from '@fastify/static';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import path from 'node:path';
 import { refuse } from '../refusal.ts';
 
 /** The export names these files after their content. */
 const HASHED_FILE = /[-.][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
+
+/** A missing script or an unknown API route must fail, not come back as a page. */
+function wantsPage({ method, url, headers: { accept = '*/*' } }: FastifyRequest) {
+  if (method !== 'GET' && method !== 'HEAD') return false;
+  return accept.includes('text/html') || (accept === '*/*' && path.extname(url) === '');
+}
 
 /** Serves the exported web app. A page's own path, such as /crossing/c12, gets the app too. */
 export async function webAppRoutes(app: FastifyInstance, webRoot: string) {
@@ -23,7 +29,8 @@ export async function webAppRoutes(app: FastifyInstance, webRoot: string) {
   });
 
   app.setNotFoundHandler((request, reply) => {
-    const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
-    return wantsPage ? reply.sendFile('index.html') : refuse(reply, 404, 'There is nothing here.');
+    return wantsPage(request)
+      ? reply.sendFile('index.html')
+      : refuse(reply, 404, 'There is nothing here.');
   });
 }
