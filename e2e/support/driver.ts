@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { kmhToMs } from '@tla/core';
 import { beforeLine } from '@tla/sim/stand-in';
+import { fileURLToPath } from 'node:url';
 import { browserGps, type Gps } from './gps.ts';
 
 interface Observed {
@@ -10,50 +11,16 @@ interface Observed {
   requestsOpen: number;
 }
 
-declare const observed: Observed;
-
-/** Runs in the page before the app, and counts what a test cannot catch by looking. */
-function observe() {
-  const counts = { fixes: 0, tones: 0, flashes: 0, requestsOpen: 0 };
-  Object.assign(window, { observed: counts });
-
-  const watch = navigator.geolocation.watchPosition.bind(navigator.geolocation);
-  navigator.geolocation.watchPosition = (hear, ...rest) =>
-    watch(
-      (position) => {
-        hear(position);
-        counts.fixes++;
-      },
-      ...rest,
-    );
-
-  const { send } = XMLHttpRequest.prototype;
-  XMLHttpRequest.prototype.send = function (body) {
-    counts.requestsOpen++;
-    this.addEventListener('loadend', () => counts.requestsOpen--);
-    send.call(this, body);
-  };
-
-  const { play } = HTMLMediaElement.prototype;
-  HTMLMediaElement.prototype.play = function () {
-    // A muted player runs beside the voice.
-    if (!this.muted) counts.tones++;
-    return play.call(this);
-  };
-
-  let shown: Element | null = null;
-  new MutationObserver(() => {
-    const flash = document.querySelector('[data-testid="red-flash"]');
-    if (flash && flash !== shown) counts.flashes++;
-    shown = flash;
-  }).observe(document, { childList: true, subtree: true });
-}
-
+const OBSERVER = fileURLToPath(new URL('observer.js', import.meta.url));
 /** Behind the real clock, which stamps the fixes, so that none of them looks late. */
 const CLOCK_BEHIND_MS = 3_600_000;
 /** Far enough ahead that a slow machine does not pass the moment before it is set. */
 const PAUSE_AHEAD_MS = 30_000;
 const QUICKLY = { intervals: [10, 25, 50, 100] };
+
+export const observe = (page: Page) => page.addInitScript({ path: OBSERVER });
+
+export const observed = (page: Page) => page.evaluate<Observed>('window.observed');
 
 export const acceptNotice = (page: Page) =>
   page.getByRole('button', { name: /^(Accept and allow|Aceptar y permitir)/ }).click();
@@ -79,7 +46,7 @@ export class Driver {
   async open(route = '/') {
     const { page } = this;
     await page.context().grantPermissions(['geolocation']);
-    await page.addInitScript(observe);
+    await observe(page);
     await page.clock.install({ time: Date.now() - CLOCK_BEHIND_MS });
     await page.goto(this.url + route);
     await acceptNotice(page);
@@ -93,7 +60,7 @@ export class Driver {
     await this.answered();
   }
 
-  observed = () => this.page.evaluate(() => observed);
+  observed = () => observed(this.page);
 
   private answered = () =>
     expect.poll(async () => (await this.observed()).requestsOpen, QUICKLY).toBe(0);

@@ -30,11 +30,14 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
   const size = measured ?? window;
   const inSight = !useOnList();
   const data = useMapData(inSight);
-  const { beside, scale, bannerScale, narrow, cardWidth, covered } = cockpitLayout(size, insets);
+  const { beside, scale, bannerScale, narrow, short, cardWidth, covered } = cockpitLayout(
+    size,
+    insets,
+  );
 
   const card = guiding && (
     <View style={[styles.cardSlot, { width: cardWidth }]}>
-      <GuidanceCard scale={scale} narrow={narrow} />
+      <GuidanceCard scale={scale} narrow={narrow} short={short} />
     </View>
   );
   const edges = {
@@ -53,7 +56,6 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
         data={data}
         size={size}
         covered={guiding ? { ...insets, ...covered } : insets}
-        scale={scale}
         guiding={guiding}
         touchable={touchable}
         inSight={inSight}

@@ -88,7 +88,7 @@ export function FirstLaunch() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screen },
-  column: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: spacing.edge },
+  column: { width: '100%', maxWidth: 640, alignSelf: 'center', padding: spacing.edge },
   notice: { flexGrow: 1, justifyContent: 'center', gap: spacing.edge },
   intro: { alignItems: 'center', gap: spacing.tight, marginBottom: spacing.tight },
   emblem: {

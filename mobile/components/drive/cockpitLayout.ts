@@ -3,7 +3,7 @@ import { spacing } from '@/constants/theme';
 import type { Size } from '@/lib/map/camera';
 
 /** The card at scale 1. */
-const CARD = { width: 366, roomyWidth: 332, height: 270, heightWithTurns: 324 };
+const CARD = { width: 366, roomyWidth: 332, height: 270, heightWithTurns: 336 };
 const MIN_WIDTH_BESIDE = 700;
 const MAX_SCALE = 1.75;
 const SHARE_BESIDE = 0.52;
@@ -16,6 +16,8 @@ export interface CockpitLayout {
   bannerScale: number;
   /** The main figures must be set smaller to fit. */
   narrow: boolean;
+  /** There is no height for a row of turn signals. */
+  short: boolean;
   cardWidth: number;
   /** What the card hides of the map. It is constant, so the view holds still between lights. */
   covered: { left: number; bottom: number };
@@ -27,8 +29,8 @@ export function cockpitLayout(screen: Size, insets: EdgeInsets): CockpitLayout {
   const height = screen.height - insets.top - insets.bottom - 2 * MARGIN;
   const beside = screen.width > screen.height || screen.width >= MIN_WIDTH_BESIDE;
   const room = beside ? Math.max(300, width * SHARE_BESIDE) : width;
-  const fit = Math.min(room / CARD.width, height / CARD.heightWithTurns / (beside ? 1 : 2));
-  const scale = Math.min(MAX_SCALE, Math.max(1, fit));
+  const heightFit = height / CARD.heightWithTurns / (beside ? 1 : 2);
+  const scale = Math.min(MAX_SCALE, Math.max(1, Math.min(room / CARD.width, heightFit)));
   const cardWidth = beside ? Math.min(room, CARD.width * scale) : width;
   const bannerScale = beside
     ? Math.max(1, Math.min(scale, (width - cardWidth) / CARD.width))
@@ -36,5 +38,13 @@ export function cockpitLayout(screen: Size, insets: EdgeInsets): CockpitLayout {
   const covered = beside
     ? { left: insets.left + MARGIN + cardWidth, bottom: insets.bottom }
     : { left: 0, bottom: insets.bottom + MARGIN + CARD.height * scale };
-  return { beside, scale, bannerScale, narrow: cardWidth < CARD.roomyWidth, cardWidth, covered };
+  return {
+    beside,
+    scale,
+    bannerScale,
+    short: heightFit < 1,
+    narrow: cardWidth < CARD.roomyWidth,
+    cardWidth,
+    covered,
+  };
 }

@@ -4,7 +4,7 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import { isRecent } from '@/components/parking/isRecent';
 import { watchCrossings } from '@/lib/drive/loop';
 import { roadTo } from '@/lib/map/approaches';
-import { homeCamera, inCity, paddingToFollow, ZOOM, type Size } from '@/lib/map/camera';
+import { homeCamera, inCity, paddingToFollow, zoomToFollow, type Size } from '@/lib/map/camera';
 import { chooseMarkers } from '@/lib/map/chooseMarkers';
 import { leaveToDriver } from '@/lib/map/focus';
 import { useLayers } from '@/lib/map/layers';
@@ -23,17 +23,15 @@ interface Props {
   size: Size;
   /** The edges that bars and the card hide. */
   covered: EdgeInsets;
-  /** How much larger than on a phone the card is drawn. */
-  scale: number;
   guiding: boolean;
   touchable: boolean;
   inSight: boolean;
 }
 
-export function CityMap({ data, size, covered, scale, guiding, touchable, inSight }: Props) {
+export function CityMap({ data, size, covered, guiding, touchable, inSight }: Props) {
   const layers = useLayers();
   const home = useSteady(useMemo(() => homeCamera(data.crossings), [data.crossings]));
-  const drivingZoom = ZOOM.driving + Math.log2(scale);
+  const drivingZoom = zoomToFollow(size, covered);
   const { seen, atTheWheel, following, onReady, onRest } = useMapCamera({
     home,
     guiding,

@@ -49,3 +49,12 @@ export function paddingToFollow(size: Size, covered: EdgeInsets): EdgeInsets {
   const belowVehicle = Math.max(56, clear * 0.2);
   return { ...covered, top: Math.max(0, clear - 2 * belowVehicle) };
 }
+
+/** The height of clear map that ZOOM.driving suits. */
+const PHONE_MAP_HEIGHT = 560;
+
+/** Shows about the same length of road on every screen. */
+export function zoomToFollow(size: Size, covered: EdgeInsets) {
+  const share = (size.height - covered.bottom) / PHONE_MAP_HEIGHT;
+  return ZOOM.driving + Math.log2(Math.min(1.6, Math.max(0.6, share)));
+}

@@ -5,12 +5,13 @@ import { useShallow } from 'zustand/shallow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { colors, rounded, spacing } from '@/constants/theme';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
-import { cardWords, headlineSpoken, limitIn, movementWords } from '../wording';
+import type { CockpitLayout } from '../cockpitLayout';
+import { cardWords, headlineSpoken, limitIn } from '../wording';
 import { ArrowTile } from './ArrowTile';
+import { CardHeading } from './CardHeading';
 import { CardScale, CardText } from './CardText';
 import { Countdown } from './Countdown';
 import { SpeedBand } from './SpeedBand';
-import { MovementIcons, TurnSignals } from './TurnSignals';
 
 const SILENCE_ICONS: Record<Silence, IconName> = {
   noCrossing: 'road-variant',
@@ -24,12 +25,10 @@ const SILENCE_ICONS: Record<Silence, IconName> = {
   demoData: 'flask-outline',
 };
 
+const SILENCE_SIZES = { roomy: 24, narrow: 20 };
 const TILE_SIZES = { roomy: 84, narrow: 62 };
 
-interface Props {
-  scale: number;
-  narrow: boolean;
-}
+type Props = Pick<CockpitLayout, 'scale' | 'narrow' | 'short'>;
 
 /** Only what is drawn, rounded as it is drawn, so that most ticks redraw nothing. */
 function cardView({ guidance }: DriveSnapshot) {
@@ -39,17 +38,18 @@ function cardView({ guidance }: DriveSnapshot) {
     ...cardWords(guidance),
     ...{ phase, countdownS, countdownStale, arrow, advice, band, silence, turns, units },
     spoken: headlineSpoken(guidance),
-    // Says which of the stop line's signals leads the card.
-    movements: turns.length > 0 ? approach?.movements : undefined,
+    movements: approach?.movements,
     speed: position && Math.round(kmhToUnits(position.speedKmh, units)),
     limit: limitKmh && limitIn(units, limitKmh),
   };
 }
 
-export const GuidanceCard = memo(function GuidanceCard({ scale, narrow }: Props) {
+export const GuidanceCard = memo(function GuidanceCard({ scale, narrow, short }: Props) {
   const view = useDrive(useShallow(cardView));
   const { phase, arrow, silence, speed, limit } = view;
-  const tile = TILE_SIZES[narrow ? 'narrow' : 'roomy'] * scale;
+  const fit = narrow ? 'narrow' : 'roomy';
+  const tile = TILE_SIZES[fit] * scale;
+  const instructs = view.advice !== null || silence === 'giveWay';
 
   const silenceIcon = silence && (
     <Icon name={SILENCE_ICONS[silence]} size={40 * scale} color={colors.soft} />
@@ -58,8 +58,8 @@ export const GuidanceCard = memo(function GuidanceCard({ scale, narrow }: Props)
     <View style={!phase && styles.grow}>
       <View style={phase && { minHeight: 39 * scale, justifyContent: 'flex-end' }}>
         <CardText
-          variant={view.advice ? 'advice' : 'display'}
-          size={view.advice ? undefined : narrow ? 20 : 24}
+          variant={instructs ? 'advice' : 'display'}
+          size={instructs ? undefined : SILENCE_SIZES[fit]}
           aria-label={view.spoken}
         >
           {view.headline}
@@ -77,21 +77,14 @@ export const GuidanceCard = memo(function GuidanceCard({ scale, narrow }: Props)
         testID="guidance-card"
         style={[styles.card, { padding: spacing.edge * scale, gap: spacing.tight * scale }]}
       >
-        {view.turns.length > 0 && <TurnSignals turns={view.turns} />}
         {view.crossing !== null && (
-          <View style={styles.row}>
-            {view.movements && (
-              <View accessible role="img" aria-label={movementWords(view.movements)}>
-                <MovementIcons movements={view.movements} size={20 * scale} color={colors.text} />
-              </View>
-            )}
-            <CardText variant="title" color={colors.soft} numberOfLines={1} style={styles.grow}>
-              {view.crossing}
-            </CardText>
-            <CardText variant="header" style={styles.figures}>
-              {view.distance}
-            </CardText>
-          </View>
+          <CardHeading
+            crossing={view.crossing}
+            distance={view.distance}
+            movements={view.movements}
+            turns={view.turns}
+            short={short}
+          />
         )}
         {phase ? (
           <>
@@ -134,5 +127,4 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.between },
   grow: { flex: 1 },
-  figures: { fontVariant: ['tabular-nums'] },
 });
