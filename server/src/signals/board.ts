@@ -53,6 +53,13 @@ export class SignalBoard {
     return watch;
   }
 
+  /** Drops every light's state for good, and keeps what was learned. */
+  forgetLights() {
+    for (const [crossingId, { forecast }] of this.watches) this.resume(crossingId, forecast.save());
+    this.standing.clear();
+    this.observedAt = null;
+  }
+
   /** The same array for as long as nothing about the crossing changes. */
   states(crossingId: string, now: number): SignalState[] {
     const standing = this.standing.get(crossingId);

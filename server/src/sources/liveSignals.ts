@@ -6,6 +6,7 @@ import { BoardSource } from '../signals/boardSource.ts';
 import { Rejection, type RejectionReason } from '../signals/rejection.ts';
 import { keepInDataDir } from '../storage/dataDir.ts';
 import { subscribe } from './broker.ts';
+import { watchClockSteps } from './clockSteps.ts';
 import { readUncoveredLights } from './uncoveredLightsFile.ts';
 
 const LOG_EVERY_MS = 60_000;
@@ -46,7 +47,14 @@ export async function liveSignals(settings: BackendSettings, log: Log): Promise<
   if (!DATA_DIR) log.warn('DATA_DIR is not set, so a restart forgets crossings and learning.');
   const store = DATA_DIR ? await keepInDataDir(DATA_DIR, source, log) : null;
 
+  // Otherwise an old colour would look new when the clock reached its time again.
+  const checkClock = watchClockSteps(() => {
+    log.warn("The server's clock was set back, so every light is unknown until its next message.");
+    source.board.forgetLights();
+  });
+
   function onMessage(payload: Buffer, retained: boolean) {
+    checkClock();
     const message = parsePayload(payload);
     if (message instanceof Rejection) return source.refuse(message);
     const { mapChanged } = source.take(message, { receivedAt: Date.now(), retained });
@@ -56,9 +64,13 @@ export async function liveSignals(settings: BackendSettings, log: Log): Promise<
 
   return {
     crossings: source.crossings,
-    signals: (crossingIds, now) => source.signals(crossingIds, now),
+    signals(crossingIds, now) {
+      checkClock();
+      return source.signals(crossingIds, now);
+    },
     report: () => source.report(),
     health() {
+      checkClock();
       const health = source.health();
       const lastError = link.fault();
       if (!lastError) return health;

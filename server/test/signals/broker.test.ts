@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { MAX_MESSAGE_BYTES } from '../../src/limits.ts';
 import { backendSettings } from '../../src/settings.ts';
 import { liveSignals } from '../../src/sources/liveSignals.ts';
@@ -37,6 +37,22 @@ test('a lost broker ends in unknown, and the feed comes back with it', async () 
   await second.publish(showing('red'));
   await until(() => phase() === 'red');
   expect(source.health()).toMatchObject({ state: 'ok', lastError: null });
+});
+
+test("a colour from before the server's clock was set back never returns", async () => {
+  const broker = await startBroker();
+  const { phase } = await serve({ MQTT_URL: broker.url });
+  await broker.subscribed;
+  await broker.publish(mapMessage(1));
+  await broker.publish(showing('green'));
+  await until(() => phase() === 'green');
+
+  const realNow = Date.now;
+  const clock = vi.spyOn(Date, 'now').mockImplementation(() => realNow() - 6_000);
+  onTestFinished(() => clock.mockRestore());
+  expect([phase(), phase(realNow())]).toEqual([undefined, undefined]);
+  await broker.publish(showing('red'));
+  await until(() => phase() === 'red');
 });
 
 test('a broker that starts late is found', async () => {
