@@ -1,12 +1,13 @@
+import { isUnderWay } from '@/components/drive/modes';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { TabBar } from '@/components/ui/TabBar';
 import { useDrive } from '@/lib/drive/driveStore';
 
 export default function TabsLayout() {
-  const driving = useDrive(({ guidance }) => guidance.locked || guidance.session === 'driving');
+  const underWay = useDrive(isUnderWay);
   return (
     <>
-      <TabBar hidden={driving} />
+      <TabBar hidden={underWay} />
       <ConfirmDialog />
     </>
   );

@@ -23,16 +23,7 @@ export function CardHeader({ icon, title, status }: HeaderProps) {
   );
 }
 
-export function Card({ children, ...header }: HeaderProps & { children: ReactNode }) {
-  return (
-    <View style={styles.card}>
-      <CardHeader {...header} />
-      <View style={styles.body}>{children}</View>
-    </View>
-  );
-}
-
-/** One row of a card whose rows a list draws one at a time. */
+/** One row of a card, so that a list can draw a card a row at a time. */
 export function CardSlice(props: { first: boolean; last: boolean; children: ReactNode }) {
   return (
     <View
@@ -43,11 +34,14 @@ export function CardSlice(props: { first: boolean; last: boolean; children: Reac
   );
 }
 
-const rule = { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.hairline };
-
 const styles = StyleSheet.create({
   card: { ...rounded('card'), backgroundColor: colors.card, overflow: 'hidden' },
-  joinedAbove: { ...rule, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedAbove: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.hairline,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
   joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: {
     flexDirection: 'row',
@@ -57,5 +51,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.between,
   },
   title: { flex: 1 },
-  body: { ...rule, padding: spacing.edge, gap: spacing.between },
 });

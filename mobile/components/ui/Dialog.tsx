@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { isUnderWay } from '@/components/drive/modes';
 import { colors, rounded, spacing } from '@/constants/theme';
 import { useDrive } from '@/lib/drive/driveStore';
 import { Button } from './Button';
@@ -17,10 +18,10 @@ interface Props {
 /** A system alert cannot be closed by the app, and this must leave when the car moves off. */
 export function Dialog({ title, onClose, action, children }: Props) {
   const { t } = useTranslation();
-  const locked = useDrive(({ guidance }) => guidance.locked);
+  const underWay = useDrive(isUnderWay);
   useEffect(() => {
-    if (locked) onClose();
-  }, [locked, onClose]);
+    if (underWay) onClose();
+  }, [underWay, onClose]);
 
   return (
     <Modal

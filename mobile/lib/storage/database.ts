@@ -3,6 +3,8 @@ import { create } from 'zustand';
 
 const FILE = 'traffic-light-assistant.db';
 const FORMAT = 1;
+/** Guidance does not wait longer for storage. What loads later still takes effect. */
+export const PATIENCE_MS = 5_000;
 
 const CREATE_FORMAT = `
   BEGIN;
@@ -30,7 +32,11 @@ export const useStorageHealth = create(() => HEALTHY);
 let database: SQLiteDatabase | null = null;
 let lastJob: Promise<unknown> | null = null;
 
+export const markUnavailable = () => useStorageHealth.setState({ closed: 'unavailable' });
+
 async function open() {
+  // A browser's worker that fails to load never answers. A late answer lifts the mark.
+  const timer = setTimeout(markUnavailable, PATIENCE_MS);
   try {
     database = await openDatabaseAsync(FILE);
     const stored = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
@@ -38,8 +44,9 @@ async function open() {
     if (format === 0) await database.execAsync(CREATE_FORMAT);
     useStorageHealth.setState({ ...HEALTHY, closed: format > FORMAT ? 'newerFormat' : null });
   } catch {
-    useStorageHealth.setState({ closed: 'unavailable' });
+    markUnavailable();
   }
+  clearTimeout(timer);
 }
 
 function inTurn<Result>(job: () => Promise<Result>) {

@@ -1,7 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { v4 as uuid } from 'uuid';
 import type { z } from 'zod';
-import { replaceDatabase, useStorageHealth, withDatabase } from './database';
+import { markUnavailable, replaceDatabase, useStorageHealth, withDatabase } from './database';
 
 type Kind = 'setting' | 'device' | 'place' | 'trip' | 'copy';
 
@@ -78,7 +78,7 @@ function select<Value>(kind: Kind, schema: z.ZodType<Value>, clause: string, bou
       return { values, rows };
     } catch {
       // What could not be read, or set aside, must not be written over.
-      useStorageHealth.setState({ closed: 'unavailable' });
+      markUnavailable();
       return null;
     }
   });

@@ -1,12 +1,10 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { loadKeptCopies } from '@/lib/queries/resources';
+import { PATIENCE_MS } from '@/lib/storage/database';
 import { loadDeviceId } from './deviceId';
 import { loadSavedPlaces } from './savedPlaces';
 import { loadSettings } from './settings';
-
-/** Guidance does not wait longer for storage. What loads later still takes effect. */
-const PATIENCE_MS = 5_000;
 
 const useReady = create(() => false);
 let ready: Promise<void> | undefined;

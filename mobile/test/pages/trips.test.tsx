@@ -35,6 +35,19 @@ test('check 10: a drive and 5 minutes at a stand leave one trip, which can be de
   expect(screen.getByText(EMPTY)).toBeOnTheScreen();
 });
 
+test('N2: a trip is listed once paused, and driving on continues it', async () => {
+  await launchAt('/');
+  await driveTo(900, 8, 10);
+  await standAt(900, 66, 2);
+  await open('/trips');
+  expect(listedTrips()).toHaveLength(1);
+
+  await driveTo(878, 8, 10);
+  await standAt(878, 66, 2);
+  await open('/trips');
+  expect(listedTrips()).toHaveLength(1);
+});
+
 test('N2: an app killed mid-trip lists the trip so far', async () => {
   await launchAt('/');
   await driveThroughGreen();

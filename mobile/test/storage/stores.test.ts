@@ -156,6 +156,7 @@ test('the app starts even if storage never answers', async () => {
   app.storesReady().then(started);
   await jest.advanceTimersByTimeAsync(5_000);
   expect(started).toHaveBeenCalled();
+  expect(app.useStorageHealth.getState().closed).toBe('unavailable');
 });
 
 test('Clear data leaves only a new device id', async () => {

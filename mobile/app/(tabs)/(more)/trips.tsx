@@ -7,7 +7,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { CardGap, ListPage } from '@/components/ui/Page';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TextButton } from '@/components/ui/TextButton';
-import { useDrive } from '@/lib/drive/driveStore';
 import { useSettings } from '@/lib/stores';
 import { clearTrips, loadMoreTrips, useTrips, type Trip } from '@/lib/stores/trips';
 
@@ -15,13 +14,11 @@ const renderTrip = ({ item }: { item: Trip }) => <TripCard trip={item} />;
 
 export default function TripLogScreen() {
   const { t } = useTranslation();
-  const { trips, cursor, openId } = useTrips();
-  const driving = useDrive(({ guidance }) => guidance.session === 'driving');
+  const { trips, cursor } = useTrips();
   const logging = useSettings((settings) => settings.logTrips);
-  const listed = driving ? trips.filter((trip) => trip.id !== openId) : trips;
 
   // Also when deleting has emptied the pages read so far.
-  const needsPage = cursor === undefined || listed.length === 0;
+  const needsPage = cursor === undefined || trips.length === 0;
   useEffect(() => {
     if (needsPage) void loadMoreTrips();
   }, [needsPage]);
@@ -33,7 +30,7 @@ export default function TripLogScreen() {
       action: { label: t('pages.trips.clear'), run: clearTrips },
     });
   const clearButton = () =>
-    listed.length > 0 && <TextButton label={t('pages.trips.clear')} onPress={askToClear} />;
+    trips.length > 0 && <TextButton label={t('pages.trips.clear')} onPress={askToClear} />;
   const empty = t(logging ? 'pages.trips.empty' : 'pages.trips.loggingOff');
 
   return (
@@ -41,7 +38,7 @@ export default function TripLogScreen() {
       <Stack.Screen options={{ headerRight: clearButton }} />
       <ListPage
         testID="trips"
-        data={listed}
+        data={trips}
         keyExtractor={(trip) => trip.id}
         renderItem={renderTrip}
         ItemSeparatorComponent={CardGap}
