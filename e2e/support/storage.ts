@@ -1,3 +1,4 @@
+/// <reference lib="dom" />
 import type { Page } from '@playwright/test';
 
 /** One message to expo-sqlite's worker. Times are the page's `performance.now()`. */
@@ -21,7 +22,7 @@ function tap() {
   const state: Partial<StorageTap> & Pick<StorageTap, 'calls'> = { calls: new Map() };
   Object.assign(window, { storageTap: state });
   const { postMessage } = Worker.prototype;
-  Worker.prototype.postMessage = function (...args: Parameters<typeof postMessage>) {
+  Worker.prototype.postMessage = function (this: Worker, ...args: Parameters<typeof postMessage>) {
     const { type, id, data } = args[0] ?? {};
     if (type === 'open' && !state.worker) {
       state.worker = this;
