@@ -1,20 +1,18 @@
 import { kmhToMs, type Units } from '../model/driver.ts';
 import type { Decision, LightAhead, Situation, SpeedBand } from './decision.ts';
-import { figureAbove, figureBelow, figureToMs, STEP } from './figures.ts';
-import { arrivesLate, currentGreen, nextGreen, type Green } from './greens.ts';
+import { figureAbove, figureBelow, figureToMs, SLOWEST_ADVICE_MS, STEP } from './figures.ts';
+import { arrivesEarly, arrivesLate, currentGreen, nextGreen, type Green } from './greens.ts';
 
 /** A lane that gains a car every 20 s, each taking 2 s to leave. The traffic itself is not known. */
 const QUEUE_SECONDS_PER_SECOND = 0.1;
 const LONGEST_QUEUE_SECONDS = 6;
 /** Slowing by choice leaves this much more of the green to spare, for the cars behind too. */
-const SPARE_SECONDS = 4;
+const SPARE_SECONDS = 7;
 /** Just above the slowest advice, so that GPS error does not turn it into "Stop". */
 const SLOW_LEG_MS = kmhToMs(16);
 
 /** Until the next green has started and the cars that got there first have moved off. */
-function secondsUntilClear({ distanceM, limitKmh, outlook }: LightAhead) {
-  const green = nextGreen(outlook);
-  if (!green) return 0;
+function secondsUntilClear(green: Green, { distanceM, limitKmh, outlook }: LightAhead) {
   const heldSeconds = outlook.phase === 'green' ? -(outlook.secondsLeft ?? 0) : outlook.heldSeconds;
   const gatheringSeconds = Math.max(0, heldSeconds + distanceM / kmhToMs(limitKmh));
   return (
@@ -27,11 +25,14 @@ const paceMs = (distanceM: number, seconds: number) =>
 
 /** The part of the following light's wait that the road between is too short to use up. */
 function paceForFollowingMs({ light, following }: Situation) {
-  if (!following) return Infinity;
+  const next = following && nextGreen(following.outlook);
+  if (!following || !next) return Infinity;
   const green = currentGreen(following.outlook);
   if (green && !arrivesLate(green, following, Infinity)) return Infinity;
+  const stopsAnyway = arrivesEarly(next, following, SLOWEST_ADVICE_MS);
+  if (stopsAnyway) return Infinity;
   const legSeconds = (following.distanceM - light.distanceM) / SLOW_LEG_MS;
-  return paceMs(light.distanceM, secondsUntilClear(following) - legSeconds);
+  return paceMs(light.distanceM, secondsUntilClear(next, following) - legSeconds);
 }
 
 /** The figure on show stays until the speed is half a step outside what it stands for. */
@@ -49,10 +50,8 @@ function ceiling(band: SpeedBand, green: Green, waiting: boolean, situation: Sit
   const withSpareMs = paceMs(light.distanceM, green.closesIn - SPARE_SECONDS);
   const lowest = Math.max(band.from, figureAbove(withSpareMs, units));
 
-  const queueMs = waiting ? paceMs(light.distanceM, secondsUntilClear(light)) : Infinity;
-  const followingMs = paceForFollowingMs(situation);
-  const savesAStop = figureAbove(followingMs, units) >= lowest;
-  const wantedMs = savesAStop ? Math.min(queueMs, followingMs) : queueMs;
+  const queueMs = waiting ? paceMs(light.distanceM, secondsUntilClear(green, light)) : Infinity;
+  const wantedMs = Math.min(queueMs, paceForFollowingMs(situation));
 
   const shown = previous?.advice?.kind === 'atMost' ? previous.advice.speed : null;
   return Math.min(band.to, Math.max(lowest, steadyFigureBelow(wantedMs, shown, units)));
