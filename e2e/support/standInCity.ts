@@ -19,7 +19,7 @@ export class StandInCity {
   travelTimes: TravelTime[] = [];
   carParks: CarPark[] = [];
   signalsOrigin: Origin = 'live';
-  /** The signals at a moment in epoch milliseconds. */
+  /** The signals at a moment in epoch milliseconds. An approach's id starts with its crossing's. */
   signals: (now: number) => SignalState[] = () => [];
 
   /** Every answer gives this for the first approach, freshly observed. */
@@ -46,7 +46,11 @@ export class StandInCity {
     return {
       signals: {
         crossings: { read: () => copy(this.crossings, this.signalsOrigin), health },
-        signals: (_ids, now) => copy(this.signals(now), this.signalsOrigin),
+        signals: (ids, now) => {
+          const asked = ({ approachId }: SignalState) =>
+            ids?.some((id) => approachId.startsWith(`${id}-`)) ?? true;
+          return copy(this.signals(now).filter(asked), this.signalsOrigin);
+        },
         health,
         close,
       },

@@ -12,10 +12,16 @@ import { DRIVING_PITCH_DEG, type Camera } from './camera';
 
 /** Thirty frames a second look smooth and leave the battery enough for a shift. */
 const FRAME_MS = 30;
+const SLOW_FRAME_MS = 50;
+const LONGEST_GAP_MS = 250;
 const CATCH_UP_MS = { place: 200, heading: 450 };
 const LONGEST_GUESS_MS = 300;
 const JUMP_BEYOND_M = 150;
 const SETTLED = { metres: 0.1, degrees: 0.1 };
+
+/** A device that draws the map slowly draws it less often, which leaves time for the card. */
+const frameGapMs = (lastTookMs: number) =>
+  lastTookMs < SLOW_FRAME_MS ? FRAME_MS : Math.min(2 * lastTookMs, LONGEST_GAP_MS);
 
 function aimAt(position: VehiclePosition, ageMs: number, lastHeadingDeg: number) {
   const headingDeg = position.headingDeg ?? lastHeadingDeg;
@@ -53,29 +59,28 @@ const hasSettled = (camera: Camera, aim: Camera) =>
 export function followVehicle(zoom: number, show: (camera: Camera) => void) {
   let position = useDrive.getState().guidance.position;
   let heardAt = now();
-  let shown: { camera: Camera; at: number } | null = null;
+  let shown: { camera: Camera; at: number; dueAt?: number } | null = null;
   let frame: number | null = null;
 
   function draw() {
     frame = null;
     const at = now();
-    if (!position) return;
-    if (!shown || at - shown.at >= FRAME_MS) {
+    // The flash hides the map, and must not wait for it to be drawn.
+    if (!position || (shown && useDrive.getState().guidance.notice?.kind === 'warning')) return;
+    if (shown) shown.dueAt ??= shown.at + frameGapMs(at - shown.at);
+    if (at >= (shown?.dueAt ?? at)) {
       const aim = { ...aimAt(position, at - heardAt, shown?.camera.headingDeg ?? 0), zoom };
-      const camera = shown ? easeTowards(shown.camera, aim, at - shown.at) : aim;
-      const resting = shown !== null && hasSettled(shown.camera, aim);
-      shown = { camera, at };
-      if (resting) return;
-      show(camera);
+      if (shown && hasSettled(shown.camera, aim)) return;
+      shown = { camera: shown ? easeTowards(shown.camera, aim, at - shown.at) : aim, at };
+      show(shown.camera);
     }
     frame = requestAnimationFrame(draw);
   }
 
   draw();
   const unsubscribe = useDrive.subscribe(({ guidance }) => {
-    if (guidance.position === position) return;
+    if (guidance.position !== position) heardAt = now();
     position = guidance.position;
-    heardAt = now();
     frame ??= requestAnimationFrame(draw);
   });
   return () => {

@@ -1,0 +1,110 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { distanceM } from '@tla/core';
+import { beforeLine, standInCrossing, standInSignal } from '@tla/sim/stand-in';
+import { Platform } from 'react-native';
+import { signalColors } from '@/constants/theme';
+import { backend, driveTo, fixAt, happen, launchApp, standAt, wait } from '../support/phone';
+
+const markers = () => screen.queryAllByTestId('marker');
+const placeOf = ({ latitude, longitude }) => ({ lat: latitude, lon: longitude });
+
+/** The names of the images drawn at a place. */
+const imagesAt = (place) =>
+  markers()
+    .filter(({ props }) => distanceM(placeOf(props.coordinate), place) < 1)
+    .map(({ props }) => (Platform.OS === 'ios' ? props.icon : props.image).testUri)
+    .map((uri) => /([\w-]+)\.png$/.exec(uri)?.[1]);
+
+const lastCamera = () => require('react-native-maps').camera.setCamera.mock.lastCall[0];
+
+it('draws a countdown from prepared images, and leaves out crossings far from view', async () => {
+  const [near, far] = [standInCrossing(), standInCrossing('c2', beforeLine(-4_000))];
+  backend.crossings = [near, far];
+  backend.signals = (now) => [standInSignal('red', 27.9, now)];
+  await launchApp();
+  await driveTo(200, 30);
+
+  expect(imagesAt(near)).toEqual(['lamp-red', 'digit-2', 'digit-8']);
+  expect(imagesAt(far)).toEqual([]);
+  for (const { props } of markers()) {
+    expect(props).toMatchObject({ tracksViewChanges: false });
+    expect(props.children).toBeUndefined();
+    expect(props.anchor.x).toBeGreaterThanOrEqual(0);
+    expect(props.anchor.x).toBeLessThanOrEqual(1);
+  }
+});
+
+it('follows the vehicle heading up, with the arrow on the road in its colour', async () => {
+  backend.play(['green', 40]);
+  await launchApp();
+  await driveTo(150, 40);
+
+  expect(distanceM(placeOf(lastCamera().center), beforeLine(150))).toBeLessThan(5);
+  expect(lastCamera()).toMatchObject({ heading: 0, pitch: 45, zoom: expect.any(Number) });
+  const colours = screen.getAllByTestId('polyline').map(({ props }) => props.strokeColor);
+  expect(colours).toEqual([signalColors.green, signalColors.green]);
+
+  for (let second = 0; second < 4; second++) {
+    await wait(1);
+    await fixAt(150, 40, { ...beforeLine(150, 11 * second), headingDeg: 90 });
+  }
+  expect(lastCamera().heading).toBeCloseTo(90, 0);
+});
+
+it('redraws the countdown and its marker on a tick, and not the map', async () => {
+  backend.play(['red', 90]);
+  await launchApp();
+  await driveTo(30, 12);
+  await standAt(28, 8);
+  const drawn = () => ({
+    map: screen.getByTestId('map').props,
+    countdown: screen.getByTestId('countdown').props.children,
+    marker: imagesAt(backend.crossings[0]),
+  });
+  const before = drawn();
+
+  await standAt(28, 3);
+  expect(drawn().countdown).toBe(before.countdown - 3);
+  expect(drawn().marker).not.toEqual(before.marker);
+  expect(drawn().map === before.map).toBe(true);
+});
+
+it('lets a standing driver drag the map, and takes it back at speed', async () => {
+  backend.play(['red', 90]);
+  await launchApp();
+  await driveTo(200, 12);
+  await standAt(198, 3);
+  await happen(() => screen.getByTestId('map').props.onRegionChangeStart({}, { isGesture: true }));
+  expect(screen.getByLabelText('Recentre the map')).toBeOnTheScreen();
+
+  await driveTo(160, 30);
+  expect(screen.getByTestId('map').props.scrollEnabled).toBe(false);
+  expect(distanceM(placeOf(lastCamera().center), beforeLine(160))).toBeLessThan(5);
+});
+
+it('shades zones in force, and gives only a recent figure on a car park', async () => {
+  const polygon = [beforeLine(0), beforeLine(50), beforeLine(50, 50)].map((at) => [at.lat, at.lon]);
+  const zone = { kind: 'school', limitKmh: 30, polygon };
+  backend.zones = [
+    { ...zone, id: 'morning', activeHours: 'Mo-Fr 08:30-09:30' },
+    { ...zone, id: 'afternoon', activeHours: 'Mo-Fr 14:00-15:00' },
+  ];
+  const carPark = (id, metres, ageMinutes) => ({
+    id,
+    name: id,
+    ...beforeLine(metres),
+    capacity: 200,
+    freeSpaces: 104,
+    updatedAt: new Date(Date.now() - ageMinutes * 60_000).toISOString(),
+  });
+  const [recent, old] = (backend.carParks = [carPark('A', -300, 2), carPark('B', -700, 20)]);
+  await launchApp();
+  await wait(1);
+
+  expect(screen.getAllByTestId('polygon')).toHaveLength(1);
+  expect(imagesAt(recent)).toEqual(['car-park-counted', 'digit-1', 'digit-0', 'digit-4']);
+  expect(imagesAt(old)).toEqual(['car-park']);
+
+  fireEvent.press(screen.getByText('Car parks'));
+  expect(imagesAt(recent)).toEqual([]);
+});
