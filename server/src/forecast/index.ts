@@ -1,31 +1,84 @@
-import type { Phase } from '@tla/core';
-import type { CrossingForecast, GroupReading } from './contract.ts';
+import { z } from 'zod';
+import { LEARNED_CLUES } from './clues.ts';
+import type { CrossingForecast, ForecastScore } from './contract.ts';
+import { GroupForecast, NO_TIMING, savedGroupSchema } from './groupForecast.ts';
+import { savedTrustSchema, Trust } from './trust.ts';
 
 export type * from './contract.ts';
 
-const TIGHT_WINDOW_MS = 3_000;
-const NEXT_PHASE: Record<Phase, Phase> = {
-  green: 'amber',
-  amber: 'red',
-  red: 'green',
-  unknown: 'unknown',
-};
+/** After this long unheard, a crossing may well be on another plan. */
+const LONG_SILENCE_MS = 15 * 60_000;
+/** The largest prime of 14 bits. */
+const STAGES = 16_381;
+const FORMAT = 1;
 
-export function createForecast(_saved?: unknown): CrossingForecast {
-  const latest = new Map<number, GroupReading>();
+const savedSchema = z.object({
+  format: z.literal(FORMAT),
+  heardAt: z.number(),
+  trust: savedTrustSchema,
+  groups: z.array(savedGroupSchema),
+});
+
+function load(saved: unknown) {
+  const result = savedSchema.safeParse(saved);
+  if (result.success) return result.data;
+  const [{ path, message }] = result.error.issues as [z.core.$ZodIssue];
+  const where = path.length > 0 ? ` at ${path.join('.')}` : '';
+  throw new Error(`The saved forecast is damaged${where}: ${message}`);
+}
+
+/** A digest of which groups show green. */
+function stageOf(groups: Iterable<GroupForecast>) {
+  let digest = 0;
+  for (const { stageCode } of groups) {
+    if (stageCode !== 0) digest = (digest * 521 + stageCode) % STAGES;
+  }
+  return digest;
+}
+
+/** Throws if `saved` is not what `save` gave. */
+export function createForecast(saved?: unknown): CrossingForecast {
+  const learned = saved === undefined ? undefined : load(saved);
+  const groups = new Map<number, GroupForecast>();
+  const trust = new Trust(() => groups.keys(), learned?.trust);
+  const total = { readings: 0, shown: 0, right: 0 };
+  let heardAt = learned?.heardAt ?? 0;
+
+  function noteScore(at: number, { readings, shown, right }: ForecastScore) {
+    total.readings += readings;
+    total.shown += shown;
+    total.right += right;
+    trust.noteCountdowns(at, shown, right);
+  }
+
+  function addGroup(signalGroup: number, savedGroup?: z.output<typeof savedGroupSchema>) {
+    const group = new GroupForecast(signalGroup, trust, noteScore, savedGroup);
+    groups.set(signalGroup, group);
+    return group;
+  }
+
+  for (const group of learned?.groups ?? []) addGroup(group.signalGroup, group);
+
   return {
-    observe(_at, readings) {
-      for (const reading of readings) latest.set(reading.signalGroup, reading);
+    observe(at, readings) {
+      if (Math.abs(at - heardAt) > LONG_SILENCE_MS) {
+        for (const clue of LEARNED_CLUES) trust.doubt(clue);
+      }
+      for (const reading of readings) {
+        const group = groups.get(reading.signalGroup) ?? addGroup(reading.signalGroup);
+        group.read(reading, at, heardAt);
+      }
+      const stage = stageOf(groups.values());
+      for (const group of groups.values()) group.advance(at, heardAt, stage);
+      heardAt = at;
     },
-    timing(signalGroup, at) {
-      const { phase = 'unknown', minEnd = null, maxEnd = null } = latest.get(signalGroup) ?? {};
-      const none = { secondsToChange: 0, confidence: 0, nextPhase: NEXT_PHASE[phase] };
-      if (phase === 'unknown' || minEnd === null || maxEnd === null) return none;
-      if (maxEnd < at || Math.abs(maxEnd - minEnd) > TIGHT_WINDOW_MS) return none;
-      const secondsToChange = Math.max(0, ((minEnd + maxEnd) / 2 - at) / 1000);
-      return { ...none, secondsToChange, confidence: 0.9, marginSeconds: 2 };
-    },
-    score: () => ({ readings: 0, shown: 0, right: 0 }),
-    save: () => ({}),
+    timing: (signalGroup, at) => groups.get(signalGroup)?.timing(at) ?? NO_TIMING,
+    score: () => ({ ...total }),
+    save: (): z.input<typeof savedSchema> => ({
+      format: FORMAT,
+      heardAt,
+      trust: trust.save(),
+      groups: [...groups.values()].map((group) => group.save()),
+    }),
   };
 }
