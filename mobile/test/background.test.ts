@@ -177,6 +177,18 @@ describe('without it', () => {
     expect(phases).not.toContain('green');
   });
 
+  it('does not show the light it last stood at before a new fix has come', async () => {
+    backend.play(['green', 90]);
+    const app = await launchLoop();
+    await driveTo(40, 12);
+    await standAt(35, 5);
+    await leave();
+    await wait(30);
+    await comeBack();
+    await wait(1);
+    expect(app.shown()).toMatchObject({ phase: null, silence: 'weakPosition' });
+  });
+
   it('starts a new trip after a long absence', async () => {
     const app = await launchLoop();
     await driveTo(200, 40, 6);

@@ -151,6 +151,16 @@ describe('time', () => {
     expect(app.shown()).toMatchObject({ phase: 'unknown', silence: 'stale' });
   });
 
+  it('drops the banner when a feed that failed answers after the clock is set back', async () => {
+    backend.faults['/alerts'] = 500;
+    const app = await launchLoop();
+    expect(app.useDrive.getState().liveDataUnavailable).toBe(true);
+    sleep(-3600);
+    backend.faults = {};
+    await wait(20);
+    expect(app.useDrive.getState().liveDataUnavailable).toBe(false);
+  });
+
   it('carries a late fix forward from when it was taken', async () => {
     const app = await launchLoop();
     await fixAt(200, 36, { timestamp: Date.now() - 800 });
@@ -235,6 +245,21 @@ describe('the device', () => {
       expect(app.shown().arrow).toBe('green');
     },
   );
+
+  it('lets go of the light when location is switched off at a standstill', async () => {
+    backend.play(['green', 90]);
+    const app = await launchLoop();
+    await driveTo(40, 12);
+    await standAt(35, 5);
+    expect(app.shown().phase).toBe('green');
+    gps.servicesOn = false;
+    await wait(4);
+    expect(app.shown()).toMatchObject({ phase: null, silence: 'weakPosition' });
+
+    gps.reset();
+    await standAt(35, 6);
+    expect(app.shown().phase).toBe('green');
+  });
 
   it('keeps the screen awake by its setting, while on screen', async () => {
     const app = await launchLoop();

@@ -27,12 +27,13 @@ describe('the tone', () => {
     expect(speaker.musicLowered).toBe(false);
   });
 
-  it('sounds again on the next pass', async () => {
+  it('sounds again on the next pass, at full volume after a navigator has spoken over it', async () => {
     await launchLoop();
     await driveTo(-60, 50, 12);
+    speaker.duck();
     await wait(5);
     await driveTo(-60, 50, 12);
-    expect(speaker.tones).toBe(2);
+    expect([speaker.tones, speaker.toneVolume]).toEqual([2, 1]);
   });
 
   it.each([{ muted: true }, { tone: false }])('is silent with %j', async (settings) => {

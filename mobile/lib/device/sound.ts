@@ -77,7 +77,11 @@ async function begin(kind: Sound['kind'], speak?: (done: () => void) => void) {
   }
 }
 
-export const playTone = () => void begin('tone');
+export function playTone() {
+  // Android halves a player's volume for good whenever another app speaks over it.
+  if (players.tone) players.tone.volume = 1;
+  void begin('tone');
+}
 
 export const say = (text: string) =>
   void begin('speech', (done) =>

@@ -71,8 +71,9 @@ export function refreshCity() {
 
 const failedQueries = { type: 'active', predicate: hasFailed } as const;
 
+/** With no data, a query clears its error while it tries again. */
 function hasFailed({ state }: Query) {
-  return state.errorUpdatedAt > state.dataUpdatedAt;
+  return state.data ? state.status === 'error' : state.errorUpdateCount > 0;
 }
 
 export const cityUnreachable = () => queryClient.getQueryCache().findAll(failedQueries).length > 0;

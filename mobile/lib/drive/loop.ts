@@ -17,6 +17,7 @@ import * as city from './cityData';
 import { checkConnection, watchConnection } from './connection';
 import { drives, feedAll, restartRealDrive, shownDrive } from './drives';
 import { publish, useDrive } from './driveStore';
+import type { Fix } from './positionSource';
 import { signalPolling, type Watched } from './signalPolling';
 import { countUsage, sendUsage } from './usage';
 
@@ -59,7 +60,9 @@ const running = {
   }),
   positions: switched(() => {
     const { real } = drives;
+    let last: Fix | undefined;
     real.positions = devicePositions((fix) => {
+      last = fix;
       restartAfterAbsence(fix.at);
       real.feed(fix);
       pulse();
@@ -67,6 +70,8 @@ const running = {
     return () => {
       real.positions?.stop?.();
       real.positions = null;
+      // The core takes a standing vehicle's silence for stillness, but now it can leave unseen.
+      if (last) real.feed({ ...last, at: now(), accuracyM: Infinity });
     };
   }),
   acceleration: switched(() => watchAcceleration(drives.real.feed)),

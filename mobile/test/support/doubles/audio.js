@@ -8,6 +8,7 @@ const speaker = {
   reset() {
     Object.assign(speaker, {
       tones: 0,
+      toneVolume: null,
       said: [],
       speaking: null,
       musicLowered: false,
@@ -15,6 +16,10 @@ const speaker = {
       /** 'throws' is a session that iOS refuses; 'hangs' is a sound that never reports its end. */
       fault: null,
     });
+  },
+  /** Another app speaks. Android's module halves every player, and never brings it back. */
+  duck() {
+    if (Platform.OS === 'android') speaker.players.forEach((player) => (player.volume /= 2));
   },
   endProcess: () => Object.assign(speaker, { players: [], enabled: true }),
 };
@@ -26,6 +31,7 @@ const ducking = () => speaker.mode.interruptionMode === 'duckOthers';
 class Player {
   listeners = [];
   atEnd = false;
+  volume = 1;
 
   addListener(_event, listener) {
     this.listeners.push(listener);
@@ -38,7 +44,7 @@ class Player {
     // A finished player stays at its end, and plays nothing until it is wound back.
     if (!speaker.enabled || this.atEnd) return;
     speaker.musicLowered = ducking();
-    if (!this.muted) speaker.tones += 1;
+    if (!this.muted) Object.assign(speaker, { tones: speaker.tones + 1, toneVolume: this.volume });
     if (this.loop || speaker.fault === 'hangs') return;
     this.timer = setTimeout(() => {
       this.atEnd = true;
