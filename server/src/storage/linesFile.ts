@@ -1,8 +1,19 @@
-import { copyFile, readFile, rename, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { copyFile, rename, writeFile } from 'node:fs/promises';
+import { createInterface } from 'node:readline';
 import { inTurns } from '../inTurns.ts';
 import type { Log } from '../log.ts';
 
 const HEADER = JSON.stringify({ formatVersion: 1 });
+
+function taken(line: string, take: (value: unknown) => void) {
+  try {
+    take(JSON.parse(line));
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 /** A header line, then one JSON value a line, so that damage costs only the lines it touches. */
 export function linesFile(file: string, lines: () => Iterable<string>, log: Log) {
@@ -12,18 +23,22 @@ export function linesFile(file: string, lines: () => Iterable<string>, log: Log)
   }
 
   async function readInto(take: (value: unknown) => void) {
-    const content = new TextDecoder().decode(await readFile(file));
-    const [header, ...values] = content.split('\n').flatMap((line) => line.trim() || []);
-    if (header !== HEADER) throw new Error('it is damaged, or in the format of another version');
+    const input = createReadStream(file);
+    let versionSeen = false;
     let damaged = 0;
-    for (const line of values) {
-      try {
-        take(JSON.parse(line));
-      } catch {
-        damaged += 1;
+    try {
+      for await (const raw of createInterface({ input })) {
+        const line = raw.trim();
+        if (line === '') continue;
+        if (versionSeen) damaged += taken(line, take) ? 0 : 1;
+        else if (line === HEADER) versionSeen = true;
+        else break;
       }
+    } finally {
+      input.destroy();
     }
-    if (damaged > 0) throw new Error(`${damaged} of its ${values.length} lines are damaged`);
+    if (!versionSeen) throw new Error('it is damaged, or in the format of another version');
+    if (damaged > 0) throw new Error(`${damaged} of its lines cannot be read`);
   }
 
   return {
