@@ -9,23 +9,24 @@ import { colors, roadColors, rounded, spacing } from '@/constants/theme';
 import { askForLocation, openSystemSettings } from '@/lib/device/permissions';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
 import { CardScale, CardText } from './card/CardText';
+import { locationProblem } from './modes';
 import { noticeWords } from './wording';
 
 const ZONE_ICONS = { school: 'human-male-child', limit30: 'speedometer-slow' } as const;
 
-/** None is a signal's colour. An alert may stay up for minutes, so only a grave one is bright. */
+/** None is a signal's colour, and an alert, which may stay up for minutes, never outshines the card. */
 const TONES = {
-  zone: { fill: roadColors.zone, ink: roadColors.sign },
-  high: { fill: colors.text, ink: colors.screen },
-  med: { fill: colors.inset, ink: colors.text },
-  low: { fill: colors.inset, ink: colors.text },
+  zone: { fill: roadColors.zone, edge: roadColors.zone, ink: roadColors.sign },
+  grave: { fill: colors.inset, edge: colors.text, ink: colors.text },
+  minor: { fill: colors.inset, edge: colors.inset, ink: colors.text },
 };
 
 function noticeView({ guidance: { notice, units } }: DriveSnapshot) {
   if (!notice || notice.kind === 'warning') return null;
   const icon: IconName =
     notice.kind === 'zone' ? ZONE_ICONS[notice.zone.kind] : ALERT_ICONS[notice.alert.kind];
-  const tone = notice.kind === 'zone' ? 'zone' : notice.alert.severity;
+  const tone =
+    notice.kind === 'zone' ? 'zone' : notice.alert.severity === 'high' ? 'grave' : 'minor';
   return { ...noticeWords(notice, units), icon, ...TONES[tone] };
 }
 
@@ -33,10 +34,13 @@ function noticeView({ guidance: { notice, units } }: DriveSnapshot) {
 export function NoticeBanner({ scale, narrow }: { scale: number; narrow: boolean }) {
   const notice = useDrive(useShallow(noticeView));
   if (!notice) return null;
-  const { fill, ink } = notice;
+  const { fill, edge, ink } = notice;
   return (
     <CardScale value={scale}>
-      <View role="alert" style={[styles.banner, styles.row, { backgroundColor: fill }]}>
+      <View
+        role="alert"
+        style={[styles.banner, styles.row, { backgroundColor: fill, borderColor: edge }]}
+      >
         <Icon name={notice.icon} size={28 * scale} color={ink} />
         <View style={styles.words}>
           <CardText variant="display" size={narrow ? 18 : 22} color={ink}>
@@ -56,9 +60,7 @@ export function NoticeBanner({ scale, narrow }: { scale: number; narrow: boolean
 /** Why the app cannot place the vehicle, and the way to put it right. */
 export function LocationBanner() {
   const { t } = useTranslation();
-  const problem = useDrive(({ location, demoRunning }) =>
-    demoRunning || location === 'granted' || location === 'checking' ? null : location,
-  );
+  const problem = useDrive(locationProblem);
   const locked = useDrive((drive) => drive.guidance.locked);
   if (!problem) return null;
 
@@ -88,14 +90,13 @@ export function LocationBanner() {
 const styles = StyleSheet.create({
   banner: {
     ...rounded('button'),
-    paddingHorizontal: spacing.edge,
-    paddingVertical: spacing.between,
+    padding: spacing.between,
     gap: spacing.between,
+    borderWidth: 2,
   },
   problem: {
     maxWidth: 480,
     backgroundColor: colors.card,
-    borderWidth: 1,
     borderColor: colors.hairline,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.between },

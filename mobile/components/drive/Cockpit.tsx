@@ -4,13 +4,14 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import { CityMap } from '@/components/map/CityMap';
 import { LayerChips } from '@/components/map/LayerChips';
 import { colors, spacing } from '@/constants/theme';
+import { useDrive } from '@/lib/drive/driveStore';
 import type { Size } from '@/lib/map/camera';
 import { useMapData } from '@/lib/map/useMapData';
 import { LocationBanner, NoticeBanner } from './Banners';
 import { GuidanceCard } from './card/GuidanceCard';
 import { cockpitLayout, MARGIN } from './cockpitLayout';
 import { EndDemoButton } from './MapButtons';
-import { useOnList } from './modes';
+import { locationProblem, useOnList } from './modes';
 import { RedFlash } from './RedFlash';
 import { StatusChips } from './StatusChips';
 
@@ -35,7 +36,12 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
     insets,
   );
 
-  const card = guiding && (
+  // The location banner then gives the true cause, where the card would blame the GPS signal.
+  const unplaced = useDrive(
+    (drive) => drive.guidance.silence === 'weakPosition' && locationProblem(drive) !== null,
+  );
+
+  const card = guiding && !unplaced && (
     <View style={[styles.cardSlot, { width: cardWidth }]}>
       <GuidanceCard scale={scale} narrow={narrow} short={short} />
     </View>

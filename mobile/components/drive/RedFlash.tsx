@@ -21,6 +21,7 @@ const DIP = { opacity: 0.35, halfMs: 150 };
 function Flash() {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const demo = useDrive((drive) => drive.demoRunning);
   const steady = useReducedMotion();
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -35,6 +36,11 @@ function Flash() {
   return (
     <View testID="red-flash" role="alert" aria-live="assertive" style={styles.screen}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.red, pulse]} />
+      {demo && (
+        <Text variant="display" color={roadColors.sign}>
+          {t('drive.demoDrive')}
+        </Text>
+      )}
       <SignalHead phase="red" giveWay={false} lampSize={size} />
       <Text
         variant="advice"

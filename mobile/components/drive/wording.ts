@@ -45,7 +45,9 @@ function hintFor({ arrow, advice, phase, countdownStale, position, units }: Guid
   if (!('speed' in advice)) return phase === 'green' ? 'missGreen' : 'redOnArrival';
   if (arrow === 'green') return 'pass';
   const tooFast = kmhToUnits(position?.speedKmh ?? 0, units) > advice.speed;
-  return advice.kind === 'atMost' && tooFast ? 'slowDown' : 'toMeetGreen';
+  if (advice.kind === 'atLeast' || !tooFast) return 'toMeetGreen';
+  // On green, a lower speed aims at this light's next green, or at the light after it.
+  return phase === 'green' ? 'slowForNext' : 'slowDown';
 }
 
 /** A light known only as a point has no name. */

@@ -14,7 +14,7 @@ import { useSteady } from '@/lib/map/useSteady';
 import { ApproachArrow } from './ApproachArrow';
 import { MapSurface } from './MapSurface';
 import { PIN_IMAGES } from './pinImages';
-import { AlertPin, CarParkPin, CrossingPin, VehiclePin } from './pins';
+import { AlertPin, CarParkPin, CrossingPin, PushedAlertPins, VehiclePin } from './pins';
 
 const ROAD_LENGTH_M = 350;
 
@@ -92,6 +92,7 @@ export function CityMap({ data, size, covered, guiding, touchable, inSight }: Pr
           (alert, index) =>
             shown.has(alert) && <AlertPin key={alert.id} {...{ alert, index, touchable }} />,
         )}
+        {layers.alerts && <PushedAlertPins listed={data.alerts} />}
         {data.carParks.map(
           (carPark, index) =>
             shown.has(carPark) && (

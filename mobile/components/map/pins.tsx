@@ -34,11 +34,12 @@ interface CrossingProps extends PinProps {
 
 function lampView({ guidance }: DriveSnapshot, { crossing, near, atTheWheel }: CrossingProps) {
   const next = guidance.crossing?.id === crossing.id;
-  const headingDeg = guidance.position?.headingDeg ?? null;
-  const facing = atTheWheel ? approachMet(crossing, headingDeg) : mainApproach(crossing.approaches);
+  const facing = atTheWheel
+    ? approachMet(crossing, guidance.position)
+    : mainApproach(crossing.approaches);
   const approach = next ? guidance.approach : facing;
   const signal = approach && crossing.centralized ? signalView(approach.id) : null;
-  const large = near || next;
+  const large = next || (near && (!atTheWheel || facing !== undefined));
   return {
     large,
     phase: signal?.phase ?? 'unknown',
@@ -80,6 +81,20 @@ export const AlertPin = memo(function AlertPin(props: PinProps & { alert: Alert 
     />
   );
 });
+
+/** Alerts that came by push are in no feed, so they have no detail to open. */
+export function PushedAlertPins({ listed }: { listed: Alert[] }) {
+  const pushed = useDrive(
+    useShallow(({ guidance }) =>
+      guidance.alertsAhead
+        .map(({ alert }) => alert)
+        .filter((alert) => !listed.some(({ id }) => id === alert.id)),
+    ),
+  );
+  return pushed.map((alert) => (
+    <AlertPin key={alert.id} alert={alert} index={0} touchable={false} />
+  ));
+}
 
 const MOST_SPACES_SHOWN = 9_999;
 

@@ -7,25 +7,34 @@ import {
   type Approach,
   type Crossing,
   type Place,
+  type VehiclePosition,
 } from '@tla/core';
 
+const AHEAD_DEG = 60;
 const FACING_DEG = 45;
+
+const stopLineOf = (approach: Approach): Place => ({
+  lat: approach.stopLineLat,
+  lon: approach.stopLineLon,
+});
 
 export const mainApproach = (approaches: Approach[]) =>
   approaches.find(goesStraight) ?? approaches[0];
 
-/** The approach met on this heading, or none: another road's green would mislead a driver. */
-export const approachMet = ({ approaches }: Crossing, headingDeg: number | null) =>
-  mainApproach(
-    approaches.filter(
-      (approach) =>
-        headingDeg !== null && Math.abs(turnDeg(headingDeg, approach.bearingDeg)) <= FACING_DEG,
-    ),
-  );
+/** The approach that a vehicle would meet. Another road's green, or one just passed, would mislead. */
+export function approachMet(crossing: Crossing, vehicle: VehiclePosition | null) {
+  const headingDeg = vehicle?.headingDeg ?? null;
+  if (!vehicle || headingDeg === null) return undefined;
+  const offDeg = (bearing: number) => Math.abs(turnDeg(headingDeg, bearing));
+  const met = (approach: Approach) =>
+    offDeg(approach.bearingDeg) <= FACING_DEG &&
+    offDeg(bearingDeg(vehicle, stopLineOf(approach))) <= AHEAD_DEG;
+  return mainApproach(crossing.approaches.filter(met));
+}
 
 /** The road's last `lengthM` in driving order. A short or missing path runs on straight back. */
 export function roadTo(approach: Approach, lengthM: number): Place[] {
-  let last: Place = { lat: approach.stopLineLat, lon: approach.stopLineLon };
+  let last = stopLineOf(approach);
   let backDeg = approach.bearingDeg + 180;
   let leftM = lengthM;
   const road = [last];

@@ -34,6 +34,16 @@ it('draws a countdown from prepared images, and leaves out crossings far from vi
   }
 });
 
+it('takes the colour off a light once it is behind', async () => {
+  backend.play(['green', 60]);
+  await launchApp();
+  await driveTo(30, 36);
+  expect(imagesAt(backend.crossings[0])).toContain('lamp-green');
+
+  await driveTo(-40, 36, 7);
+  expect(imagesAt(backend.crossings[0])).toEqual(['dot-unknown']);
+});
+
 it('follows the vehicle heading up, with the arrow on the road in its colour', async () => {
   backend.play(['green', 40]);
   await launchApp();

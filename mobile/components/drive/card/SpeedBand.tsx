@@ -6,6 +6,9 @@ import { colors, roadColors, signalColors, spacing } from '@/constants/theme';
 import { speedWords } from '../wording';
 import { CardScale, CardText } from './CardText';
 
+/** Holding the limit must not make the tag flicker red. */
+const GPS_SPEED_NOISE = 2;
+
 /** Speeds are in the driver's units. */
 interface Props {
   band: Band | null;
@@ -46,7 +49,7 @@ export const SpeedBand = memo(function SpeedBand({ band, speed, limit, units }: 
           style={[
             styles.thumb,
             { width: thumb, left: along(speed), marginLeft: -thumb / 2, borderRadius: 10 * scale },
-            speed > limit && { backgroundColor: signalColors.red },
+            speed > limit + GPS_SPEED_NOISE && { backgroundColor: signalColors.red },
           ]}
         >
           <CardText variant="header" color={colors.screen} maxFontSizeMultiplier={1}>
