@@ -74,13 +74,14 @@ describe('M2: an uncovered light before a covered one', () => {
     expect(road.run(1).guidance).toMatchObject({ silence: null, phase: 'green' });
   });
 
-  test.each([standInCrossing('u1', beforeLine(15), false), point(15)])(
-    'never suppresses the warning',
-    (uncovered) => {
-      const road = new Road({ crossings: [uncovered, standInCrossing()] }).play([['red', 60]]);
-      expect(road.place(100, 50).run(9).warnedAtM).toEqual([expect.closeTo(43.5, 0)]);
-    },
-  );
+  test.each([
+    standInCrossing('u1', beforeLine(15), false),
+    withApproach(standInCrossing('u1', beforeLine(20), false), { movements: ['left'] }),
+    point(15),
+  ])('never suppresses the warning', (uncovered) => {
+    const road = new Road({ crossings: [uncovered, standInCrossing()] }).play([['red', 60]]);
+    expect(road.place(100, 50).run(9).warnedAtM).toEqual([expect.closeTo(43.5, 0)]);
+  });
 
   test.each([point(140, 60), point(-50)])('a point aside or beyond changes nothing', (other) => {
     expect(matched(new Road({ crossings: [other, standInCrossing()] }).fix(220, 40))).toBe('c1-a1');
@@ -118,6 +119,44 @@ test.each([0, null, -1, 250])(
     expect(road.happenings).toEqual([{ kind: 'stopped', crossingId: 'c1' }]);
   },
 );
+
+test.each([
+  ['a wild heading at 20 m', 8, { headingDeg: 90 }],
+  ['a fix 27 m aside at 8 m', 10, { ...beforeLine(8, 27), accuracyM: 28 }],
+  ['a fix 27 m aside, standing', 16, { ...beforeLine(2, 27), accuracyM: 28 }],
+  ['a blip of speed, standing', 16, { speedMs: 1.5, headingDeg: 120 }],
+])('M3: %s is not a pass', (_, second, glitch) => {
+  const road = new Road().play([['red', 200]]).place(87, 47);
+  road.run(25, { ms2: -1, fix: (now) => (now.at === second * 1000 ? glitch : {}) });
+  expect(road.guidance).toMatchObject({ approach: { id: 'c1-a1' }, trip: { lightsMet: 0 } });
+});
+
+test('M3 and M7: standing with no speed or heading, wander is not taken for motion', () => {
+  const road = new Road()
+    .play([['red', 200]])
+    .place(52, 36)
+    .run(10, { ms2: -1 });
+  const wander = ({ at }) => ({
+    ...beforeLine(2 + 4 * Math.sin(at), 4 * Math.cos(at * 1.7)),
+    speedMs: null,
+    headingDeg: null,
+  });
+  expect(road.run(90, { fix: wander }).ticks.every((tick) => tick.approach)).toBe(true);
+  const bare = { speedMs: null, headingDeg: null };
+  expect(road.run(10, { ms2: 1.2, fix: bare }).guidance.trip.lightsMet).toBe(1);
+});
+
+test('M7: vague fixes of a slow vehicle give no speed until they can, never a false zero', () => {
+  const road = new Road()
+    .play([
+      ['green', 6],
+      ['red', 60],
+    ])
+    .place(200, 17);
+  road.run(10, { fix: { speedMs: null, accuracyM: 15 } });
+  expect(road.ticks.some((tick) => tick.arrow === 'green')).toBe(false);
+  expect(road.guidance.position.speedKmh).toBeCloseTo(17, 0);
+});
 
 test('before the vehicle has moved, only its own lane is believed', () => {
   expect(matched(new Road().fix(3, 0))).toBe('c1-a1');
@@ -225,6 +264,21 @@ describe('M5: turn lanes', () => {
       .place(100, 40)
       .run(1);
     expect(road.guidance).toMatchObject({ phase: 'green', turns: [] });
+  });
+
+  test('where the road ends, the arrow is green only if it is for every turn', () => {
+    const arrow = (right, left) => {
+      const road = lanes('red', 'red', [['right'], ['left']]).place(150, 50);
+      road.feed = (now) => [
+        standInSignal(right[0], right[1], now),
+        standInSignal(left[0], left[1], now, { approachId: 'left' }),
+      ];
+      return road.run(0.1).guidance.arrow;
+    };
+    expect(arrow(['red', 60], ['red', 5])).toBe('red');
+    expect(arrow(['red', 5], ['red', 60])).toBe('red');
+    expect(arrow(['green', 4], ['red', 9])).toBe('red');
+    expect(arrow(['red', 4], ['red', 5])).toBe('green');
   });
 
   test('where the road ends, green leads only if every turn is green', () => {

@@ -59,6 +59,12 @@ describe('zones', () => {
     expect(road.tick()).toMatchObject({ advice: { speed: 30 }, notice: null });
   });
 
+  test('so does a zone on the way, until it is left behind', () => {
+    const limitAt = (metres) =>
+      new Road({ zones: [zone({}, 180, 100)] }).fix(metres, 40).tick().limitKmh;
+    expect([limitAt(200), limitAt(150), limitAt(90)]).toEqual([30, 30, 50]);
+  });
+
   test('a demo zone does not apply to a real car', () => {
     const drive = (simulated) =>
       new Road({ zones: [zone()], zonesOrigin: 'simulated' }).fix(250, 25, { simulated }).tick();
@@ -81,6 +87,9 @@ describe('zones', () => {
         ['Sep-Jun Mo-Fr 08:00-10:00', '2027-07-14T07:00:00Z', false],
         ['Mo-Fr 08:00-10:00; PH off', '2027-01-06T08:00:00Z', false],
         ['Mo-Fr 08:00-10:00; PH off', '2027-01-07T08:00:00Z', true],
+        ['L-V 08:00-17:00', '2027-01-13T08:00:00Z', true],
+        ['?', '2027-01-13T08:00:00Z', true],
+        ['mo-fr 8:00-9:00', '2027-01-13T12:00:00Z', false],
         ['cuando hay clase', '2027-01-16T03:00:00Z', true],
       ])('"%s" at %s is %s', (activeHours, time, active) => {
         vi.stubEnv('TZ', deviceZone);

@@ -53,6 +53,13 @@ test('S3: red waits for the feed, and warns only once the feed says it overran',
   expect(road.signal('red', 0).tick()).toMatchObject({ arrow: null, warnings: 1 });
 });
 
+test.each([0.5, 1, 2])('S3: a red that stays at %f s has overrun', (seconds) => {
+  const road = new Road();
+  road.feed = (now) => [standInSignal('red', seconds, now)];
+  expect(road.place(100, 50).run(6).guidance).toMatchObject({ arrow: null, silence: 'unsure' });
+  expect(road.warnedAtM[0]).toBeGreaterThanOrEqual(43);
+});
+
 test('S3: a rolled-on red does not turn green either', () => {
   const road = standing().signal('amber', 1, { secondsToGreen: 4 });
   expect(road.wait(2000).tick()).toMatchObject({ phase: 'red', countdownS: 2 });
@@ -100,6 +107,11 @@ test('a repeated observation ages, and one dated in the future is not believed',
       .answer([standInSignal('green', 60, EPOCH + 60_000)])
       .tick().phase,
   ).toBe('unknown');
+});
+
+test('a colour with no countdown greys out too', () => {
+  const road = standing().signal('green', 0, { confidence: 0 });
+  expect(road.wait(3100).tick()).toMatchObject({ phase: 'green', countdownStale: true });
 });
 
 test('a light that the feed knows nothing of has no data', () => {

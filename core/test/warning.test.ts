@@ -35,6 +35,20 @@ test('coasting is not stopping: it is warned while an emergency stop still works
   expect(road.warnedAtM[0]).toBeGreaterThan(23.5);
 });
 
+test.each([1, 1.2, 1.3])(
+  'braking at %f m/s² from 60 m, too little to stop, is warned of',
+  (ms2) => {
+    const road = red()
+      .place(60 + 3 * 13.89, 50)
+      .run(3)
+      .run(8, { ms2: -ms2 });
+    expect(road.warnedAtM).toHaveLength(1);
+    // From there, an emergency stop still works.
+    const speedSquared = 13.89 ** 2 - 2 * ms2 * (60 - road.warnedAtM[0]);
+    expect(speedSquared / (2 * road.warnedAtM[0])).toBeLessThan(6);
+  },
+);
+
 test('W3: creeping up to the line brings no warning', () => {
   expect(red().place(10, 6).run(6).guidance.warnings).toBe(0);
 });

@@ -1,5 +1,5 @@
 import { decide } from '../advice/decide.ts';
-import type { LightAhead } from '../advice/decision.ts';
+import type { Decision, LightAhead } from '../advice/decision.ts';
 import type { Match } from '../matching/match.ts';
 import { pointAhead } from '../matching/roadAhead.ts';
 import type { StopLine } from '../matching/stopLines.ts';
@@ -31,14 +31,16 @@ function silenceOf(signal: ApproachSignal): Silence | null {
   return signal.barred ?? signal.gap ?? (signal.secondsLeft === null ? 'unsure' : null);
 }
 
-function lightAhead(moment: Moment, line: StopLine, signal: ApproachSignal, distanceM: number) {
-  // A speed must be legal all the way to the line, so a zone round the line counts too.
-  const limitKmh = Math.min(
-    signal.approach.speedLimitKmh,
-    moment.zone?.limitKmh ?? Infinity,
-    moment.zoneAt(line)?.limitKmh ?? Infinity,
-  );
-  return { distanceM, limitKmh, outlook: signal } satisfies LightAhead;
+type Lead = LightAhead & { outlook: ApproachSignal };
+
+function lightAhead(
+  moment: Moment,
+  line: StopLine,
+  signal: ApproachSignal,
+  distanceM: number,
+): Lead {
+  const limitKmh = Math.min(signal.approach.speedLimitKmh, moment.zoneLimitKmh(line, distanceM));
+  return { distanceM, limitKmh, outlook: signal };
 }
 
 function followingLight(state: DriveState, moment: Moment, { after, distanceM }: Match) {
@@ -48,31 +50,37 @@ function followingLight(state: DriveState, moment: Moment, { after, distanceM }:
   return lightAhead(moment, after.line, signal, distanceM + after.distanceM);
 }
 
+function decisionFor(state: DriveState, moment: Moment, pose: Pose, match: Match, light: Lead) {
+  const { guidance, vehicle, units } = state;
+  const sameLight = guidance.approach?.id === light.outlook.approach.id && !guidance.silence;
+  return decide({
+    light,
+    following: followingLight(state, moment, match),
+    speedMs: pose.speedMs,
+    vehicle,
+    units,
+    previous: sameLight && guidance.units === units ? guidance : null,
+  });
+}
+
 function coveredCard(state: DriveState, moment: Moment, pose: Pose, match: Match): Card {
   const signalsOf = (line: StopLine) => signalsAt(state, line, moment.at);
-  const { own, turns } = match.rivals
-    .map(signalsOf)
-    .reduce((a, b) => (mostCautiousFirst(a.own[0], b.own[0]) > 0 ? b : a), signalsOf(match.line));
+  const branches = [match.line, ...match.rivals].map(signalsOf);
+  const { own, turns } = branches.reduce((a, b) =>
+    mostCautiousFirst(a.own[0], b.own[0]) > 0 ? b : a,
+  );
   const [lead, ...alternatives] = own;
   const bay = match.bay?.crossing.centralized ? signalsOf(match.bay).own : [];
   const light = lightAhead(moment, match.line, lead, Math.max(0, match.distanceM));
   const silence = silenceOf(lead);
-  const { guidance, vehicle, units } = state;
-  const decision = silence
-    ? NO_DECISION
-    : decide({
-        light,
-        following: followingLight(state, moment, match),
-        speedMs: pose.speedMs,
-        vehicle,
-        units,
-        previous:
-          guidance.approach?.id === lead.approach.id &&
-          guidance.units === units &&
-          !guidance.silence
-            ? guidance
-            : null,
-      });
+  const advised = silence ? NO_DECISION : decisionFor(state, moment, pose, match, light);
+  // A speed that meets one signal's green can meet the other's red.
+  const disagree = branches.some((branch) => branch.own.some(({ phase }) => phase !== lead.phase));
+  const promisesGreen = advised.arrow === 'green' || advised.band !== null;
+  const decision: Decision =
+    disagree && promisesGreen
+      ? { ...NO_DECISION, arrow: lead.phase === 'red' ? 'red' : 'amber' }
+      : advised;
   const { phase, countdownS, countdownStale } = viewOf(lead);
   return {
     crossing: match.line.crossing,

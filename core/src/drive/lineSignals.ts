@@ -30,9 +30,12 @@ function allowedSignal(state: DriveState, approachId: string, at: number, realVe
 /** When the driver could be under any of several signals, green leads only if all are green. */
 const CAUTION = { red: 0, amber: 1, unknown: 2, green: 3 };
 
+/** The shortest green, or the longest wait. Unsure timing is the worst of either. */
+const comfort = ({ phase, secondsLeft, secondsToGreen }: AgedSignal) =>
+  phase === 'green' ? (secondsLeft ?? 0) : -(secondsToGreen ?? Number.MAX_VALUE);
+
 export const mostCautiousFirst = (a: AgedSignal, b: AgedSignal) =>
-  CAUTION[a.phase] - CAUTION[b.phase] ||
-  (a.phase === 'green' ? (a.secondsLeft ?? 0) - (b.secondsLeft ?? 0) : 0);
+  CAUTION[a.phase] - CAUTION[b.phase] || comfort(a) - comfort(b);
 
 export function signalsAt(state: DriveState, line: StopLine, at: number): LineSignals {
   const realVehicle = !state.track?.simulated;

@@ -1,8 +1,7 @@
-import type { Place } from '../geo/plane.ts';
 import { updateMatching, type Match, type Matching } from '../matching/match.ts';
 import type { StopLine } from '../matching/stopLines.ts';
 import type { Zone } from '../model/city.ts';
-import { activeZoneAt } from '../notices/zones.ts';
+import { activeZoneAt, limitOnTheWayKmh } from '../notices/zones.ts';
 import { poseAt, type Pose } from '../tracking/pose.ts';
 import type { DriveState } from './state.ts';
 
@@ -16,7 +15,8 @@ export interface Moment {
   match: Match | null;
   passed: StopLine | null;
   zone: Zone | null;
-  zoneAt(place: Place): Zone | null;
+  /** The lowest limit of an active zone between the vehicle and a stop line. */
+  zoneLimitKmh(line: StopLine, distanceM: number): number;
 }
 
 export function momentAt(state: DriveState, at: number): Moment {
@@ -26,8 +26,8 @@ export function momentAt(state: DriveState, at: number): Moment {
     ? updateMatching(state.matching, state.lights, pose)
     : { ...state.matching, passed: null };
   const zonesApply = !state.zones.demo || pose?.simulated;
-  const zoneAt = (place: Place) => (zonesApply ? activeZoneAt(state.zones, place, epochMs) : null);
   const located = pose && !pose.weak;
+  const zone = located && zonesApply ? activeZoneAt(state.zones, pose, epochMs) : null;
   return {
     at,
     epochMs,
@@ -35,7 +35,11 @@ export function momentAt(state: DriveState, at: number): Moment {
     matching,
     match: located ? matching.match : null,
     passed,
-    zone: located ? zoneAt(pose) : null,
-    zoneAt,
+    zone,
+    zoneLimitKmh: (line, distanceM) =>
+      Math.min(
+        zone?.limitKmh ?? Infinity,
+        zonesApply ? limitOnTheWayKmh(state.zones, line, distanceM, epochMs) : Infinity,
+      ),
   };
 }

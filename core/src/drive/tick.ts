@@ -19,7 +19,7 @@ const PREFETCH_M = 80;
 
 /** The matched line and the one after it are kept through a weak spell, such as a tunnel. */
 function wantedCrossingIds({ lights }: DriveState, { pose, matching: { match } }: Moment) {
-  let coming = match?.after;
+  let coming = match?.beyond ?? match?.after;
   if (!coming && pose && !pose.weak && pose.headingDeg !== null) {
     const probe = movePlace(pose, pose.headingDeg, PREFETCH_M);
     coming = linesAhead(lights, probe, pose.headingDeg).find(

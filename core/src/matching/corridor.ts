@@ -92,6 +92,11 @@ export function corridorOf(approach: Approach): Corridor {
   return { plane, legs, outline: route.map(plane.toPlace), mappedM: lengthM };
 }
 
+export function placeBefore({ legs, plane }: Corridor, distanceM: number): Place {
+  const leg = legs.find(({ remainingM }) => remainingM >= distanceM) ?? legs.at(-1)!;
+  return plane.toPlace(movePoint(leg.start, leg.bearingDeg, leg.remainingM - distanceM));
+}
+
 /** Where a place lies in a corridor, counting only legs that run within `toleranceDeg` of a heading. */
 export function footingIn(
   corridor: Corridor,

@@ -1,7 +1,15 @@
+import { distanceM, turnDeg } from '../geo/plane.ts';
 import { MOVING_MS } from '../model/driver.ts';
 import type { Pose } from '../tracking/pose.ts';
 import { REACH_M } from './corridor.ts';
-import { leadsOver, lineAfter, linesAhead, sight, type Sighting } from './roadAhead.ts';
+import {
+  HEADING_TOLERANCE_DEG,
+  leadsOver,
+  lineAfter,
+  linesAhead,
+  sight,
+  type Sighting,
+} from './roadAhead.ts';
 import { goesStraight, type Lights, type StopLine } from './stopLines.ts';
 
 /** The stop line that the vehicle is driving up to. */
@@ -12,6 +20,8 @@ export interface Match extends Sighting {
   rivals: StopLine[];
   /** A signalled turn off the road, before this line. */
   bay: StopLine | null;
+  /** The nearest covered line farther along the same road. */
+  beyond: Sighting | null;
 }
 
 export interface Matching {
@@ -30,6 +40,7 @@ const STICKINESS_M = 3;
 const UNSURE_HEADING_OFFSET_M = 5;
 /** Turning off this close to the line is going through the crossing. */
 const AT_THE_LINE_M = 15;
+const STRAY_M = 40;
 const JUST_BEHIND_M = 15;
 const RIVAL = { offsetM: 4, distanceM: 25 };
 
@@ -38,6 +49,11 @@ function clearlyPast(distanceM: number, speedMs: number) {
   if (speedMs > 3 * MOVING_MS) return distanceM < -4;
   return distanceM < (speedMs > MOVING_MS ? -9 : -20);
 }
+
+const turnedAtLine = ({ line, distanceM }: Sighting, headingDeg: number, speedMs: number) =>
+  distanceM < 0 ||
+  (distanceM < AT_THE_LINE_M + speedMs &&
+    Math.abs(turnDeg(line.bearingDeg, headingDeg)) > HEADING_TOLERANCE_DEG);
 
 /** Only its turns are signalled, and the map shows the road going on past it. */
 const isTurnBay = (line: StopLine, farther: StopLine) =>
@@ -63,6 +79,8 @@ function surroundings(next: Sighting, sightings: Sighting[]) {
     Math.abs(distanceM - next.distanceM) < RIVAL.distanceM;
   return {
     rivals: others.filter(isRival).map(({ line }) => line),
+    beyond:
+      others.find(({ line }) => line.crossing.centralized && leadsOver(line, next.line)) ?? null,
     bay: others.find(({ line }) => isTurnBay(line, next.line))?.line ?? null,
   };
 }
@@ -75,10 +93,18 @@ export function updateMatching(
   const { match } = matching;
   if (pose.weak || pose.headingDeg === null) return { ...matching, passed: null };
 
-  let held = match && sight(match.line, pose, pose.headingDeg, HELD_TOLERANCE_DEG);
+  let held: Sighting | null = match && sight(match.line, pose, pose.headingDeg, HELD_TOLERANCE_DEG);
+  // A standing vehicle has not left the road, wherever a fix puts it.
+  if (
+    match &&
+    !held &&
+    pose.speedMs <= MOVING_MS &&
+    distanceM(match.line, pose) < match.distanceM + STRAY_M
+  )
+    held = match;
   const crossed = held
     ? clearlyPast(held.distanceM, pose.speedMs)
-    : match !== null && match.distanceM < AT_THE_LINE_M + pose.speedMs;
+    : match && turnedAtLine(match, pose.headingDeg, pose.speedMs);
   const passed = match && crossed ? match.line : null;
   if (held && (crossed || held.distanceM > REACH_M + 20)) held = null;
   const behind = passed ?? matching.behind;

@@ -11,9 +11,15 @@ const MAX_REMEMBERED = 1_000;
 /** Parsing and asking are both too slow for every tick, and many zones share their hours. */
 const remembered = new Map<string, { rule: OpeningHours | null; asked: number; active: boolean }>();
 
+const wordsOf = (text: string): string[] => text.toLowerCase().match(/[a-zà-ÿ]+/g) ?? [];
+
 function parse(hours: string) {
   try {
-    return new OpeningHours(hours, SPAIN);
+    const rule = new OpeningHours(hours, SPAIN);
+    // The library guesses at words that it does not know: "L-V", Monday to Friday, becomes "Sa-Su".
+    const understood = wordsOf(rule.prettifyValue());
+    const guessed = wordsOf(hours).some((word) => !understood.includes(word));
+    return guessed || !/\w/.test(hours) ? null : rule;
   } catch {
     return null;
   }

@@ -1,6 +1,8 @@
 import isInside from 'point-in-polygon';
 import type { Place } from '../geo/plane.ts';
 import { spatialIndex, type SpatialIndex } from '../geo/spatialIndex.ts';
+import { placeBefore, REACH_M } from '../matching/corridor.ts';
+import type { StopLine } from '../matching/stopLines.ts';
 import type { Zone } from '../model/city.ts';
 import { zoneIsActive } from './hours.ts';
 
@@ -8,6 +10,8 @@ export interface Zones {
   near: SpatialIndex<Zone>;
   timeZone: string;
   demo: boolean;
+  /** Worked out when a line is first met. */
+  beforeLines: WeakMap<StopLine, Map<Zone, number>>;
 }
 
 export interface ZoneBanner {
@@ -16,6 +20,7 @@ export interface ZoneBanner {
   lastInsideAt: number;
 }
 
+const SAMPLE_M = 15;
 const REPEAT_MS = 2 * 60_000;
 const SHOWN_MS = 8_000;
 /** Driving along a zone's edge is not entering it again and again. */
@@ -25,20 +30,47 @@ export const indexZones = (zones: readonly Zone[], timeZone: string, demo: boole
   near: spatialIndex(zones, (zone) => zone.polygon.map(([lat, lon]) => ({ lat, lon }))),
   timeZone,
   demo,
+  beforeLines: new WeakMap(),
 });
 
 const stricterFirst = (a: Zone, b: Zone) =>
   a.limitKmh - b.limitKmh || Number(b.kind === 'school') - Number(a.kind === 'school');
 
+const zonesAt = (zones: Zones, place: Place) =>
+  zones.near(place, 0).filter((zone) => isInside([place.lat, place.lon], zone.polygon));
+
 export function activeZoneAt(zones: Zones, place: Place, epochMs: number | null): Zone | null {
-  const holding = zones
-    .near(place, 0)
-    .filter(
-      (zone) =>
-        isInside([place.lat, place.lon], zone.polygon) &&
-        zoneIsActive(zone, epochMs, zones.timeZone),
-    );
-  return holding.sort(stricterFirst)[0] ?? null;
+  const active = zonesAt(zones, place).filter((zone) =>
+    zoneIsActive(zone, epochMs, zones.timeZone),
+  );
+  return active.sort(stricterFirst)[0] ?? null;
+}
+
+/** Each zone on the road to a line, with how near to the line it reaches. */
+function zonesBefore(zones: Zones, line: StopLine) {
+  const reaches = zones.beforeLines.get(line) ?? new Map<Zone, number>();
+  if (zones.beforeLines.has(line)) return reaches;
+  for (let metres = REACH_M; metres >= 0; metres -= SAMPLE_M) {
+    for (const zone of zonesAt(zones, placeBefore(line.corridors[0]!, metres)))
+      reaches.set(zone, metres);
+  }
+  zones.beforeLines.set(line, reaches);
+  return reaches;
+}
+
+/** An advised speed must be legal all the way to the line. */
+export function limitOnTheWayKmh(
+  zones: Zones,
+  line: StopLine,
+  distanceM: number,
+  epochMs: number | null,
+) {
+  let limitKmh = Infinity;
+  zonesBefore(zones, line).forEach((reachM, zone) => {
+    const applies = reachM <= distanceM && zoneIsActive(zone, epochMs, zones.timeZone);
+    if (applies) limitKmh = Math.min(limitKmh, zone.limitKmh);
+  });
+  return limitKmh;
 }
 
 export function updateZoneBanner(banner: ZoneBanner | null, zone: Zone | null, at: number) {

@@ -27,6 +27,9 @@ export const NO_SIGNAL: AgedSignal = {
   phaseSeconds: 0,
 };
 
+/** Less than this is within a feed's rounding to whole seconds. */
+const OVERRUN_MS = 900;
+
 /** A sure countdown has run out. Green rolls on to amber and red; red waits for the feed. */
 function rollOn(signal: AgedSignal, overSeconds: number, greenIn: number | null): AgedSignal {
   const amberLeft = signal.phase === 'green' ? signal.amberSeconds - overSeconds : 0;
@@ -70,7 +73,9 @@ export function ageSignal(entry: SignalEntry | undefined, at: number): AgedSigna
     phaseSeconds: (at - entry.phaseSince) / 1000,
   };
   // A red still seen at its promised end has overrun, and nobody knows by how much.
-  const overrun = state.phase === 'red' && state.secondsToChange === 0;
+  const overrun =
+    state.phase === 'red' &&
+    (state.secondsToChange === 0 || entry.observedAt - (entry.dueAt ?? Infinity) > OVERRUN_MS);
   if (endsAt === null || overrun) return signal;
 
   signal.secondsToGreen = greenIn !== null && greenIn > 0 ? greenIn : null;
@@ -83,5 +88,5 @@ export function ageSignal(entry: SignalEntry | undefined, at: number): AgedSigna
 export function viewOf({ phase, shownSeconds, late, giveWay }: AgedSignal): SignalView {
   // Rounding to the millisecond first keeps an exact 10 s from reading as 11.
   const countdownS = shownSeconds === null ? null : Math.max(1, Math.ceil(shownSeconds - 0.001));
-  return { phase, countdownS, countdownStale: late && countdownS !== null, giveWay };
+  return { phase, countdownS, countdownStale: late && phase !== 'unknown', giveWay };
 }

@@ -13,6 +13,8 @@ export interface SignalEntry {
   endsAt: number | null;
   /** The end that the countdown shows, which small shifts do not move back. */
   shownEndsAt: number | null;
+  /** The first end promised once it was near. A red seen well after it has overrun. */
+  dueAt: number | null;
   phaseSince: number;
   heldSince: number;
 }
@@ -20,6 +22,7 @@ export interface SignalEntry {
 export type SignalBook = ReadonlyMap<string, SignalEntry>;
 
 const SMALL_SHIFT_MS = 1_500;
+const NEAR_END_SECONDS = 3;
 const FORGOTTEN_AFTER_MS = 60_000;
 /** An observation dated later than this after the answer itself cannot be aged. */
 const MAX_AHEAD_MS = 2_000;
@@ -30,11 +33,12 @@ function isOlder(entry: SignalEntry, sentAt: number | undefined, serverTime: num
 }
 
 function endTimes(state: SignalState, observedAt: number, samePhase: SignalEntry | undefined) {
-  if (state.confidence < SURE_CONFIDENCE) return { endsAt: null, shownEndsAt: null };
+  if (state.confidence < SURE_CONFIDENCE) return { endsAt: null, shownEndsAt: null, dueAt: null };
   const endsAt = observedAt + state.secondsToChange * 1000;
   const shown = samePhase?.shownEndsAt ?? endsAt;
   const holds = endsAt > shown && endsAt - shown < SMALL_SHIFT_MS;
-  return { endsAt, shownEndsAt: holds ? shown : endsAt };
+  const dueAt = state.secondsToChange <= NEAR_END_SECONDS ? (samePhase?.dueAt ?? endsAt) : null;
+  return { endsAt, shownEndsAt: holds ? shown : endsAt, dueAt };
 }
 
 export function addAnswer(

@@ -16,8 +16,9 @@ export interface Pace {
 const SURPRISE_MS = [1.2, 2] as const;
 const CLEAR_MS2 = [0.2, 0.55] as const;
 const CRUISE_AVERAGING = 0.3;
+const MOST_LAG_MS = 0.6;
 const NOISE = { atFirstMs: 0.15, mostMs: 0.6, averaging: 0.1 };
-const LEVEL_MS = 0.1;
+const LEVEL_MS = 0.05;
 const MAX_GAP_SECONDS = 3.5;
 /** Outside these, the speed jumped and no vehicle did that. */
 const HARDEST_BRAKING_MS2 = -9;
@@ -60,11 +61,14 @@ export function updatePace(
   const real = ramp(Math.abs(surprise), SURPRISE_MS);
   const gain = feltMs2 === null ? 0.62 : 0.5;
   const sagMs = pace.cruiseMs - measuredMs;
+  const speedMs = expectedMs + surprise * (gain + (1 - gain) * real);
+  const averageMs = pace.cruiseMs - sagMs * Math.min(1, CRUISE_AVERAGING * seconds);
   return {
-    speedMs: expectedMs + surprise * (gain + (1 - gain) * real),
+    speedMs,
     ms2: ms2 + (surprise / span) * (0.4 + 0.45 * real),
     measuredMs,
-    cruiseMs: pace.cruiseMs - sagMs * Math.min(1, CRUISE_AVERAGING * seconds),
+    // An average left behind by a speed-up would hide the braking that follows.
+    cruiseMs: Math.max(averageMs, speedMs - MOST_LAG_MS),
     sagMs,
     noiseMs: noiseMs + (Math.min(Math.abs(surprise), NOISE.mostMs) - noiseMs) * NOISE.averaging,
   };

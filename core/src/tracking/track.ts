@@ -1,12 +1,9 @@
 import type { EventOf } from '../drive/events.ts';
 import { bearingDeg, distanceM, movePlace, turnDeg, type Place } from '../geo/plane.ts';
 import { MOVING_MS } from '../model/driver.ts';
+import { canTurn, deriveCourse, trailMs, type Footprint } from './course.ts';
 import { feltMs2, type Inertia, type SpeedChange } from './inertia.ts';
 import { updatePace, type Pace } from './pace.ts';
-
-interface Footprint extends Place {
-  takenAt: number;
-}
 
 /** What the fixes so far say of the vehicle, as of the last one. */
 export interface Track extends Footprint {
@@ -18,6 +15,7 @@ export interface Track extends Footprint {
   headingDeg: number | null;
   /** False until the vehicle has moved: a standing phone's heading means little. */
   headingSure: boolean;
+  doubtedDeg: number | null;
   trail: readonly Footprint[];
   odometerM: number;
 }
@@ -25,25 +23,39 @@ export interface Track extends Footprint {
 export const WORST_ACCURACY_M = 30;
 const USUAL_ACCURACY_M = 5;
 const FASTEST_MS = 100;
-const TRAIL_MS = 3_500;
 const STANDING_MS = 0.6;
 /** A standing vehicle's fixes wander this far, so each moves it only a little. */
-const WANDER_M = 15;
+const WANDER_M = 30;
 const WANDER_SHARE = 0.2;
 const TURNING_DEG = 6;
 
 const known = (value: number | null | undefined, most: number) =>
   value != null && value >= 0 && value <= most ? value : null;
 
-/** Speed and heading from earlier fixes, going back far enough to outweigh their error. */
-function deriveCourse(trail: readonly Footprint[], now: Footprint, accuracyM: number) {
-  const clearM = Math.max(accuracyM, 2);
-  const from = trail.find((earlier) => distanceM(earlier, now) > 2 * clearM) ?? trail.at(-1);
-  if (!from) return { speedMs: null, headingDeg: null };
-  const metres = distanceM(from, now);
-  const seconds = (now.takenAt - from.takenAt) / 1000;
-  if (metres <= clearM) return { speedMs: seconds >= 2 ? 0 : null, headingDeg: null };
-  return { speedMs: known(metres / seconds, FASTEST_MS), headingDeg: bearingDeg(from, now) };
+/** An impossible turn is believed only when the next fix repeats it. */
+function headingsAfter(
+  track: Track | null,
+  headingDeg: number | null,
+  speedMs: number,
+  seconds: number,
+) {
+  const kept = {
+    headingDeg: track?.headingDeg ?? null,
+    headingSure: track?.headingSure ?? false,
+    doubtedDeg: null,
+  };
+  if (headingDeg === null) return kept;
+  // Phones give 0 for no heading, so it does not replace one that they did give.
+  const first = kept.headingDeg === null || (!kept.headingSure && headingDeg !== 0);
+  if (speedMs <= MOVING_MS) return first ? { ...kept, headingDeg } : kept;
+
+  const followsFrom = (earlierDeg: number | null) =>
+    earlierDeg !== null && canTurn(earlierDeg, headingDeg, speedMs, seconds);
+  const believed =
+    !track?.headingSure || followsFrom(track.headingDeg) || followsFrom(track.doubtedDeg);
+  return believed
+    ? { headingDeg, headingSure: true, doubtedDeg: null }
+    : { ...kept, doubtedDeg: headingDeg };
 }
 
 function settle(previous: Place, place: Place): Place {
@@ -61,10 +73,11 @@ export function addFix(track: Track | null, fix: EventOf<'fix'>, inertia: Inerti
   const accuracyM = known(fix.accuracyM, Infinity) ?? USUAL_ACCURACY_M;
   const accurate = accuracyM <= WORST_ACCURACY_M;
   const trail = (track?.trail ?? []).filter(
-    (earlier) => earlier.takenAt < takenAt && takenAt - earlier.takenAt <= TRAIL_MS,
+    (earlier) => earlier.takenAt < takenAt && takenAt - earlier.takenAt <= trailMs(accuracyM),
   );
-  const derived = deriveCourse(trail, footprint, accuracyM);
-  const measuredMs = known(fix.speedMs, FASTEST_MS) ?? derived.speedMs;
+  const standingAt = track?.pace && track.pace.speedMs < STANDING_MS ? track : null;
+  const derived = deriveCourse(trail, footprint, accuracyM, standingAt);
+  const measuredMs = known(fix.speedMs, FASTEST_MS) ?? known(derived.speedMs, FASTEST_MS);
   const heading = known(fix.headingDeg, 360) ?? derived.headingDeg;
   const seconds = track ? (takenAt - track.takenAt) / 1000 : 0;
   const felt = track && feltMs2(inertia, track.takenAt, takenAt);
@@ -72,9 +85,8 @@ export function addFix(track: Track | null, fix: EventOf<'fix'>, inertia: Inerti
     measuredMs === null ? null : updatePace(track?.pace ?? null, measuredMs, seconds, felt);
 
   const moving = measuredMs !== null && measuredMs > MOVING_MS;
-  const stillStanding = Math.max(pace?.speedMs ?? 1, track?.pace?.speedMs ?? 1) < STANDING_MS;
-  const place = track && stillStanding ? settle(track, footprint) : footprint;
-  const takesHeading = heading !== null && (moving || !track?.headingSure);
+  const stillStanding = standingAt && pace && pace.speedMs < STANDING_MS;
+  const place = stillStanding ? settle(standingAt, footprint) : footprint;
   const from = track?.trail[0];
   const stepM = from && moving && accurate ? distanceM(from, place) : 0;
   // A jump that no vehicle could make is a glitch, not distance driven.
@@ -88,8 +100,7 @@ export function addFix(track: Track | null, fix: EventOf<'fix'>, inertia: Inerti
     accuracyM,
     simulated: fix.simulated ?? false,
     pace,
-    headingDeg: takesHeading ? heading : (track?.headingDeg ?? null),
-    headingSure: (moving && heading !== null) || (track?.headingSure ?? false),
+    ...headingsAfter(track, heading, measuredMs ?? 0, seconds),
     trail: accurate ? [footprint, ...trail.slice(0, 40)] : (track?.trail ?? []),
     odometerM: (track?.odometerM ?? 0) + drivenM,
   };

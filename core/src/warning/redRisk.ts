@@ -9,8 +9,12 @@ const SLOWEST_WARNED_MS = kmhToMs(15);
 const FASTEST_TURN_MS = kmhToMs(25);
 /** Less than this is coasting, or noise. */
 const CLEAR_BRAKING_MS2 = 0.37;
-/** Measured braking lags the real thing, so a part of what the stop needs is enough. */
-const ENOUGH_BRAKING_SHARE = 0.3;
+/** Measured braking lags, and drivers press harder near the line, so a part is enough at first. */
+const ENOUGH_SHARE = 0.3;
+/** Once a stop needs this much, the braking that is seen has to be the whole of it. */
+const FIRM_MS2 = 2.5;
+/** A shortfall within these may be only error in what is measured. */
+const DOUBT = { metres: 9, ms2: 0.3 };
 /** An emergency stop, as a multiple of the braking that the warning counts on. */
 const EMERGENCY = 1.5;
 
@@ -34,7 +38,9 @@ export function redOnArrival(signal: AgedSignal, seconds: number) {
 
 function isStopping({ speedMs, brakingMs2 }: Pose, distanceM: number) {
   const neededMs2 = speedMs ** 2 / (2 * (distanceM + SAFETY_MARGIN_M));
-  return brakingMs2 >= Math.max(CLEAR_BRAKING_MS2, neededMs2 * ENOUGH_BRAKING_SHARE);
+  if (brakingMs2 < Math.max(CLEAR_BRAKING_MS2, neededMs2 * ENOUGH_SHARE)) return false;
+  const stopsInM = speedMs ** 2 / (2 * (brakingMs2 + DOUBT.ms2));
+  return neededMs2 < FIRM_MS2 || stopsInM < distanceM + DOUBT.metres;
 }
 
 /** A hint of braking puts the warning off, at most to the last point for an emergency stop. */

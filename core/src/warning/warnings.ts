@@ -2,8 +2,7 @@ import { signalsAt } from '../drive/lineSignals.ts';
 import type { Moment } from '../drive/moment.ts';
 import type { DriveState } from '../drive/state.ts';
 import { distanceM } from '../geo/plane.ts';
-import type { Sighting } from '../matching/roadAhead.ts';
-import type { StopLine } from '../matching/stopLines.ts';
+import { goesStraight, type StopLine } from '../matching/stopLines.ts';
 import { redOnArrival, risksRed } from './redRisk.ts';
 
 export interface Warnings {
@@ -32,10 +31,8 @@ function updateStepGap({ stepGap }: Warnings, previousAt: number, at: number) {
 /** The covered line to watch: the next one, or the one after when the next will not stop the vehicle. */
 function lineAtRisk(state: DriveState, { at, pose, match }: Moment, stepSeconds: number) {
   if (!pose || !match) return null;
-  const ahead: Sighting[] = [match];
-  if (match.after)
-    ahead.push({ ...match.after, distanceM: match.distanceM + match.after.distanceM });
-  for (const { line, distanceM } of ahead) {
+  const roadEnds = match.line.crossing.centralized && !match.line.approaches.some(goesStraight);
+  for (const { line, distanceM } of match.beyond && !roadEnds ? [match, match.beyond] : [match]) {
     if (!line.crossing.centralized) continue;
     const signals = signalsAt(state, line, at);
     if (risksRed({ distanceM, ...signals }, pose, state.vehicle, stepSeconds)) return line;
