@@ -93,7 +93,7 @@ export function signalSpoken({ phase, countdownS, countdownStale, giveWay }: Sig
   return sentence([
     i18n.t(`drive.phase.${phase}`),
     countdownS !== null && i18n.t('drive.spoken.seconds', { count: countdownS }),
-    countdownS !== null && countdownStale && i18n.t('drive.spoken.late'),
+    countdownStale && i18n.t('drive.spoken.late'),
   ]);
 }
 

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { now } from './clock';
 
 /** No phone delivers a steady stream of fixes this late: its clock differs from the satellites'. */
-const WRONG_CLOCK_MS = 10_000;
+const WRONG_CLOCK_MS = 2_500;
 const STEADY_WITHIN_MS = 500;
 /** A fix stamped further back than this follows a change of clock, and is no duplicate. */
 const DUPLICATE_WITHIN_MS = 5_000;

@@ -4,6 +4,7 @@ import { vigo } from '@tla/sim/vigo';
 import { shallow } from 'zustand/shallow';
 import { now } from '@/lib/device/clock';
 import { isDemo, queryClient, watchResource, type Resource } from '@/lib/queries';
+import { hasFailed } from '@/lib/queries/resource';
 import { resourceQuery } from '@/lib/queries/resources';
 import { useSettings } from '@/lib/stores';
 import { feedStanding } from './drives';
@@ -69,12 +70,10 @@ export function refreshCity() {
   }
 }
 
-const failedQueries = { type: 'active', predicate: hasFailed } as const;
-
-/** With no data, a query clears its error while it tries again. */
-function hasFailed({ state }: Query) {
-  return state.data ? state.status === 'error' : state.errorUpdateCount > 0;
-}
+const failedQueries = {
+  type: 'active',
+  predicate: ({ state }: Query) => hasFailed(state),
+} as const;
 
 export const cityUnreachable = () => queryClient.getQueryCache().findAll(failedQueries).length > 0;
 

@@ -1,4 +1,9 @@
-import { QueryObserver, useQuery, type QueryObserverResult } from '@tanstack/react-query';
+import {
+  QueryObserver,
+  useQuery,
+  type QueryObserverResult,
+  type QueryState,
+} from '@tanstack/react-query';
 import { isDemoOrigin, type Answer, type Origin } from '@tla/core';
 import { shallow, useShallow } from 'zustand/shallow';
 import { queryClient } from './client';
@@ -32,6 +37,10 @@ const NO_ITEMS: never[] = [];
 /** A copy that has missed this many polls, as when the app was not looked at, is stale. */
 const MISSED_POLLS = 2;
 
+/** With no data, a query clears its error while it tries again. */
+export const hasFailed = (query: Pick<QueryState, 'data' | 'status' | 'errorUpdateCount'>) =>
+  query.data ? query.status === 'error' : query.errorUpdateCount > 0;
+
 function freshnessOf(result: Result<unknown>, unreachable: boolean, periodMs: number): Freshness {
   const { data, dataUpdatedAt } = result;
   if (!data) return unreachable ? 'failed' : 'loading';
@@ -47,9 +56,7 @@ function resourceFrom<Name extends ResourceName>(
   realBackend: boolean,
 ): Resource<ItemOf[Name]> {
   const { bundled, periodMs } = RESOURCES[name];
-  // With no data, a query clears its error while it tries again.
-  const unreachable =
-    result.errorUpdatedAt > result.dataUpdatedAt || result.isError || result.isPaused;
+  const unreachable = hasFailed(result) || result.isPaused;
   const answer = result.data;
   const fallback = realBackend ? undefined : bundled;
   return {
