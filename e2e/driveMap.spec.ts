@@ -1,6 +1,7 @@
 import type { Alert } from '@tla/core';
 import { beforeLine, standInCrossing, standInSignal } from '@tla/sim/stand-in';
 import { acceptNotice } from './support/driver.ts';
+import { tapStorage } from './support/storage.ts';
 import { expect, test } from './support/test.ts';
 
 const works = (street: string, metres: number): Alert => ({
@@ -15,6 +16,7 @@ const works = (street: string, metres: number): Alert => ({
 });
 
 test('the first launch gives its three safety points, and only once', async ({ page, site }) => {
+  const storage = await tapStorage(page);
   await page.goto(site);
   await expect(page.getByText('Mount the device')).toBeVisible();
   await expect(page.getByText('Don’t touch it while moving')).toBeVisible();
@@ -23,7 +25,7 @@ test('the first launch gives its three safety points, and only once', async ({ p
   await acceptNotice(page);
   await expect(page.getByRole('button', { name: /^Cruce c1/ })).toBeAttached();
 
-  await page.reload();
+  await storage.reload();
   await expect(page.getByRole('switch', { name: /Lights/ })).toBeVisible();
 });
 
