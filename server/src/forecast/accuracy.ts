@@ -1,7 +1,7 @@
 /** A countdown is right when the light changes within this of it. */
 export const RIGHT_WITHIN_MS = 2_000;
 /** The least chance that earns a countdown. Most have far more, so 95% of them are right. */
-export const SHOWN_CHANCE = 0.78;
+export const SHOWN_CHANCE = 0.77;
 
 export const COLOURS = ['green', 'amber', 'red'] as const;
 export type Colour = (typeof COLOURS)[number];
@@ -17,5 +17,5 @@ export interface Estimate {
  * the more so the weaker it is. `SHOWN_CHANCE` comes out as the 0.7 from which the app counts down.
  */
 export function confidenceOf(chance: number) {
-  return Math.floor(100 * chance ** (chance >= SHOWN_CHANCE ? 1.43 : 3)) / 100;
+  return Math.floor(100 * chance ** (chance >= SHOWN_CHANCE ? 1.36 : 3)) / 100;
 }

@@ -1,4 +1,4 @@
-import type { Estimate } from './accuracy.ts';
+import { RIGHT_WITHIN_MS, type Estimate } from './accuracy.ts';
 import { PHASES_KEPT, type History, type Mark, type Moment } from './history.ts';
 import type { Run } from './phaseWatch.ts';
 import { vote, type Precedent } from './vote.ts';
@@ -18,6 +18,11 @@ const EARLY_GREEN_COST = 5;
 /** Messages arrive a little early or late. */
 const JITTER_MS = 300;
 
+const STANDS_MS = 1_500;
+/** A weak vote seldom turns sure, so it stands for longer. */
+const WEAK_CHANCE = 0.5;
+const WEAK_STANDS_MS = 8_000;
+
 function poll(fade: number, unseen: number) {
   const plain = { unseen, earlyCost: 1 };
   return {
@@ -30,7 +35,7 @@ export const WHOLE_PHASES = poll(0.96, 0.4);
 /** A cycle has many moments, so some agree by luck: they need a longer and a better record. */
 const MOMENTS = poll(0.99, 1.5);
 /** Here the past has only to confirm what the feed says. */
-const TIGHT_MOMENTS = poll(0.99, 0);
+const TIGHT_MOMENTS = poll(0.95, 0);
 
 export interface Situation {
   run: Run;
@@ -52,7 +57,7 @@ export interface Opinion {
 type Suggest = (end: number, until: number, age: number) => void;
 
 function suggestEnds(clue: LearnedClue, situation: Situation, suggest: Suggest) {
-  const { run, moment, history, cycleMs } = situation;
+  const { run, moment, tight, history, cycleMs } = situation;
   if (clue === 'length') {
     if (!run.timed) return;
     history.lengths.forEach((length, age) => {
@@ -68,7 +73,8 @@ function suggestEnds(clue: LearnedClue, situation: Situation, suggest: Suggest) 
     });
   } else {
     const mark = moment?.[clue] ?? null;
-    if (moment === null || mark === null) return;
+    // A tight window has one mark, not two.
+    if (moment === null || mark === null || (clue === 'maxEnd' && tight)) return;
     history.recall(moment.setting, clue, (toEnd, lasted, age) => {
       suggest(mark + toEnd, moment.from + lasted, age);
     });
@@ -98,5 +104,12 @@ export function consult(
     soonest = Math.min(soonest, time);
   });
   const estimate = vote(precedents, caution[situation.run.colour]);
+  if (estimate) {
+    // Voting is most of the work, so a vote is not taken again for each precedent ruled out.
+    const standsMs = estimate.chance < WEAK_CHANCE ? WEAK_STANDS_MS : STANDS_MS;
+    const nearlyDue = estimate.time - RIGHT_WITHIN_MS;
+    until = Math.max(until, Math.min(at + standsMs, nearlyDue));
+    soonest = Math.max(soonest, Math.min(soonest + standsMs, nearlyDue));
+  }
   return { estimate, precedents: precedents.length, until, soonest };
 }

@@ -23,7 +23,7 @@ const DOUBT = 0.5;
 const DOUBTING_WEIGHT = 0.6;
 
 /** Below this share of right countdowns, the crossing gives up its longer shots. */
-const GOAL = 0.955;
+const GOAL = 0.95;
 const RECORD_MEMORY_MS = 2 * 60 * 60_000;
 
 /** Numbers a clue's kind of claim. */
@@ -89,6 +89,8 @@ export class Trust {
 
   /** A new plan or a bus upsets the whole crossing, so every group must see the clue work again. */
   doubt(clue: Clue) {
+    // Under a fixed plan, the time since a stage began only repeats what the length said.
+    if (clue === 'length') this.doubt('from');
     for (const leadMs of [0, NEAR_MS])
       this.doubted.set(kindOf(clue, leadMs), new Set(this.groups()));
   }

@@ -5,7 +5,7 @@ const AGREE_MS = 2 * RIGHT_WITHIN_MS - 400;
 /** Makes two or three precedents worth less than their share, and four enough. */
 const SMALL_SAMPLE_WEIGHT = 1.5;
 /** The odds, before any evidence, that a fixed plan was replaced at a given phase. */
-const NEW_PLAN_ODDS = 0.002;
+const NEW_PLAN_ODDS = 0.004;
 /** The weight that an outcome is given in older phases which never had it. */
 const NOVEL_WEIGHT = 0.2;
 
