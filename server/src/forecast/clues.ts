@@ -37,12 +37,18 @@ const MOMENTS = poll(0.99, 1.5);
 /** Here the past has only to confirm what the feed says. */
 const TIGHT_MOMENTS = poll(0.95, 0);
 
+/** The length of the controller's cycle, and how many greens the group has in it. */
+export interface Period {
+  ms: number;
+  turns: number;
+}
+
 export interface Situation {
   run: Run;
   moment: Moment | null;
   tight: boolean;
   history: History;
-  cycleMs: number | null;
+  period: Period | null;
 }
 
 /** A clue's vote. It stands until the clock passes `until`, or the earliest end passes `soonest`. */
@@ -57,19 +63,20 @@ export interface Opinion {
 type Suggest = (end: number, until: number, age: number) => void;
 
 function suggestEnds(clue: LearnedClue, situation: Situation, suggest: Suggest) {
-  const { run, moment, tight, history, cycleMs } = situation;
+  const { run, moment, tight, history, period } = situation;
   if (clue === 'length') {
     if (!run.timed) return;
     history.lengths.forEach((length, age) => {
       suggest(run.firstSeen + length, run.firstSeen + length, age);
     });
   } else if (clue === 'cycle') {
-    if (cycleMs === null) return;
+    if (period === null) return;
     const wholeCycles = run.timed ? Math.round : Math.floor;
     history.starts.forEach((start, age) => {
-      const shift = wholeCycles((run.firstSeen - start) / cycleMs) * cycleMs;
+      const shift = wholeCycles((run.firstSeen - start) / period.ms) * period.ms;
+      if (period.turns > 1 && Math.abs(start + shift - run.firstSeen) > RIGHT_WITHIN_MS) return;
       const end = start + history.lengths[age]! + shift;
-      suggest(end, end, age);
+      suggest(end, end, Math.floor(age / period.turns));
     });
   } else {
     const mark = moment?.[clue] ?? null;

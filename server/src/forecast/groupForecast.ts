@@ -65,7 +65,7 @@ export class GroupForecast {
     const run = this.watch.showing;
     if (run && run !== this.forecast?.run) {
       const claims = new Claims(this.trust, run.colour, this.signalGroup);
-      this.forecast = new RunForecast(run, this.histories[run.colour], this.cycle.cycleMs, claims);
+      this.forecast = new RunForecast(run, this.histories[run.colour], this.cycle.period, claims);
       this.scorecard = new Scorecard();
     }
     if (run) this.preGreenFrom = reading.preGreen ? (this.preGreenFrom ?? at) : null;

@@ -6,6 +6,7 @@ import {
   MOMENT_CLUES,
   type LearnedClue,
   type Opinion,
+  type Period,
   type Situation,
 } from './clues.ts';
 import type { FeedWindow } from './feedWindow.ts';
@@ -41,7 +42,7 @@ export class RunForecast implements Situation {
   constructor(
     readonly run: Run,
     readonly history: History,
-    readonly cycleMs: number | null,
+    readonly period: Period | null,
     private readonly claims: Claims,
   ) {}
 

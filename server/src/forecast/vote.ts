@@ -15,7 +15,7 @@ export interface Precedent {
   weight: number;
 }
 
-export interface Caution {
+interface Caution {
   /** The weight kept for an outcome that has never been seen. */
   unseen: number;
   /** How many times over an outcome earlier than the answer counts against it. */

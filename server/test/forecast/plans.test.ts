@@ -21,6 +21,20 @@ test('two like cycles are not yet a plan', () => {
   expect(crossing.show('green', 20).confidence).toBeLessThan(0.7);
 });
 
+test.each([
+  ['unevenly spaced', [20, 15], [8, 45]],
+  ['evenly spaced', [20, 25], [10, 35]],
+])('a plan with two greens a cycle, %s, is learned in five cycles', (_, first, second) => {
+  const crossing = new Crossing();
+  const play = () => {
+    for (let cycle = 0; cycle < 5; cycle += 1) {
+      for (const [green, red] of [first, second]) crossing.cycles(1, green!, red!);
+    }
+  };
+  play();
+  expect(crossing.during(play)).toMatchObject({ shown: 1, right: 1 });
+});
+
 test('a learned plan fills every field, on each colour', () => {
   const crossing = new Crossing().cycles(12, 20, 37);
   const lengths = { greenSeconds: 20, amberSeconds: 3, marginSeconds: 2 };
