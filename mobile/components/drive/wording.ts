@@ -53,7 +53,7 @@ function hintFor({ arrow, advice, phase, countdownStale, position, units }: Guid
 /** A light known only as a point has no name. */
 export const crossingName = ({ name }: Crossing) => name || i18n.t('drive.unnamed');
 
-export interface CardWords {
+interface CardWords {
   /** The advice, or the few words that say why there is none. */
   headline: string;
   hint: string | null;

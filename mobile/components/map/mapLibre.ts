@@ -20,7 +20,7 @@ export const LoadedMap = createContext<{ map: Map; Marker: typeof Marker } | nul
 /** MapLibre's tiles are twice the size of Google's. */
 export const ZOOM_OFFSET = 1;
 
-export const lngLat = ({ lat, lon }: Place): [number, number] => [lon, lat];
+const lngLat = ({ lat, lon }: Place): [number, number] => [lon, lat];
 const flipped = (points: LatLon[]) => points.map(([lat, lon]) => [lon, lat]);
 
 export const libreCamera = (camera: Camera) => ({
