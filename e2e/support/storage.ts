@@ -48,6 +48,7 @@ export async function tapStorage(page: Page) {
   };
   return {
     calls,
+    settled,
     /** A reload does not wait for a write that is under way, so a test must. */
     async reload() {
       await settled();

@@ -22,9 +22,9 @@ export interface LineSignals {
 function allowedSignal(state: DriveState, approachId: string, at: number, realVehicle: boolean) {
   const entry = state.signals.get(approachId);
   const demo = entry?.demo ?? state.demoSignals;
-  if (!state.online) return { ...NO_SIGNAL, barred: 'offline' as const };
-  if (demo && realVehicle) return { ...NO_SIGNAL, barred: 'demoData' as const };
-  return { ...ageSignal(entry, at), barred: null };
+  if (!state.online) return { barred: 'offline' as const, ...NO_SIGNAL };
+  if (demo && realVehicle) return { barred: 'demoData' as const, ...NO_SIGNAL };
+  return { barred: null, ...ageSignal(entry, at) };
 }
 
 /** When the driver could be under any of several signals, green leads only if all are green. */
@@ -40,8 +40,8 @@ export const mostCautiousFirst = (a: AgedSignal, b: AgedSignal) =>
 export function signalsAt(state: DriveState, line: StopLine, at: number): LineSignals {
   const realVehicle = !state.track?.simulated;
   const all = line.approaches.map((approach) => ({
-    ...allowedSignal(state, approach.id, at, realVehicle),
     approach,
+    ...allowedSignal(state, approach.id, at, realVehicle),
   }));
   const straight = all.filter(({ approach }) => goesStraight(approach));
   // A second head for the same movement, such as a filter arrow, is dark most of the time.

@@ -94,7 +94,6 @@ export function tick(state: DriveState, at: number): DriveState {
     trip,
     unansweredSince,
     guidance: {
-      ...card,
       at,
       session: session.state,
       parked: isParked(session, at),
@@ -115,6 +114,8 @@ export function tick(state: DriveState, at: number): DriveState {
       alertsAhead,
       trip,
       happenings,
+      // Last, because adding fields after a spread costs several times as much.
+      ...card,
     },
   };
 }

@@ -71,13 +71,17 @@ function choose(sightings: Sighting[], held: Sighting | null) {
   return best;
 }
 
-function surroundings(next: Sighting, sightings: Sighting[]) {
+function matchOf(next: Sighting, after: Sighting | null, sightings: Sighting[]): Match {
   const others = sightings.filter((seen) => seen !== next);
   const isRival = ({ line, offsetM, distanceM }: Sighting) =>
     line.crossing === next.line.crossing &&
     offsetM < next.offsetM + RIVAL.offsetM &&
     Math.abs(distanceM - next.distanceM) < RIVAL.distanceM;
   return {
+    line: next.line,
+    distanceM: next.distanceM,
+    offsetM: next.offsetM,
+    after,
     rivals: others.filter(isRival).map(({ line }) => line),
     beyond:
       others.find(({ line }) => line.crossing.centralized && leadsOver(line, next.line)) ?? null,
@@ -120,5 +124,5 @@ export function updateMatching(
 
   const next = held && held.distanceM < AT_THE_LINE_M ? held : choose(sightings, held);
   const after = next && (match && next === held ? match.after : lineAfter(lights, next.line));
-  return { match: next && { ...next, ...surroundings(next, sightings), after }, behind, passed };
+  return { match: next && matchOf(next, after, sightings), behind, passed };
 }

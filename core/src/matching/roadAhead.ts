@@ -17,7 +17,7 @@ export function sight(line: StopLine, place: Place, headingDeg: number, toleranc
   let best: Sighting | null = null;
   for (const corridor of line.corridors) {
     const footing = footingIn(corridor, place, headingDeg, toleranceDeg);
-    if (footing && (!best || footing.offsetM < best.offsetM)) best = { ...footing, line };
+    if (footing && (!best || footing.offsetM < best.offsetM)) best = { line, ...footing };
   }
   return best;
 }
