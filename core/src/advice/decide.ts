@@ -6,7 +6,7 @@ import {
   stoppingDistanceM,
 } from '../model/driver.ts';
 import type { Arrow, Decision, Situation } from './decision.ts';
-import { bandBetween, DUST } from './figures.ts';
+import { bandBetween, DUST, SLOWEST_ADVICE_MS } from './figures.ts';
 import {
   arrivesEarly,
   arrivesLate,
@@ -78,6 +78,12 @@ function clearOnAmber({ light, speedMs, vehicle }: Situation): Decision | null {
   return !canStop && light.distanceM < speedMs * secondsToRed ? arrowOnly('amber') : null;
 }
 
+/** A driver who was holding back would take a green arrow without words as leave to speed up. */
+function dippedUnderAdvice({ light, speedMs, previous }: Situation) {
+  const heldBack = previous?.advice && previous.advice.kind !== 'atLeast';
+  return light.outlook.plannable && heldBack && speedMs < SLOWEST_ADVICE_MS;
+}
+
 function awaitGreen(situation: Situation): Decision {
   const { light, speedMs, units } = situation;
   const stillGreen = light.outlook.phase === 'green';
@@ -92,7 +98,7 @@ function awaitGreen(situation: Situation): Decision {
     const arrow = passes ? 'green' : early ? missing : 'amber';
     return { arrow, advice: { kind: 'atMost', speed: band.to }, band };
   }
-  if (passes) return arrowOnly('green');
+  if (passes && !dippedUnderAdvice(situation)) return arrowOnly('green');
   const waitIsTooLong = !bandBetween(0, fastestMs(green, light), units);
   return halt(missing, waitIsTooLong && !stillGreen ? 'stop' : 'prepareToStop');
 }

@@ -13,6 +13,10 @@ describe('the queue', () => {
     expect(said(35, light('red', 20, 200, { ...PLANNED, heldSeconds: 40 }))).toBe('amber ≤ 25');
   });
 
+  test('a vehicle that the red itself barely delays is not held back for it', () => {
+    expect(said(50, light('red', 10, 200, { ...PLANNED, heldSeconds: 40 }))).toBe('green ≤ 50');
+  });
+
   test('it never turns a speed that meets green into "Stop"', () => {
     expect(said(50, light('red', 45, 190, { ...PLANNED, heldSeconds: 40 }))).toBe('red ≤ 15');
   });
@@ -29,6 +33,19 @@ describe('the following light', () => {
   test('a wait too long for the road between starts before the first light', () => {
     expect(said(50, first, redFor(45))).toBe('amber ≤ 25');
     expect(said(25, first, redFor(45))).toBe('green ≤ 25');
+  });
+
+  test('the metres that slowing takes are allowed for', () => {
+    expect(said(50, first, redFor(30))).toBe('amber ≤ 45');
+  });
+
+  test('a green that ends while the first light is awaited is not counted on', () => {
+    const awaited = light('red', 30, 200, PLANNED);
+    const greenFor = (seconds: number) => ({
+      following: light('green', seconds, 300, { secondsToGreen: 65 }),
+    });
+    expect(said(50, awaited, greenFor(30))).toBe('red ≤ 15');
+    expect(said(50, awaited, greenFor(40))).toBe('red ≤ 20');
   });
 
   test('nothing changes when the road between is long enough, or the light will be green', () => {
@@ -58,6 +75,11 @@ describe('a steady figure', () => {
 
   test('"at most" drops at once when holding it would arrive on red', () => {
     expect(said(25, red(205), after(25, red(222)))).toBe('red ≤ 20');
+  });
+
+  test('a dip under 15 km/h does not release a driver who was held back', () => {
+    expect(said(12, red(120))).toBe('green');
+    expect(said(12, red(120), after(15, red(130)))).toBe('red stop');
   });
 
   test('"at least" is held for one step, and rises at once', () => {
