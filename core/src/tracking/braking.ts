@@ -12,7 +12,7 @@ const NOW_MS = 500;
 const JUST_BEFORE_MS = 1_800;
 /** What a changing slope can add to a reading before GPS has corrected it. */
 const SLOPE_ERROR_MS2 = 0.3;
-const HINT_FELT_MS2 = [0.04, 0.32] as const;
+const HINT_FELT_MS2 = [0.02, 0.3] as const;
 const HINT_SAG_MS = [0.12, 0.45] as const;
 
 export function brakingAt(pace: Pace, inertia: Inertia, at: number): Braking {

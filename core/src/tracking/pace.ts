@@ -14,7 +14,8 @@ export interface Pace {
 
 /** A surprise up to the first figure may be GPS noise; from the second, it is the driver. */
 const SURPRISE_MS = [1.2, 2] as const;
-const CLEAR_MS2 = [0.2, 0.55] as const;
+/** Speeding up must be clearer, since noise taken for it brings a warning early. */
+const CLEAR_MS2 = { slowing: [0.2, 0.55], speedingUp: [0.4, 0.9] } as const;
 const CRUISE_AVERAGING = 0.3;
 const MOST_LAG_MS = 0.6;
 const NOISE = { atFirstMs: 0.15, mostMs: 0.6, averaging: 0.1 };
@@ -55,11 +56,11 @@ export function updatePace(
   if (rate < HARDEST_BRAKING_MS2 || rate > HARDEST_ACCELERATION_MS2) return steady;
   if (brakeIsOff(pace, measuredMs, seconds)) return steady;
 
-  const ms2 = feltMs2 ?? pace.ms2;
+  const ms2 = feltMs2 === null ? pace.ms2 : clearMs2(feltMs2);
   const expectedMs = Math.max(0, pace.speedMs + ms2 * seconds);
   const surprise = measuredMs - expectedMs;
   const real = ramp(Math.abs(surprise), SURPRISE_MS);
-  const gain = feltMs2 === null ? 0.62 : 0.5;
+  const gain = feltMs2 === null ? 0.62 : 0.4;
   const sagMs = pace.cruiseMs - measuredMs;
   const speedMs = expectedMs + surprise * (gain + (1 - gain) * real);
   const averageMs = pace.cruiseMs - sagMs * Math.min(1, CRUISE_AVERAGING * seconds);
@@ -75,7 +76,8 @@ export function updatePace(
 }
 
 /** The part of the rate that stands clear of noise, and so may be carried forward. */
-export const clearMs2 = (ms2: number) => ms2 * ramp(Math.abs(ms2), CLEAR_MS2);
+export const clearMs2 = (ms2: number) =>
+  ms2 * ramp(Math.abs(ms2), ms2 < 0 ? CLEAR_MS2.slowing : CLEAR_MS2.speedingUp);
 
 /** Long even braking holds the speed below its average, which one noisy fix does not undo. */
 export const gpsBrakingMs2 = ({ ms2, sagMs }: Pace) => Math.max(-ms2, sagMs * CRUISE_AVERAGING);
