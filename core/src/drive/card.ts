@@ -1,5 +1,6 @@
 import { decide } from '../advice/decide.ts';
 import type { Decision, LightAhead } from '../advice/decision.ts';
+import { SLOWEST_ADVICE_MS } from '../advice/figures.ts';
 import type { Match } from '../matching/match.ts';
 import { pointAhead } from '../matching/roadAhead.ts';
 import type { StopLine } from '../matching/stopLines.ts';
@@ -50,13 +51,18 @@ function followingLight(state: DriveState, moment: Moment, { after, distanceM }:
   return lightAhead(moment, after.line, signal, distanceM + after.distanceM);
 }
 
+/** Braking carried forward overshoots once it ends, so only a fix may say that the vehicle crawls. */
+function adviceSpeedMs({ track }: DriveState, { speedMs }: Pose) {
+  return Math.max(speedMs, Math.min(track?.pace?.measuredMs ?? 0, SLOWEST_ADVICE_MS));
+}
+
 function decisionFor(state: DriveState, moment: Moment, pose: Pose, match: Match, light: Lead) {
   const { guidance, vehicle, units } = state;
   const sameLight = guidance.approach?.id === light.outlook.approach.id && !guidance.silence;
   return decide({
     light,
     following: followingLight(state, moment, match),
-    speedMs: pose.speedMs,
+    speedMs: adviceSpeedMs(state, pose),
     vehicle,
     units,
     previous: sameLight && guidance.units === units ? guidance : null,

@@ -26,3 +26,15 @@ test.each([
     expect(road.wait(100).tick()).toMatchObject({ arrow, advice, silence: null });
   },
 );
+
+test('the figure stays on show as a driver settles at 15 km/h, and goes in a real crawl', () => {
+  const road = new Road()
+    .play([
+      ['red', 55],
+      ['green', 30],
+    ])
+    .place(290, 42);
+  road.run(5.1, { ms2: -1.5 }).run(5);
+  expect(road.ticks.filter(({ advice }) => advice?.kind !== 'atMost')).toEqual([]);
+  expect(road.run(2, { ms2: -1 }).run(2).guidance.advice).toBeNull();
+});
