@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
 import OpeningHours from 'opening_hours';
 import type { Zone } from '../model/city.ts';
 
@@ -6,6 +5,13 @@ import type { Zone } from '../model/city.ts';
 const SPAIN = { address: { country_code: 'es', state: '' } } as ConstructorParameters<
   typeof OpeningHours
 >[1];
+const DIGITS = {
+  day: '2-digit',
+  month: '2-digit',
+  year: 'numeric',
+  hour: '2-digit',
+  minute: '2-digit',
+} as const;
 const MAX_REMEMBERED = 1_000;
 
 /** Parsing and asking are both too slow for every tick, and many zones share their hours. */
@@ -25,23 +31,29 @@ function parse(hours: string) {
   }
 }
 
-/** The library reads the device's own zone, so it is given a date with the city's clock face. */
-function withClockFace(face: Date) {
-  const on = (daysEarlier: number) =>
-    new Date(
-      face.getUTCFullYear(),
-      face.getUTCMonth(),
-      face.getUTCDate() - daysEarlier,
-      face.getUTCHours(),
-      face.getUTCMinutes(),
-    );
-  // When the device's clocks skip this very hour, the same weekday a week earlier has it.
-  return on(0).getHours() === face.getUTCHours() ? on(0) : on(7);
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/** Plain digits, because the phone's engine has no reliable way to give a zone's offset. */
+function cityClock(epochMs: number, timeZone: string) {
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', { timeZone, hourCycle: 'h23', ...DIGITS });
+  clocks.set(timeZone, clock);
+  const digits = clock.format(epochMs).match(/\d+/g)?.map(Number);
+  return digits as [day: number, month: number, year: number, hour: number, minute: number];
 }
 
-function isOpen(rule: OpeningHours, face: Date) {
+/** The library reads the device's own zone, so it is given a date with the city's clock face. */
+function withCityClock(epochMs: number, timeZone: string) {
+  const [day, month, year, hour, minute] = cityClock(epochMs, timeZone);
+  const on = (daysEarlier: number) => new Date(year, month - 1, day - daysEarlier, hour, minute);
+  // When the device's clocks skip this very hour, the same weekday a week earlier has it.
+  return on(0).getHours() === hour ? on(0) : on(7);
+}
+
+function isOpen(rule: OpeningHours, epochMs: number, timeZone: string) {
   try {
-    const date = withClockFace(face);
+    const date = withCityClock(epochMs, timeZone);
     return rule.getState(date) || rule.getUnknown(date);
   } catch {
     return true;
@@ -57,8 +69,7 @@ export function zoneIsActive({ activeHours }: Zone, epochMs: number | null, time
   if (known?.asked === minute) return known.active;
 
   const rule = known ? known.rule : parse(activeHours);
-  const face = new Date((minute + tzOffset(timeZone, new Date(epochMs))) * 60_000);
-  const active = rule === null || isOpen(rule, face);
+  const active = rule === null || isOpen(rule, epochMs, timeZone);
   if (remembered.size >= MAX_REMEMBERED) remembered.clear();
   remembered.set(key, { rule, asked: minute, active });
   return active;
