@@ -118,6 +118,13 @@ describe('the card', () => {
     expect(signalsIn([...card.image, ...map])).toEqual([]);
   });
 
+  it('says that a colour with no countdown is late too', () => {
+    const unsure = { silence: 'unsure', phase: 'green', countdownStale: true };
+    const guidance = { ...initialDrive.guidance, ...unsure };
+    const card = require('@/lib/car/card').carCard({ guidance, location: 'granted' });
+    expect(card.text).toBe('Data delayed');
+  });
+
   it('labels a demo drive in its title', () => {
     const guidance = { ...initialDrive.guidance, silence: null, phase: 'green', countdownS: 9 };
     const card = require('@/lib/car/card').carCard({ guidance, demoRunning: true });

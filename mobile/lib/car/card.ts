@@ -44,7 +44,7 @@ export function carCard({ guidance, location, demoRunning }: DriveSnapshot): Car
   const { countdownS, countdownStale, notice, demo, silence } = guidance;
   const words = cardWords(guidance);
   const warning = notice?.kind === 'warning';
-  // A template's text cannot be greyed, so a late countdown is left out.
+  // A template's text cannot be greyed, so a late countdown is left out, and words say why.
   const seconds = countdownS !== null && !countdownStale && `${countdownS} s`;
   // In the title, which is all that a small screen may show.
   const label = (demoRunning || (demo && silence !== 'demoData')) && i18n.t('drive.demo');
@@ -52,7 +52,7 @@ export function carCard({ guidance, location, demoRunning }: DriveSnapshot): Car
     title: warning
       ? joined(label, i18n.t('drive.warning'))
       : joined(label, seconds, words.headline),
-    text: joined(words.hint, words.crossing),
+    text: joined(countdownStale ? i18n.t('drive.hint.late') : words.hint, words.crossing),
     image: signalImage(guidance),
     color: warning ? roadColors.warning : colors.card,
   };
