@@ -2,7 +2,9 @@ import CheapRuler from 'cheap-ruler';
 import {
   bearingDeg,
   distanceM,
+  goesStraight,
   movePlace,
+  stopLineOf,
   turnDeg,
   type Approach,
   type Crossing,
@@ -29,7 +31,6 @@ export interface Leg {
 }
 
 const toPlace = ([lat, lon]: LatLon): Place => ({ lat, lon });
-const stopLineOf = (approach: Approach) => toPlace([approach.stopLineLat, approach.stopLineLon]);
 
 function sameStopLine(a: Approach, b: Approach) {
   const sameWay = Math.abs(turnDeg(a.bearingDeg, b.bearingDeg)) <= SAME_WAY_DEG;
@@ -38,7 +39,7 @@ function sameStopLine(a: Approach, b: Approach) {
 
 /** Of the signals at one stop line, the car takes the one that goes straight on. */
 function leadingApproaches({ centralized, approaches }: Crossing) {
-  const turns = ({ movements }: Approach) => Number(movements?.includes('straight') === false);
+  const turns = (approach: Approach) => Number(!goesStraight(approach));
   const straightFirst = centralized ? [...approaches].sort((a, b) => turns(a) - turns(b)) : [];
   return straightFirst.filter(
     (approach) => straightFirst.find((other) => sameStopLine(approach, other)) === approach,

@@ -8,7 +8,7 @@ import {
   type Plane,
   type Point,
 } from '../geo/plane.ts';
-import type { Approach } from '../model/city.ts';
+import { stopLineOf, type Approach } from '../model/city.ts';
 
 /** How far ahead a light is matched. */
 export const REACH_M = 300;
@@ -61,7 +61,7 @@ function mappedPoints(approach: Approach, plane: Plane) {
 }
 
 export function corridorOf(approach: Approach): Corridor {
-  const plane = planeAt({ lat: approach.stopLineLat, lon: approach.stopLineLon });
+  const plane = planeAt(stopLineOf(approach));
   const { points, lengthM } = mappedPoints(approach, plane);
   const line = points[0]!;
   const far = points.at(-1)!;

@@ -1,6 +1,6 @@
 import { planeAt, toRadians, turnDeg, type Place } from '../geo/plane.ts';
 import { spatialIndex, type SpatialIndex } from '../geo/spatialIndex.ts';
-import type { Approach, Crossing } from '../model/city.ts';
+import { stopLineOf, type Approach, type Crossing } from '../model/city.ts';
 import { corridorOf, type Corridor } from './corridor.ts';
 
 /** One road into a crossing, with a signal for each of its movements. */
@@ -25,7 +25,7 @@ const SAME_LINE = { bearingDeg: 30, alongM: 20, acrossM: 13, acrossBothStraightM
 
 /** Turn lanes share a line. A service road alongside, which also goes straight, does not. */
 function sharesLine(line: StopLine, approach: Approach) {
-  const { x, y } = planeAt(line).toPoint({ lat: approach.stopLineLat, lon: approach.stopLineLon });
+  const { x, y } = planeAt(line).toPoint(stopLineOf(approach));
   const sin = Math.sin(toRadians(line.bearingDeg));
   const cos = Math.cos(toRadians(line.bearingDeg));
   const bothStraight = goesStraight(approach) && line.approaches.some(goesStraight);

@@ -84,3 +84,8 @@ export type Alert = z.infer<typeof alertSchema>;
 export type Zone = z.infer<typeof zoneSchema>;
 export type TravelTime = z.infer<typeof travelTimeSchema>;
 export type CarPark = z.infer<typeof carParkSchema>;
+
+export const stopLineOf = (approach: Approach) => ({
+  lat: approach.stopLineLat,
+  lon: approach.stopLineLon,
+});

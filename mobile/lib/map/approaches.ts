@@ -3,6 +3,7 @@ import {
   distanceM,
   goesStraight,
   movePlace,
+  stopLineOf,
   turnDeg,
   type Approach,
   type Crossing,
@@ -12,11 +13,6 @@ import {
 
 const AHEAD_DEG = 60;
 const FACING_DEG = 45;
-
-const stopLineOf = (approach: Approach): Place => ({
-  lat: approach.stopLineLat,
-  lon: approach.stopLineLon,
-});
 
 export const mainApproach = (approaches: Approach[]) =>
   approaches.find(goesStraight) ?? approaches[0];

@@ -1,4 +1,4 @@
-import { distanceM, movePlace, type Crossing } from '@tla/core';
+import { distanceM, movePlace, stopLineOf, type Crossing } from '@tla/core';
 import Flatbush from 'flatbush';
 
 /** A mapped light this near to a covered stop line is that crossing's own. */
@@ -6,9 +6,7 @@ const SAME_LIGHT_M = 40;
 
 /** The lights that no covered crossing accounts for. */
 export function lightsApartFrom(covered: readonly Crossing[], lights: readonly Crossing[]) {
-  const stopLines = covered.flatMap(({ approaches }) =>
-    approaches.map(({ stopLineLat, stopLineLon }) => ({ lat: stopLineLat, lon: stopLineLon })),
-  );
+  const stopLines = covered.flatMap(({ approaches }) => approaches.map(stopLineOf));
   if (stopLines.length === 0 || lights.length === 0) return lights;
   const index = new Flatbush(stopLines.length);
   for (const { lat, lon } of stopLines) index.add(lon, lat);

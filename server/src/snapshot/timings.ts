@@ -1,4 +1,11 @@
-import { DEFAULT_AMBER_SECONDS, kmhToMs, turnDeg, type Approach, type Crossing } from '@tla/core';
+import {
+  DEFAULT_AMBER_SECONDS,
+  kmhToMs,
+  stopLineOf,
+  turnDeg,
+  type Approach,
+  type Crossing,
+} from '@tla/core';
 import { seededRandom, type SignalPlan } from '@tla/sim';
 import { chainLine, type Road } from './roads.ts';
 import { CYCLES_SECONDS, GREEN_WAVES } from './vigoFacts.ts';
@@ -56,7 +63,7 @@ export function planSignals(roads: readonly Road[], crossings: readonly Crossing
   function plan({ approaches }: Crossing) {
     for (const { line, cycleSeconds, speedKmh } of waves) {
       for (const approach of approaches) {
-        const stopLine = { lat: approach.stopLineLat, lon: approach.stopLineLon };
+        const stopLine = stopLineOf(approach);
         const { alongM, asideM } = line.nearest(stopLine);
         const turn = Math.abs(turnDeg(line.bearingAt(alongM), approach.bearingDeg));
         if (asideM > ON_WAVE_M || turn > 180 - OPPOSITE_DEG) continue;
