@@ -5,7 +5,7 @@ import {
   REACTION_SECONDS,
   stoppingDistanceM,
 } from '../model/driver.ts';
-import type { Arrow, Decision, Situation } from './decision.ts';
+import { saysStop, type Arrow, type Decision, type Situation } from './decision.ts';
 import { bandBetween, DUST, SLOWEST_ADVICE_MS } from './figures.ts';
 import {
   arrivesEarly,
@@ -17,6 +17,7 @@ import {
   type Green,
 } from './greens.ts';
 import { plan } from './plan.ts';
+import { longestSeconds, ROLLING_SECONDS } from './waiting.ts';
 
 const CRAWLING_MS = kmhToMs(10);
 /** A green once given up is taken back only with this much to spare, or the words would flicker. */
@@ -84,6 +85,13 @@ function dippedUnderAdvice({ light, speedMs, previous }: Situation) {
   return light.outlook.plannable && heldBack && speedMs < SLOWEST_ADVICE_MS;
 }
 
+/** A figure that the vehicle cannot slow to in time would turn into "Stop" a moment later. */
+function cannotWait(green: Green, { light, speedMs, previous }: Situation) {
+  if (!light.outlook.plannable) return false;
+  const slackSeconds = saysStop(previous?.advice) ? -SECOND_THOUGHTS_SECONDS : ROLLING_SECONDS;
+  return longestSeconds(light.distanceM, speedMs) + slackSeconds < green.opensIn;
+}
+
 function awaitGreen(situation: Situation): Decision {
   const { light, speedMs, units } = situation;
   const stillGreen = light.outlook.phase === 'green';
@@ -94,6 +102,9 @@ function awaitGreen(situation: Situation): Decision {
   const early = arrivesEarly(green, light, speedMs);
   const passes = !stillGreen && !early && !arrivesLate(green, light, speedMs);
   const band = bandFor(green, situation);
+  if (band && cannotWait(green, situation)) {
+    return halt(missing, stillGreen ? 'prepareToStop' : 'stop');
+  }
   if (band) {
     const arrow = passes ? 'green' : early ? missing : 'amber';
     return { arrow, advice: { kind: 'atMost', speed: band.to }, band };

@@ -7,6 +7,9 @@ export type Arrow = 'green' | 'amber' | 'red';
 export type Advice =
   { kind: 'atLeast' | 'atMost'; speed: number } | { kind: 'prepareToStop' | 'stop' };
 
+export const saysStop = (advice: Advice | null | undefined) =>
+  advice?.kind === 'stop' || advice?.kind === 'prepareToStop';
+
 /** The speeds that meet green, in the driver's units. */
 export interface SpeedBand {
   from: number;

@@ -1,4 +1,4 @@
-import { planeAt, toRadians, type Place } from '../geo/plane.ts';
+import { distanceM, movePlace, planeAt, toRadians, type Place } from '../geo/plane.ts';
 import type { Crossing } from '../model/city.ts';
 import { CORRIDOR_HALF_WIDTH_M, footingIn, REACH_M, type Footing } from './corridor.ts';
 import { goesStraight, type Lights, type StopLine } from './stopLines.ts';
@@ -12,6 +12,8 @@ const ANY_HEADING = 180;
 /** A stop line this close to another's path stands on the same road. */
 const SAME_ROAD_M = 9;
 const SAME_GUESSED_ROAD_M = 15;
+/** How far past a stop line the road is taken to run straight, to find a light beyond its reach. */
+const STRAIGHT_ON_M = 200;
 
 export function sight(line: StopLine, place: Place, headingDeg: number, toleranceDeg: number) {
   let best: Sighting | null = null;
@@ -41,13 +43,24 @@ export function leadsOver(farther: StopLine, nearer: StopLine) {
   return seen.offsetM <= SAME_GUESSED_ROAD_M ? 'guessed' : null;
 }
 
-/** The next stop line for a vehicle that carries straight on, unless the road forks. */
-export function lineAfter(lights: Lights, line: StopLine): Sighting | null {
-  if (!line.approaches.some(goesStraight)) return null;
-  const [next, ...others] = linesAhead(lights, line, line.bearingDeg).filter(
+/** The lines whose roads run over a stop line, or else pass straight on from it, nearest first. */
+function linesAfter(lights: Lights, line: StopLine): Sighting[] {
+  const near = linesAhead(lights, line, line.bearingDeg).filter(
     (seen) => seen.line.id !== line.id && seen.distanceM > 1 && leadsOver(seen.line, line),
   );
-  return next && others.every((other) => leadsOver(other.line, next.line)) ? next : null;
+  if (near.length > 0) return near;
+  return linesAhead(lights, movePlace(line, line.bearingDeg, STRAIGHT_ON_M), line.bearingDeg)
+    .map((seen) => ({ ...seen, distanceM: seen.distanceM + STRAIGHT_ON_M }))
+    .filter((seen) => seen.offsetM <= SAME_GUESSED_ROAD_M && seen.distanceM > REACH_M);
+}
+
+/** The next stop line straight on, unless the road forks or a light known only as a point comes first. */
+export function lineAfter(lights: Lights, line: StopLine): Sighting | null {
+  if (!line.approaches.some(goesStraight)) return null;
+  const [next, ...others] = linesAfter(lights, line);
+  if (!next || !others.every((other) => leadsOver(other.line, next.line))) return null;
+  const point = pointAhead(lights, line, line.bearingDeg, null);
+  return point && distanceM(line, point) < next.distanceM ? null : next;
 }
 
 /** A point marks the middle of its crossing, which is not yet passed a few metres on. */
