@@ -53,6 +53,12 @@ test('W3: creeping up to the line brings no warning', () => {
   expect(red().place(10, 6).run(6).guidance.warnings).toBe(0);
 });
 
+test('W3: nor does holding 15 km/h, read a little fast, for a driver who was told to stop', () => {
+  expect(red().place(60, 17).run(13).guidance.warnings).toBe(0);
+  expect(red().place(60, 19).run(13).guidance.warnings).toBe(1);
+  expect(red().place(12, 17).run(3).guidance.warnings).toBe(1);
+});
+
 test('W4: a green that will be red on arrival warns once, during amber', () => {
   const road = new Road().signal('green', 1).place(70, 50).run(7);
   expect(road.guidance.warnings).toBe(1);
@@ -190,6 +196,41 @@ describe('with the accelerometer', () => {
     expect(brakeLate(null)).toBe(1));
   test('W1: a forward reading sees it', () => expect(brakeLate(aligned(0))).toBe(0));
   test('W1: so does a phone at any angle, uphill', () => expect(brakeLate(mounted(0.1))).toBe(0));
+
+  describe('a driver who was told to stop', () => {
+    const cruise = (kmh, toM, more = { motion: aligned(0) }, road = red()) =>
+      road.place(toM + (10 * kmh) / 3.6, kmh).run(10, more);
+    const inTimeM = (kmh) => kmh / 3.6 + stopM(kmh, 4);
+
+    test.each([20, 25, 30, 35])('W1: makes an ordinary stop from %i km/h in peace', (kmh) => {
+      const road = cruise(kmh, stopM(kmh, 1.5) + 1).run(10, { ms2: -1.5, motion: aligned(0) });
+      expect(road.metres).toBeCloseTo(1, 0);
+      expect(road.guidance.warnings).toBe(0);
+    });
+
+    test.each([
+      [20, 0],
+      [30, 2.5],
+      [35, 5],
+      [50, 5],
+    ])('and drives on at %i km/h is warned with %f m to spare', (kmh, spareM) => {
+      const [metres] = cruise(kmh, 0).warnedAtM;
+      expect(metres - inTimeM(kmh)).toBeGreaterThanOrEqual(spareM);
+      expect(metres - inTimeM(kmh)).toBeLessThan(spareM + 1.5);
+    });
+
+    test('keeps the whole margin on GPS alone, or when the card gave no advice', () => {
+      const unsure = new Road().play([['red', 60]], { confidence: 0.3 });
+      expect(cruise(20, 0, {}).warnedAtM[0]).toBeGreaterThanOrEqual(inTimeM(20) + 5);
+      expect(cruise(20, 0, undefined, unsure).warnedAtM[0]).toBeGreaterThanOrEqual(inTimeM(20) + 5);
+    });
+  });
+
+  test('a road that tips downhill is not taken for braking', () => {
+    const road = red().place(250, 50);
+    road.run(18, { motion: () => aligned(-0.15 * (road.at / 1000))(0) });
+    expect(road.warnedAtM[0]).toBeGreaterThanOrEqual(42);
+  });
 
   test('a steep descent is not taken for braking', () => {
     const road = red()

@@ -1,3 +1,4 @@
+import { saysStop } from '../advice/decision.ts';
 import type { StopLine } from '../matching/stopLines.ts';
 import { MOVING_MS } from '../model/driver.ts';
 import type { Card, Happening } from './guidance.ts';
@@ -9,15 +10,18 @@ export interface Visit {
   stopped: boolean;
   /** As last seen before the line. */
   green: boolean;
+  /** Since when the card has been telling the driver to stop. */
+  toldToStopAt: number | null;
 }
 
-export function updateVisit(visit: Visit | null, { match, pose }: Moment, card: Card) {
+export function updateVisit(visit: Visit | null, { at, match, pose }: Moment, card: Card) {
   if (!match || !pose) return visit;
   const earlier = visit?.lineId === match.line.id ? visit : null;
   return {
     lineId: match.line.id,
     stopped: (earlier?.stopped ?? false) || (card.approach !== null && pose.speedMs < MOVING_MS),
     green: match.distanceM > 0 || !earlier ? card.phase === 'green' : earlier.green,
+    toldToStopAt: saysStop(card.advice) ? (earlier?.toldToStopAt ?? at) : null,
   };
 }
 

@@ -15,6 +15,8 @@ export interface Inertia {
   axis: Vector | null;
   /** The reading at a steady speed: gravity, the slope and the sensor's own offset. */
   rest: Vector;
+  /** How far a changing slope moves that reading along the axis, from one check to the next. */
+  restTrendMs2: number;
   checks: number;
   /** Running mean of the squared disagreement with GPS. */
   misfit: number;
@@ -34,6 +36,7 @@ export const NO_INERTIA: Inertia = {
   mount: null,
   axis: null,
   rest: ZERO,
+  restTrendMs2: 0,
   checks: 0,
   misfit: 0,
 };
@@ -42,7 +45,8 @@ const ALONG_X: Vector = [1, 0, 0];
 const KEPT_MS = 4_000;
 const MAX_SAMPLES = 400;
 const MAX_SAMPLE_GAP_MS = 400;
-const REST_AVERAGING = 0.3;
+const REST_AVERAGING = 0.33;
+const TREND = { afterChecks: 3, kept: 0.92, gain: 0.07 };
 const MISFIT_AVERAGING = 0.25;
 const MAX_MISFIT = 1;
 
@@ -81,12 +85,16 @@ export function checkAgainstGps(inertia: Inertia, change: SpeedChange): Inertia 
   const rest = addScaled(reading, axis, -change.ms2);
   const checks = inertia.checks + 1;
   const error = checks === 1 ? 0 : dot(minus(rest, inertia.rest), axis);
+  const restTrendMs2 =
+    checks > TREND.afterChecks ? inertia.restTrendMs2 * TREND.kept + error * TREND.gain : 0;
+  const averaged = toward(inertia.rest, rest, Math.max(REST_AVERAGING, 1 / checks));
   return {
     ...inertia,
     mount,
     axis,
     checks,
-    rest: toward(inertia.rest, rest, Math.max(REST_AVERAGING, 1 / checks)),
+    rest: addScaled(averaged, axis, restTrendMs2),
+    restTrendMs2,
     misfit: inertia.misfit + (Math.min(error ** 2, 9) - inertia.misfit) * MISFIT_AVERAGING,
   };
 }

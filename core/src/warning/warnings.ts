@@ -1,6 +1,7 @@
 import { signalsAt } from '../drive/lineSignals.ts';
 import type { Moment } from '../drive/moment.ts';
 import type { DriveState } from '../drive/state.ts';
+import type { Visit } from '../drive/visit.ts';
 import { distanceM } from '../geo/plane.ts';
 import { goesStraight, type StopLine } from '../matching/stopLines.ts';
 import { redOnArrival, risksRed } from './redRisk.ts';
@@ -20,6 +21,8 @@ const USUAL_STEP_MS = 100;
 const LONGEST_STEP_MS = 1_200;
 const STEP_MEMORY_MS = 2_500;
 const PASS_OVER_M = 40;
+/** Long enough for a driver to have glanced at the card. */
+const FOREWARNING_MS = 3_000;
 
 /** On a locked phone ticks come in bunches, a second apart, so the last gap alone would mislead. */
 function updateStepGap({ stepGap }: Warnings, previousAt: number, at: number) {
@@ -28,6 +31,9 @@ function updateStepGap({ stepGap }: Warnings, previousAt: number, at: number) {
   return ms >= stepGap.ms || at - stepGap.at > STEP_MEMORY_MS ? { ms, at } : stepGap;
 }
 
+const wasForewarned = (visit: Visit | null, line: StopLine, at: number) =>
+  visit?.lineId === line.id && at - (visit.toldToStopAt ?? at) >= FOREWARNING_MS;
+
 /** The covered line to watch: the next one, or the one after when the next will not stop the vehicle. */
 function lineAtRisk(state: DriveState, { at, pose, match }: Moment, stepSeconds: number) {
   if (!pose || !match) return null;
@@ -35,7 +41,10 @@ function lineAtRisk(state: DriveState, { at, pose, match }: Moment, stepSeconds:
   for (const { line, distanceM } of match.beyond && !roadEnds ? [match, match.beyond] : [match]) {
     if (!line.crossing.centralized) continue;
     const signals = signalsAt(state, line, at);
-    if (risksRed({ distanceM, ...signals }, pose, state.vehicle, stepSeconds)) return line;
+    const forewarned = wasForewarned(state.visit, line, at);
+    if (risksRed({ distanceM, forewarned, ...signals }, pose, state.vehicle, stepSeconds)) {
+      return line;
+    }
     if (distanceM > 0 && redOnArrival(signals.own[0], distanceM / pose.speedMs)) return null;
   }
   return null;
