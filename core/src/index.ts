@@ -13,4 +13,5 @@ export { initialDrive, type DriveState } from './drive/state.ts';
 export { step } from './drive/step.ts';
 export { alertHasEnded } from './notices/alerts.ts';
 export { zoneIsActive } from './notices/hours.ts';
+export { roadTo } from './matching/corridor.ts';
 export { goesStraight } from './matching/stopLines.ts';

@@ -1,6 +1,6 @@
 import { standInSignal } from '@tla/sim/stand-in';
 import { describe, expect, test } from 'vitest';
-import { movePlace } from '../src/index.ts';
+import { distanceM, movePlace, roadTo } from '../src/index.ts';
 import { beforeLine, Road, standInCrossing } from './road.ts';
 
 const pair = ({ lat, lon }) => [lat, lon];
@@ -260,10 +260,20 @@ describe('M5: turn lanes', () => {
   });
 
   test('a dark second head for the same movement is passed over', () => {
-    const road = lanes('green', 'unknown', [['straight'], ['straight']])
-      .place(100, 40)
-      .run(1);
-    expect(road.guidance).toMatchObject({ phase: 'green', turns: [] });
+    const road = lanes('green', 'unknown', [['straight'], ['straight']]);
+    const { feed } = road;
+    road.feed = (now) => feed(now).map((item) => ({ ...item, dark: item.phase === 'unknown' }));
+    expect(road.place(100, 40).run(1).guidance).toMatchObject({ phase: 'green', turns: [] });
+  });
+
+  test('a second head that is merely unknown takes the green away, but not the warning', () => {
+    const beside = (phase) => lanes(phase, 'unknown', [['straight'], ['straight']]).place(100, 40);
+    expect(beside('green').run(1).guidance).toMatchObject({
+      phase: 'unknown',
+      arrow: null,
+      silence: 'noData',
+    });
+    expect(beside('red').run(8).guidance).toMatchObject({ phase: 'red', warnings: 1 });
   });
 
   test('where the road ends, the arrow is green only if it is for every turn', () => {
@@ -333,4 +343,30 @@ test('signals are asked for before their light comes into reach', () => {
     wantedCrossingIds: ['c1'],
   });
   expect(road.wait(1000).fix(290, 50).tick().wantedCrossingIds).toEqual(['c1', 'c2']);
+});
+
+describe('the light after next', () => {
+  const wanted = (...others) =>
+    new Road({ crossings: [standInCrossing(), ...others] }).fix(290, 50).tick().wantedCrossingIds;
+  const light = (metres, eastM = 0) => standInCrossing('c2', beforeLine(-metres, eastM));
+
+  test('is found up to 500 m on, where the road runs straight to it', () => {
+    expect(wanted(light(490))).toEqual(['c1', 'c2']);
+    expect(wanted(light(510))).toEqual(['c1']);
+    expect(wanted(light(400, 20))).toEqual(['c1']);
+  });
+
+  test('is not planned for past a light that has no data', () => {
+    expect(wanted(light(400), point(-100))).toEqual(['c1']);
+    expect(wanted(light(200), point(-280))).toEqual(['c1', 'c2']);
+  });
+});
+
+test('the road drawn for an approach follows its path, then runs straight back', () => {
+  const path = [beforeLine(40, -40), beforeLine(40), beforeLine(0)];
+  const [approach] = withApproach(standInCrossing(), { path: path.map(pair) }).approaches;
+  const gapsM = (lengthM, places) =>
+    roadTo(approach, lengthM).map((place, index) => Math.round(distanceM(place, places[index])));
+  expect(gapsM(120, [beforeLine(40, -80), ...path])).toEqual([0, 0, 0, 0]);
+  expect(gapsM(10, [beforeLine(10), beforeLine(0)])).toEqual([0, 0]);
 });

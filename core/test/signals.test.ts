@@ -1,7 +1,7 @@
 import { liveAnswer, standInSignal } from '@tla/sim/stand-in';
 import { expect, test } from 'vitest';
 import { viewSignal } from '../src/index.ts';
-import { EPOCH, Road } from './road.ts';
+import { EPOCH, Road, standInCrossing } from './road.ts';
 
 const standing = () => new Road().fix(50, 0);
 
@@ -134,7 +134,7 @@ test.each(['simulated', 'replay'])('S7: %s signals guide only a simulated vehicl
     warnings: 0,
     demo: true,
   });
-  expect(viewSignal(real.state, 'c1-a1', 0).phase).toBe('unknown');
+  expect(viewSignal(real.state, standInCrossing().approaches, 0).phase).toBe('unknown');
   expect(drive(true).tick()).toMatchObject({
     phase: 'red',
     countdownS: 30,
@@ -145,7 +145,7 @@ test.each(['simulated', 'replay'])('S7: %s signals guide only a simulated vehicl
 
 test('S7: demo signals can be browsed with no drive under way', () => {
   const road = new Road().answer([standInSignal('red', 30, EPOCH)], { origin: 'simulated' });
-  expect(viewSignal(road.state, 'c1-a1', 2000)).toMatchObject({
+  expect(viewSignal(road.state, standInCrossing().approaches, 2000)).toMatchObject({
     phase: 'red',
     countdownS: 28,
     ageMs: 2000,

@@ -51,7 +51,10 @@ describe('polling', () => {
     app.watchCrossings('map', 'all');
     const polls = await pollsDuring(() => wait(5));
     expect(polls.map(({ ids }) => ids)).toEqual([null, null, null]);
-    expect(app.signalView('c1-a1')).toMatchObject({ phase: 'red', countdownStale: false });
+    expect(app.signalView(standInCrossing().approaches)).toMatchObject({
+      phase: 'red',
+      countdownStale: false,
+    });
 
     app.watchCrossings('map', null);
     expect(await pollsDuring(() => wait(5))).toEqual([]);

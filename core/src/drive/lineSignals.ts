@@ -19,12 +19,17 @@ export interface LineSignals {
 }
 
 /** Every signal that reaches a driver passes through here. */
-function allowedSignal(state: DriveState, approachId: string, at: number, realVehicle: boolean) {
-  const entry = state.signals.get(approachId);
+function allowedSignal(
+  state: DriveState,
+  approach: Approach,
+  at: number,
+  realVehicle: boolean,
+): ApproachSignal {
+  const entry = state.signals.get(approach.id);
   const demo = entry?.demo ?? state.demoSignals;
-  if (!state.online) return { barred: 'offline' as const, ...NO_SIGNAL };
-  if (demo && realVehicle) return { barred: 'demoData' as const, ...NO_SIGNAL };
-  return { barred: null, ...ageSignal(entry, at) };
+  if (!state.online) return { approach, barred: 'offline', ...NO_SIGNAL };
+  if (demo && realVehicle) return { approach, barred: 'demoData', ...NO_SIGNAL };
+  return { approach, barred: null, ...ageSignal(entry, at) };
 }
 
 /** When the driver could be under any of several signals, green leads only if all are green. */
@@ -37,25 +42,30 @@ const comfort = ({ phase, secondsLeft, secondsToGreen }: AgedSignal) =>
 export const mostCautiousFirst = (a: AgedSignal, b: AgedSignal) =>
   CAUTION[a.phase] - CAUTION[b.phase] || comfort(a) - comfort(b);
 
-export function signalsAt(state: DriveState, line: StopLine, at: number): LineSignals {
-  const realVehicle = !state.track?.simulated;
-  const all = line.approaches.map((approach) => ({
-    approach,
-    ...allowedSignal(state, approach.id, at, realVehicle),
-  }));
+function sortOut(all: ApproachSignal[]): LineSignals {
   const straight = all.filter(({ approach }) => goesStraight(approach));
   // A second head for the same movement, such as a filter arrow, is dark most of the time.
-  const lit = straight.filter(({ gap }) => gap !== 'noData');
+  const lit = straight.filter(({ dark }) => !dark);
   const own = [...([lit, straight].find((signals) => signals.length > 0) ?? all)];
   own.sort(mostCautiousFirst);
   const turns = straight.length > 0 ? all.filter((signal) => !straight.includes(signal)) : [];
   return { own: own as LineSignals['own'], turns };
 }
 
-/** For markers and the detail sheet. Demo signals may be browsed, but not from a real drive. */
+export function signalsAt(state: DriveState, line: StopLine, at: number): LineSignals {
+  const realVehicle = !state.track?.simulated;
+  return sortOut(
+    line.approaches.map((approach) => allowedSignal(state, approach, at, realVehicle)),
+  );
+}
+
+/**
+ * For markers and the detail sheet: of one or more approaches, the lamp that a card would lead
+ * with. Demo signals may be browsed, but not from a real drive.
+ */
 export function viewSignal(
   state: DriveState,
-  approachId: string,
+  approaches: Approach[],
   at: number,
 ): SignalView & { ageMs: number | null } {
   const { track, session } = state;
@@ -63,9 +73,8 @@ export function viewSignal(
     session.state === 'driving' ||
     session.state === 'paused' ||
     (track?.pace?.measuredMs ?? 0) > MOVING_MS;
-  const observedAt = state.signals.get(approachId)?.observedAt;
-  return {
-    ...viewOf(allowedSignal(state, approachId, at, underWay && !track?.simulated)),
-    ageMs: observedAt === undefined ? null : Math.max(0, at - observedAt),
-  };
+  const realVehicle = underWay && !track?.simulated;
+  const [lead] = sortOut(approaches.map((each) => allowedSignal(state, each, at, realVehicle))).own;
+  const observedAt = state.signals.get(lead.approach.id)?.observedAt;
+  return { ...viewOf(lead), ageMs: observedAt === undefined ? null : Math.max(0, at - observedAt) };
 }

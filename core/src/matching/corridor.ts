@@ -97,6 +97,16 @@ export function placeBefore({ legs, plane }: Corridor, distanceM: number): Place
   return plane.toPlace(movePoint(leg.start, leg.bearingDeg, leg.remainingM - distanceM));
 }
 
+/** The last `lengthM` of the road that is matched to an approach, in driving order. */
+export function roadTo(approach: Approach, lengthM: number): Place[] {
+  const corridor = corridorOf(approach);
+  const bends = corridor.legs.filter(({ remainingM }) => remainingM < lengthM).reverse();
+  return [
+    placeBefore(corridor, lengthM),
+    ...bends.map(({ start }) => corridor.plane.toPlace(start)),
+  ];
+}
+
 /** Where a place lies in a corridor, counting only legs that run within `toleranceDeg` of a heading. */
 export function footingIn(
   corridor: Corridor,

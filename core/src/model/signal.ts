@@ -26,6 +26,7 @@ export const signalStateSchema = z.object({
   amberSeconds: seconds.optional(),
   marginSeconds: seconds.optional(),
   giveWay: z.boolean().optional(),
+  dark: z.boolean().optional(),
   signalGroup: z.number().int().optional(),
 });
 

@@ -8,6 +8,8 @@ export interface AgedSignal extends Outlook {
   shownSeconds: number | null;
   /** How long the present phase has been watched. */
   phaseSeconds: number;
+  /** Known to be unlit, as against not known at all. */
+  dark: boolean;
 }
 
 export const NO_SIGNAL: AgedSignal = {
@@ -25,6 +27,7 @@ export const NO_SIGNAL: AgedSignal = {
   awaitingGreen: false,
   shownSeconds: null,
   phaseSeconds: 0,
+  dark: false,
 };
 
 /** Less than this is within a feed's rounding to whole seconds. */
@@ -54,7 +57,7 @@ export function ageSignal(entry: SignalEntry | undefined, at: number): AgedSigna
   if (ageMs >= UNKNOWN_AFTER_MS) return { ...NO_SIGNAL, gap: 'stale' };
   const late = ageMs > LATE_AFTER_MS;
   if (state.giveWay) return { ...NO_SIGNAL, late, giveWay: true, gap: null };
-  if (state.phase === 'unknown') return NO_SIGNAL;
+  if (state.phase === 'unknown') return { ...NO_SIGNAL, dark: state.dark ?? false };
 
   const endsInGreen = state.phase === 'red' && state.nextPhase === 'green';
   const toldToGreen = state.secondsToGreen ?? (endsInGreen ? state.secondsToChange : null);

@@ -23,7 +23,7 @@ function ApproachRow({ approach }: { approach: Approach }) {
   const { t } = useTranslation();
   const units = useSettings((settings) => settings.units);
   const { phase, countdownS, countdownStale, giveWay } = useDrive(
-    useShallow(() => ({ ...signalView(approach.id), ageMs: null })),
+    useShallow(() => ({ ...signalView([approach]), ageMs: null })),
   );
   const point = COMPASS[Math.round(normalBearing(approach.bearingDeg) / 45) % COMPASS.length]!;
   const limit = speedWords(limitIn(units, approach.speedLimitKmh), units);
@@ -64,7 +64,7 @@ function ApproachRow({ approach }: { approach: Approach }) {
 
 /** When the newest of a crossing's signals was observed, and whether any is still known. */
 function heardFrom(crossing: Crossing | undefined) {
-  const signals = crossing?.approaches.map(({ id }) => signalView(id)) ?? [];
+  const signals = crossing?.approaches.map((approach) => signalView([approach])) ?? [];
   const ageMs = Math.min(...signals.map((signal) => signal.ageMs ?? Infinity));
   return {
     time: ageMs === Infinity ? null : format(Date.now() - ageMs, 'HH:mm:ss'),

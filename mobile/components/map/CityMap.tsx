@@ -1,9 +1,9 @@
+import { roadTo } from '@tla/core';
 import { useEffect, useId, useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { isRecent } from '@/components/parking/isRecent';
 import { watchCrossings } from '@/lib/drive/loop';
-import { roadTo } from '@/lib/map/approaches';
 import { homeCamera, inCity, paddingToFollow, zoomToFollow, type Size } from '@/lib/map/camera';
 import { chooseMarkers } from '@/lib/map/chooseMarkers';
 import { leaveToDriver } from '@/lib/map/focus';

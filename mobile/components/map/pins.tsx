@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/shallow';
 import { crossingName, signalSpoken } from '@/components/drive/wording';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
 import { signalView } from '@/lib/drive/loop';
-import { approachMet, mainApproach } from '@/lib/map/approaches';
+import { approachesMet, mainApproach } from '@/lib/map/approaches';
 import { MapPin } from './MapPin';
 import { PIN_IMAGES } from './pinImages';
 
@@ -34,12 +34,11 @@ interface CrossingProps extends PinProps {
 
 function lampView({ guidance }: DriveSnapshot, { crossing, near, atTheWheel }: CrossingProps) {
   const next = guidance.crossing?.id === crossing.id;
-  const facing = atTheWheel
-    ? approachMet(crossing, guidance.position)
-    : mainApproach(crossing.approaches);
-  const approach = next ? guidance.approach : facing;
-  const signal = approach && crossing.centralized ? signalView(approach.id) : null;
-  const large = next || (near && (!atTheWheel || facing !== undefined));
+  const single = next ? guidance.approach : mainApproach(crossing.approaches);
+  const approaches =
+    atTheWheel && !next ? approachesMet(crossing, guidance.position) : single ? [single] : [];
+  const signal = approaches.length > 0 && crossing.centralized ? signalView(approaches) : null;
+  const large = next || (near && (!atTheWheel || approaches.length > 0));
   return {
     large,
     phase: signal?.phase ?? 'unknown',

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { initialDrive, viewSignal, type Happening } from '@tla/core';
+import { initialDrive, viewSignal, type Approach, type Happening } from '@tla/core';
 import { endDemoDrive } from '@/lib/demo';
 import { watchAcceleration } from '@/lib/device/acceleration';
 import { now } from '@/lib/device/clock';
@@ -167,8 +167,9 @@ let started: Promise<void> | undefined;
 /** Runs for as long as the app does, with or without a screen. Later calls change nothing. */
 export const startDriveLoop = () => void (started ??= start());
 
-/** One approach's lamp at this moment, for a marker or the detail sheet. */
-export const signalView = (approachId: string) => viewSignal(shownDrive().state, approachId, now());
+/** The leading lamp of one or more approaches at this moment, for a marker or the detail sheet. */
+export const signalView = (approaches: Approach[]) =>
+  viewSignal(shownDrive().state, approaches, now());
 
 /** Says what a view is showing, nearest first, so that its signals are polled. Null ends that. */
 export function watchCrossings(key: string, ids: Watched | null) {

@@ -1,8 +1,8 @@
 import {
   bearingDeg,
-  distanceM,
   goesStraight,
   movePlace,
+  roadTo,
   stopLineOf,
   turnDeg,
   type Approach,
@@ -17,33 +17,15 @@ const FACING_DEG = 45;
 export const mainApproach = (approaches: Approach[]) =>
   approaches.find(goesStraight) ?? approaches[0];
 
-/** The approach that a vehicle would meet. Another road's green, or one just passed, would mislead. */
-export function approachMet(crossing: Crossing, vehicle: VehiclePosition | null) {
+/** The approaches that a vehicle would meet. Another road's green, or one just passed, would mislead. */
+export function approachesMet(crossing: Crossing, vehicle: VehiclePosition | null) {
   const headingDeg = vehicle?.headingDeg ?? null;
-  if (!vehicle || headingDeg === null) return undefined;
+  if (!vehicle || headingDeg === null) return [];
   const offDeg = (bearing: number) => Math.abs(turnDeg(headingDeg, bearing));
   const met = (approach: Approach) =>
     offDeg(approach.bearingDeg) <= FACING_DEG &&
     offDeg(bearingDeg(vehicle, stopLineOf(approach))) <= AHEAD_DEG;
-  return mainApproach(crossing.approaches.filter(met));
-}
-
-/** The road's last `lengthM` in driving order. A short or missing path runs on straight back. */
-export function roadTo(approach: Approach, lengthM: number): Place[] {
-  let last = stopLineOf(approach);
-  let backDeg = approach.bearingDeg + 180;
-  let leftM = lengthM;
-  const road = [last];
-  for (const [lat, lon] of [...(approach.path ?? [])].reverse()) {
-    const stepM = distanceM(last, { lat, lon });
-    if (stepM < 1) continue;
-    backDeg = bearingDeg(last, { lat, lon });
-    if (stepM >= leftM) break;
-    leftM -= stepM;
-    last = { lat, lon };
-    road.unshift(last);
-  }
-  return [movePlace(last, backDeg, leftM), ...road];
+  return crossing.approaches.filter(met);
 }
 
 /** The tip stops short of the line, where the crossing's marker would hide it. */

@@ -34,6 +34,20 @@ it('draws a countdown from prepared images, and leaves out crossings far from vi
   }
 });
 
+it('shows the most restrictive turn on the marker of a farther junction where the road ends', async () => {
+  const junction = standInCrossing('c2', beforeLine(-80));
+  const turn = (id) => ({ ...junction.approaches[0], id, movements: [id] });
+  backend.crossings = [standInCrossing(), { ...junction, approaches: ['right', 'left'].map(turn) }];
+  backend.signals = (now) => [
+    standInSignal('green', 30, now),
+    standInSignal('green', 30, now, { approachId: 'right' }),
+    standInSignal('red', 30, now, { approachId: 'left' }),
+  ];
+  await launchApp();
+  await driveTo(60, 30);
+  expect(imagesAt(junction)).toContain('lamp-red');
+});
+
 it('takes the colour off a light once it is behind', async () => {
   backend.play(['green', 60]);
   await launchApp();

@@ -6,6 +6,8 @@ export interface GroupReading {
   phase: Phase;
   /** Flashing amber. `phase` is then unknown. */
   giveWay: boolean;
+  /** The lamps are off. `phase` is then unknown. */
+  dark?: boolean;
   /** Red with amber: `phase` is red, and green starts when this state ends. */
   preGreen: boolean;
   /** Each is null when absent, unknown or out of range. `minEnd` can exceed `maxEnd`. */

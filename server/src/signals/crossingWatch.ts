@@ -100,6 +100,7 @@ export class CrossingWatch {
       ...(timed ? this.timing(signalGroup, held.at) : NO_TIMING),
       observedAt: toInstant(held.at),
       ...(fresh && held.reading.giveWay && { giveWay: true }),
+      ...(fresh && held.reading.dark && { dark: true }),
       signalGroup,
     };
   }

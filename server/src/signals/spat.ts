@@ -26,7 +26,7 @@ export interface Spat extends MessageTime {
   readings: GroupReading[];
 }
 
-type Aspect = Pick<GroupReading, 'phase' | 'giveWay' | 'preGreen'>;
+type Aspect = Pick<GroupReading, 'phase' | 'giveWay' | 'dark' | 'preGreen'>;
 
 const aspect = (phase: Aspect['phase'], more?: Partial<Aspect>): Aspect => ({
   phase,
@@ -40,7 +40,7 @@ const UNKNOWN = aspect('unknown');
 /** In the order of their numbers. */
 const EVENT_STATES = Object.entries({
   unavailable: UNKNOWN,
-  dark: UNKNOWN,
+  dark: aspect('unknown', { dark: true }),
   'stop-Then-Proceed': aspect('red'),
   'stop-And-Remain': aspect('red'),
   'pre-Movement': aspect('red', { preGreen: true }),
@@ -121,11 +121,12 @@ export function readSpat(
 
   const readings = data.states.map(({ signalGroup, 'state-time-speed': events }) => {
     const { eventState, timing } = events?.[0] ?? {};
-    const { phase, giveWay, preGreen } = ASPECTS.get(eventState) ?? UNKNOWN;
+    const { phase, giveWay, dark, preGreen } = ASPECTS.get(eventState) ?? UNKNOWN;
     return {
       signalGroup,
       phase,
       giveWay,
+      dark,
       preGreen,
       minEnd: endOf(timing?.minEndTime),
       maxEnd: endOf(timing?.maxEndTime),

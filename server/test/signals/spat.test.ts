@@ -81,6 +81,15 @@ test('flashing amber is give way, with no timing', () => {
   expect(state(T0 + 10_000)!.giveWay).toBeUndefined();
 });
 
+test('a dark head is told apart from one that is unavailable, while the word is fresh', () => {
+  const { send, state } = feedWith();
+  send(spatMessage(1, T0, [group(1, 'unavailable', T0 + 5_000)]));
+  expect(state(T0)!.dark).toBeUndefined();
+  send(spatMessage(1, T0 + 1_000, [group(1, 'dark', T0 + 5_000)]));
+  expect(state(T0 + 1_000)).toMatchObject({ phase: 'unknown', dark: true });
+  expect(state(T0 + 11_000)!.dark).toBeUndefined();
+});
+
 test('a controller that is off takes down the groups it does not list', () => {
   const { send, state } = feedWith();
   send(spatMessage(1, T0, [group(1, 'green', T0 + 30_000), group(2, 'red')]));
