@@ -2,6 +2,7 @@ import {
   HANDLING,
   kmhToMs,
   REACTION_SECONDS,
+  saysStop,
   SURE_CONFIDENCE,
   type Guidance,
   type SignalState,
@@ -51,7 +52,7 @@ function chooseStart(legs: Leg[], signals: readonly SignalState[]) {
 
 function mustStop({ phase, distanceM, advice }: Sight, speedMs: number) {
   if (phase === 'amber') return speedMs ** 2 <= 2 * FIRM_BRAKING_MS2 * (distanceM ?? 0);
-  return phase === 'red' || advice?.kind === 'stop' || advice?.kind === 'prepareToStop';
+  return phase === 'red' || saysStop(advice);
 }
 
 /**

@@ -2,6 +2,7 @@ import {
   HANDLING,
   kmhToMs,
   REACTION_SECONDS,
+  saysStop,
   unitsToKmh,
   type Advice,
   type Units,
@@ -35,7 +36,7 @@ export function followAdvice() {
   let holding = false;
 
   function heed({ advice, units }: Glance, speedMs: number) {
-    const toldToStop = advice?.kind === 'stop' || advice?.kind === 'prepareToStop';
+    const toldToStop = saysStop(advice);
     if (advice?.kind === 'atMost') wantedMs = kmhToMs(unitsToKmh(advice.speed, units));
     else if (!toldToStop) wantedMs = Infinity;
     else if (!holding) wantedMs = Math.max(speedMs, ROLLING_MS);

@@ -102,14 +102,11 @@ function awaitGreen(situation: Situation): Decision {
   const early = arrivesEarly(green, light, speedMs);
   const passes = !stillGreen && !early && !arrivesLate(green, light, speedMs);
   const band = bandFor(green, situation);
-  if (band && cannotWait(green, situation)) {
-    return halt(missing, stillGreen ? 'prepareToStop' : 'stop');
-  }
-  if (band) {
+  if (band && !cannotWait(green, situation)) {
     const arrow = passes ? 'green' : early ? missing : 'amber';
     return { arrow, advice: { kind: 'atMost', speed: band.to }, band };
   }
-  if (passes && !dippedUnderAdvice(situation)) return arrowOnly('green');
-  const waitIsTooLong = !bandBetween(0, fastestMs(green, light), units);
+  if (!band && passes && !dippedUnderAdvice(situation)) return arrowOnly('green');
+  const waitIsTooLong = band !== null || !bandBetween(0, fastestMs(green, light), units);
   return halt(missing, waitIsTooLong && !stillGreen ? 'stop' : 'prepareToStop');
 }

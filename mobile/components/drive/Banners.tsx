@@ -7,9 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { ALERT_ICONS } from '@/constants/markers';
 import { colors, roadColors, rounded, spacing } from '@/constants/theme';
 import { askForLocation, openSystemSettings } from '@/lib/device/permissions';
-import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
+import { locationProblem, useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
 import { CardScale, CardText } from './card/CardText';
-import { locationProblem } from './modes';
 import { noticeWords } from './wording';
 
 const ZONE_ICONS = { school: 'human-male-child', limit30: 'speedometer-slow' } as const;

@@ -4,14 +4,14 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import { CityMap } from '@/components/map/CityMap';
 import { LayerChips } from '@/components/map/LayerChips';
 import { colors, spacing } from '@/constants/theme';
-import { useDrive } from '@/lib/drive/driveStore';
+import { locationProblem, useDrive } from '@/lib/drive/driveStore';
 import type { Size } from '@/lib/map/camera';
 import { useMapData } from '@/lib/map/useMapData';
 import { LocationBanner, NoticeBanner } from './Banners';
 import { GuidanceCard } from './card/GuidanceCard';
 import { cockpitLayout, MARGIN } from './cockpitLayout';
 import { EndDemoButton } from './MapButtons';
-import { locationProblem, useOnList } from './modes';
+import { useOnList } from './modes';
 import { RedFlash } from './RedFlash';
 import { StatusChips } from './StatusChips';
 

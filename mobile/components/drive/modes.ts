@@ -12,10 +12,6 @@ export const showsCard = (drive: DriveSnapshot) =>
   drive.guidance.crossing !== null ||
   (drive.guidance.session === 'paused' && !drive.guidance.parked);
 
-/** What keeps the vehicle from being placed. The demo's car needs no location. */
-export const locationProblem = ({ location, demoRunning }: DriveSnapshot) =>
-  demoRunning || location === 'granted' || location === 'checking' ? null : location;
-
 /** Another tab hides the map. A sheet does not. */
 export function useOnList() {
   const [group, tab]: string[] = useSegments();

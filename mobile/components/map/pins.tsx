@@ -1,4 +1,4 @@
-import type { Alert, CarPark, Crossing } from '@tla/core';
+import type { Alert, CarPark, Crossing, Guidance } from '@tla/core';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,11 +32,20 @@ interface CrossingProps extends PinProps {
   atTheWheel: boolean;
 }
 
-function lampView({ guidance }: DriveSnapshot, { crossing, near, atTheWheel }: CrossingProps) {
+function approachesShown(
+  guidance: Guidance,
+  { crossing, atTheWheel }: CrossingProps,
+  next: boolean,
+) {
+  if (atTheWheel && !next) return approachesMet(crossing, guidance.position);
+  const approach = next ? guidance.approach : mainApproach(crossing.approaches);
+  return approach ? [approach] : [];
+}
+
+function lampView({ guidance }: DriveSnapshot, props: CrossingProps) {
+  const { crossing, near, atTheWheel } = props;
   const next = guidance.crossing?.id === crossing.id;
-  const single = next ? guidance.approach : mainApproach(crossing.approaches);
-  const approaches =
-    atTheWheel && !next ? approachesMet(crossing, guidance.position) : single ? [single] : [];
+  const approaches = approachesShown(guidance, props, next);
   const signal = approaches.length > 0 && crossing.centralized ? signalView(approaches) : null;
   const large = next || (near && (!atTheWheel || approaches.length > 0));
   return {

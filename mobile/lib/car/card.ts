@@ -2,7 +2,7 @@ import type { Guidance } from '@tla/core';
 import { cardWords } from '@/components/drive/wording';
 import { arrowLines } from '@/constants/arrows';
 import { colors, roadColors, signalColors } from '@/constants/theme';
-import type { DriveSnapshot } from '@/lib/drive/driveStore';
+import { locationProblem, type DriveSnapshot } from '@/lib/drive/driveStore';
 import { i18n } from '@/lib/i18n';
 import type { CarCard } from '@/modules/car';
 import { disc, line } from './strokes';
@@ -34,10 +34,10 @@ export const unlitCard = (title: string, text: string): CarCard => ({
 const joined = (...parts: (string | null | false)[]) => parts.filter(Boolean).join(' · ');
 
 /** It leaves out the distance: cars limit how often a card may change. */
-export function carCard({ guidance, location, demoRunning }: DriveSnapshot): CarCard {
-  if (!demoRunning && location !== 'granted' && location !== 'checking') {
-    return unlitCard(i18n.t(`drive.location.${location}.title`), i18n.t('car.seePhone'));
-  }
+export function carCard(drive: DriveSnapshot): CarCard {
+  const { guidance, demoRunning } = drive;
+  const problem = locationProblem(drive);
+  if (problem) return unlitCard(i18n.t(`drive.location.${problem}.title`), i18n.t('car.seePhone'));
   if (!demoRunning && guidance.session === 'locating' && !guidance.crossing) {
     return unlitCard(i18n.t('drive.waiting'), i18n.t('drive.silence.noCrossing.why'));
   }

@@ -40,6 +40,10 @@ export const useDrive = create<DriveSnapshot>(() => ({
   liveDataUnavailable: false,
 }));
 
+/** What keeps the vehicle from being placed. The demo's car needs no location. */
+export const locationProblem = ({ location, demoRunning }: DriveSnapshot) =>
+  demoRunning || location === 'granted' || location === 'checking' ? null : location;
+
 /** Whatever is unchanged keeps its identity, at any depth, so a selector of it redraws nothing. */
 export function publish(change: Partial<DriveSnapshot>) {
   useDrive.setState((shown) => replaceEqualDeep(shown, { ...shown, ...change }), true);

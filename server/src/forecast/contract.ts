@@ -28,6 +28,8 @@ export type Timing = Pick<
   | 'marginSeconds'
 >;
 
+export const NO_TIMING: Timing = { secondsToChange: 0, nextPhase: 'unknown', confidence: 0 };
+
 /** Red and green readings whose phase has since ended. */
 export interface ForecastScore {
   readings: number;

@@ -2,7 +2,7 @@ import type { Phase } from '@tla/core';
 import { z } from 'zod';
 import { confidenceOf, SHOWN_CHANCE, type Colour, type Estimate } from './accuracy.ts';
 import { Claims } from './claims.ts';
-import type { ForecastScore, GroupReading, Timing } from './contract.ts';
+import { NO_TIMING, type ForecastScore, type GroupReading, type Timing } from './contract.ts';
 import { studyCycle, type Cycle } from './cycle.ts';
 import { feedWindow, NO_WINDOW } from './feedWindow.ts';
 import { History, savedHistorySchema } from './history.ts';
@@ -16,8 +16,6 @@ const MARGIN_SECONDS = 2;
 const OPTIONAL_CHANCE = 0.88;
 const LONGEST_PRE_GREEN_MS = 5_000;
 const NEXT_PHASE = { green: 'amber', amber: 'red', red: 'green' } satisfies Record<Colour, Phase>;
-
-export const NO_TIMING: Timing = { secondsToChange: 0, confidence: 0, nextPhase: 'unknown' };
 
 export const savedGroupSchema = z.object({
   signalGroup: z.int(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LEARNED_CLUES } from './clues.ts';
-import type { CrossingForecast, ForecastScore } from './contract.ts';
-import { GroupForecast, NO_TIMING, savedGroupSchema } from './groupForecast.ts';
+import { NO_TIMING, type CrossingForecast, type ForecastScore } from './contract.ts';
+import { GroupForecast, savedGroupSchema } from './groupForecast.ts';
 import { savedTrustSchema, Trust } from './trust.ts';
 
 export type * from './contract.ts';

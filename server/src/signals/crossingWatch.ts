@@ -1,5 +1,10 @@
 import { SURE_CONFIDENCE, UNKNOWN_AFTER_MS, type SignalState } from '@tla/core';
-import type { CrossingForecast, GroupReading, Timing } from '../forecast/contract.ts';
+import {
+  NO_TIMING,
+  type CrossingForecast,
+  type GroupReading,
+  type Timing,
+} from '../forecast/contract.ts';
 import { toInstant } from '../sources/reading.ts';
 import type { GroupApproach } from './approaches.ts';
 import { ControllerClock, refuseLag } from './controllerClock.ts';
@@ -14,7 +19,6 @@ interface Held {
 
 const UNKNOWN_GROUP = 0;
 const ALWAYS_GREEN_GROUP = 255;
-const NO_TIMING: Timing = { secondsToChange: 0, nextPhase: 'unknown', confidence: 0 };
 const DOUBTED_CONFIDENCE = SURE_CONFIDENCE / 2;
 
 const blank = (signalGroup: number, giveWay = false): GroupReading => ({
