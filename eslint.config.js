@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
-const FOLDERS = ['core', 'sim', 'server', 'cli', 'mobile', 'bench', 'e2e'];
+const FOLDERS = ['core', 'city', 'sim', 'server', 'cli', 'mobile', 'bench', 'e2e'];
 const PLATFORM = ['node:*', 'react', 'react-native*', 'expo*'];
 
 /** Keeps a folder's source to the folders it may import. */
@@ -45,12 +45,13 @@ export default defineConfig(
     },
   },
   mayImport('core', [], PLATFORM),
-  mayImport('sim', ['core'], PLATFORM),
-  mayImport('server', ['core', 'sim']),
-  mayImport('mobile', ['core', 'sim']),
-  mayImport('cli', ['core', 'sim', 'server']),
+  mayImport('city', ['core'], PLATFORM),
+  mayImport('sim', ['core', 'city'], PLATFORM),
+  mayImport('server', ['core', 'city', 'sim']),
+  mayImport('mobile', ['core', 'city', 'sim']),
+  mayImport('cli', ['core', 'city', 'sim', 'server']),
   {
-    files: ['{core,sim}/src/**'],
+    files: ['{core,city,sim}/src/**'],
     rules: {
       'no-restricted-properties': [
         'error',

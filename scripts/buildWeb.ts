@@ -8,6 +8,7 @@ import { gzipSync } from 'node:zlib';
 const SOURCES = [
   'package-lock.json',
   'core/src',
+  'city/src',
   'sim/src',
   ...['app', 'assets', 'components', 'constants', 'lib', 'index.ts', 'app.config.ts'].map(
     (name) => `mobile/${name}`,

@@ -32,7 +32,7 @@ program
 program
   .command('snapshot')
   .description("rebuild the app's bundled crossings, zones and car parks")
-  .action(async () => (await import('./snapshot.ts')).snapshot());
+  .action(async () => (await import('./snapshot/command.ts')).snapshot());
 
 // A reader such as `head` may stop listening early.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

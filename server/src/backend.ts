@@ -8,7 +8,7 @@ import type {
   TravelTime,
   Zone,
 } from '@tla/core';
-import type { ForecastScore } from './forecast/contract.ts';
+import type { ForecastScore } from './signals/forecast/contract.ts';
 
 /** An answer before the route stamps it with the server's time. */
 export type Copy<Item> = Omit<Answer<Item>, 'serverTime'>;

@@ -1,4 +1,3 @@
-export { buildSnapshot } from './snapshot/buildSnapshot.ts';
 export type * from './backend.ts';
 export { createServer } from './http/createServer.ts';
 export { signalsText } from './http/signalsText.ts';
@@ -6,7 +5,7 @@ export { liveBackend } from './liveBackend.ts';
 export { createLog, type Log } from './log.ts';
 export { backendSettings, listenSettings, type ListenSettings } from './settings.ts';
 export { BoardSource } from './signals/boardSource.ts';
-export { liveCityFeeds } from './sources/city.ts';
-export { demoCityFeeds } from './sources/demo/cityFeeds.ts';
-export { simulatedSignals } from './sources/demo/signals.ts';
-export { playRecording, recordedMessageSchema } from './sources/recording.ts';
+export { liveCityFeeds } from './feeds/city.ts';
+export { demoCityFeeds } from './demo/cityFeeds.ts';
+export { simulatedSignals } from './demo/signals.ts';
+export { playRecording, recordedMessageSchema } from './demo/recording.ts';

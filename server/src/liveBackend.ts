@@ -1,8 +1,8 @@
 import type { Backend } from './backend.ts';
 import type { Log } from './log.ts';
 import type { BackendSettings } from './settings.ts';
-import { liveCityFeeds } from './sources/city.ts';
-import { liveSignals } from './sources/liveSignals.ts';
+import { liveCityFeeds } from './feeds/city.ts';
+import { liveSignals } from './liveSignals.ts';
 
 /** Starts the feeds that the settings name, and nothing simulated. */
 export async function liveBackend(settings: BackendSettings, log: Log): Promise<Backend> {

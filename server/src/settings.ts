@@ -1,6 +1,6 @@
 import { validateTopic } from 'mqtt';
 import { z } from 'zod';
-import { describeIssue } from './sources/reading.ts';
+import { describeIssue } from './input/reading.ts';
 
 /** No message here repeats a value, since an address may hold a password or a key. */
 

@@ -2,6 +2,7 @@ import { initialDrive, movePlace, step, type Crossing, type SignalState } from '
 import { describe, expect, it } from 'vitest';
 import { demoCar, demoLegs, signalAt, type SignalPlan } from '../src/index.ts';
 import { liveAnswer } from '../src/standIn.ts';
+import { TIME_ZONE } from '@tla/city';
 import { vigo } from '../src/vigo/index.ts';
 
 const MORNING = Date.parse('2027-01-13T08:00:00Z');
@@ -26,7 +27,7 @@ function drive({ crossings, plans, confidence }: Town, startedAt: number, second
     }));
 
   const car = demoCar(legs, signals(startedAt));
-  let state = step(initialDrive, { type: 'city', timeZone: vigo.timeZone, crossings, zones: [] });
+  let state = step(initialDrive, { type: 'city', timeZone: TIME_ZONE, crossings, zones: [] });
   const log = { warnedAfterS: [] as number[], met: [] as string[], ranRed: 0, endedAfterS: NaN };
   for (let tick = 0; tick < seconds * 10; tick++) {
     const at = startedAt + tick * 100;

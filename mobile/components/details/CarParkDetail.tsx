@@ -1,5 +1,5 @@
 import { distanceM } from '@tla/core';
-import { vigo } from '@tla/sim/vigo';
+import { snapshot } from '@tla/city/snapshot';
 import { useTranslation } from 'react-i18next';
 import { CarParkRow } from '@/components/parking/CarParkRow';
 import { CardSlice } from '@/components/ui/Card';
@@ -14,7 +14,7 @@ export function CarParkDetail({ id }: { id: string }) {
   const carParks = useCarParks();
   const carPark = carParks.items.find((one) => one.id === id);
   const metres = useDrive(({ guidance }) =>
-    carPark ? Math.round(distanceM(guidance.position ?? vigo.centre, carPark)) : 0,
+    carPark ? Math.round(distanceM(guidance.position ?? snapshot.centre, carPark)) : 0,
   );
   return (
     <Sheet title={carPark && t('drive.detail.carPark')} source={carParks}>

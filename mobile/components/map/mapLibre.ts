@@ -1,5 +1,5 @@
 import type { LatLon, Place } from '@tla/core';
-import { vigo } from '@tla/sim/vigo';
+import { snapshot } from '@tla/city/snapshot';
 import type { FeatureCollection, Geometry } from 'geojson';
 import type {
   ExpressionSpecification,
@@ -74,7 +74,7 @@ const line = (id: string, source: string, paint: LineLayerSpecification['paint']
 export function libreStyle(): StyleSpecification {
   const source = (data = collection([])) => ({ type: 'geojson', data, maxzoom: 15 }) as const;
   const streets = collection(
-    vigo.streets.map(({ name, path }) => [
+    snapshot.streets.map(({ name, path }) => [
       { type: 'LineString', coordinates: flipped(path) },
       { name },
     ]),

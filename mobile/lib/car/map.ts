@@ -1,5 +1,5 @@
 import { planeAt, toRadians, type Guidance, type LatLon, type Place } from '@tla/core';
-import { vigo } from '@tla/sim/vigo';
+import { snapshot } from '@tla/city/snapshot';
 import { mapColors, signalColors } from '@/constants/theme';
 import type { Stroke } from '@/modules/car';
 import { disc, line } from './strokes';
@@ -36,7 +36,7 @@ function boxed(path: LatLon[]) {
 let streets: ReturnType<typeof boxed>[] | undefined;
 
 function streetsNear(origin: Place) {
-  streets ??= vigo.streets.map(({ path }) => boxed(path));
+  streets ??= snapshot.streets.map(({ path }) => boxed(path));
   const plane = planeAt(origin);
   const low = plane.toPlace({ x: -REACH_M, y: -REACH_M });
   const high = plane.toPlace({ x: REACH_M, y: REACH_M });
@@ -48,7 +48,7 @@ function streetsNear(origin: Place) {
 
 /** The streets, the next light with the road to it, and the car. */
 export function mapStrokes({ position, approach, phase, arrow }: Guidance): Stroke[] {
-  const origin = position ?? vigo.centre;
+  const origin = position ?? snapshot.centre;
   const project = projection(origin, position?.headingDeg ?? 0);
   const lines = streetsNear(origin).map(({ path }) => path.flatMap(project));
   const strokes: Stroke[] = [{ color: mapColors.mainRoad, width: 2.5, lines }];

@@ -1,6 +1,6 @@
 import type { Query } from '@tanstack/react-query';
 import type { Alert, Crossing, Zone } from '@tla/core';
-import { vigo } from '@tla/sim/vigo';
+import { TIME_ZONE } from '@tla/city';
 import { shallow } from 'zustand/shallow';
 import { now } from '@/lib/device/clock';
 import { isDemo, queryClient, watchResource, type Resource } from '@/lib/queries';
@@ -22,7 +22,7 @@ function feedCity() {
   fedCity = cityKey();
   feedStanding({
     type: 'city',
-    timeZone: vigo.timeZone,
+    timeZone: TIME_ZONE,
     crossings: crossings.items,
     zones: zones.items,
     zonesOrigin: zones.origin,

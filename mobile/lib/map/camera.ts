@@ -1,5 +1,6 @@
 import { toRadians, type Crossing, type Place } from '@tla/core';
-import { vigo } from '@tla/sim/vigo';
+import { BOUNDS } from '@tla/city';
+import { snapshot } from '@tla/city/snapshot';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 export interface Size {
@@ -31,7 +32,7 @@ export const fromAbove = ({ lat, lon }: Place, zoom: number): Camera => ({
 });
 
 export function inCity({ lat, lon }: Place) {
-  const { south, west, north, east } = vigo.bounds;
+  const { south, west, north, east } = BOUNDS;
   return lat >= south && lat <= north && lon >= west && lon <= east;
 }
 
@@ -40,7 +41,7 @@ export function homeCamera(crossings: readonly Crossing[]) {
   const [first] = crossings;
   return first && !crossings.some(inCity)
     ? fromAbove(first, ZOOM.driving)
-    : fromAbove(vigo.centre, ZOOM.city);
+    : fromAbove(snapshot.centre, ZOOM.city);
 }
 
 /** A map centres on what its padding leaves, so padding the top puts the vehicle low on screen. */

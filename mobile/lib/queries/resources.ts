@@ -13,7 +13,7 @@ import {
   type TravelTime,
   type Zone,
 } from '@tla/core';
-import { vigo } from '@tla/sim/vigo';
+import { snapshot } from '@tla/city/snapshot';
 import type { z } from 'zod';
 import { create } from 'zustand';
 import { fetchAnswer } from '@/lib/api/client';
@@ -43,16 +43,16 @@ export const RESOURCES: { [Name in ResourceName]: Definition<ItemOf[Name]> } = {
     path: '/crossings',
     schema: crossingsAnswerSchema,
     periodMs: 60_000,
-    bundled: vigo.crossings,
+    bundled: snapshot.crossings,
   },
   alerts: { path: '/alerts', schema: alertsAnswerSchema, periodMs: 30_000 },
-  zones: { path: '/zones', schema: zonesAnswerSchema, periodMs: 60_000, bundled: vigo.zones },
+  zones: { path: '/zones', schema: zonesAnswerSchema, periodMs: 60_000, bundled: snapshot.zones },
   travelTimes: { path: '/travel-times', schema: travelTimesAnswerSchema, periodMs: 60_000 },
   carParks: {
     path: '/car-parks',
     schema: carParksAnswerSchema,
     periodMs: 60_000,
-    bundled: vigo.carParks,
+    bundled: snapshot.carParks,
   },
 };
 

@@ -1,5 +1,5 @@
 import type { Copy } from '../backend.ts';
-import { toInstant } from '../sources/reading.ts';
+import { toInstant } from '../input/reading.ts';
 
 export const JSON_TYPE = 'application/json; charset=utf-8';
 

@@ -1,5 +1,5 @@
 import { UNKNOWN_AFTER_MS, type SignalState } from '@tla/core';
-import { createForecast, type ForecastScore } from '../forecast/index.ts';
+import { createForecast, type ForecastScore } from './forecast/index.ts';
 import { MAX_CROSSINGS } from '../limits.ts';
 import { CrossingWatch, isFresh } from './crossingWatch.ts';
 import { openMessage, type Entry } from './envelope.ts';

@@ -1,7 +1,7 @@
 import type { Crossing, Origin, SignalState } from '@tla/core';
 import type { Copy, FeedHealth, SignalReport, SignalSource } from '../backend.ts';
-import { feedOf, soundHealth } from '../sources/feeds.ts';
-import { toInstant } from '../sources/reading.ts';
+import { feedOf, soundHealth } from '../feedHealth.ts';
+import { toInstant } from '../input/reading.ts';
 import { SignalBoard } from './board.ts';
 import { isFresh } from './crossingWatch.ts';
 import type { Rejection, RejectionReason } from './rejection.ts';

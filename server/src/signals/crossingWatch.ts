@@ -4,8 +4,8 @@ import {
   type CrossingForecast,
   type GroupReading,
   type Timing,
-} from '../forecast/contract.ts';
-import { toInstant } from '../sources/reading.ts';
+} from './forecast/contract.ts';
+import { toInstant } from '../input/reading.ts';
 import type { GroupApproach } from './approaches.ts';
 import { ControllerClock, refuseLag } from './controllerClock.ts';
 import { Rejection } from './rejection.ts';

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { describeIssue } from '../sources/reading.ts';
+import { describeIssue } from '../input/reading.ts';
 
 export type RejectionReason =
   | 'tooLarge'

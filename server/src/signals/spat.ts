@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { GroupReading } from '../forecast/contract.ts';
+import type { GroupReading } from './forecast/contract.ts';
 import { bitString } from './bitString.ts';
 import type { Entry } from './envelope.ts';
 import { markTime, messageTime, type MessageTime } from './messageTime.ts';

@@ -4,10 +4,10 @@ import { Readable } from 'node:stream';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { recordingsDir } from '../../../e2e/support/needs.ts';
-import { liveCityFeeds } from '../../src/sources/city.ts';
-import { readIncidents } from '../../src/sources/datex/incidents.ts';
-import { KEY_POINTS } from '../../src/sources/vigo/keyPoints.ts';
-import { readTraffic } from '../../src/sources/vigo/traffic.ts';
+import { liveCityFeeds } from '../../src/feeds/city.ts';
+import { readIncidents } from '../../src/feeds/datex/incidents.ts';
+import { KEY_POINTS } from '@tla/city';
+import { readTraffic } from '../../src/feeds/vigo/traffic.ts';
 import { localSource, quietLog, until } from './fixtures.ts';
 
 const folder = recordingsDir();

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { readCarParks } from '../../src/sources/vigo/carParks.ts';
-import { readLocalTime } from '../../src/sources/vigo/councilRows.ts';
+import { readCarParks } from '../../src/feeds/vigo/carParks.ts';
+import { readLocalTime } from '../../src/feeds/vigo/councilRows.ts';
 import { carParkRow, NOW } from './fixtures.ts';
 
 const read = (...rows: unknown[]) => readCarParks(JSON.stringify(rows), NOW);

@@ -1,8 +1,8 @@
 import { alertSchema } from '@tla/core';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { readIncidents } from '../../src/sources/datex/incidents.ts';
-import { BOUNDS } from '../../src/sources/vigo/area.ts';
+import { readIncidents } from '../../src/feeds/datex/incidents.ts';
+import { BOUNDS } from '@tla/city';
 import { NOW, publication, record, situation } from './fixtures.ts';
 
 async function* pieces(text: string, size: number) {

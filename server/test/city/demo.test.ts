@@ -7,8 +7,8 @@ import {
 } from '@tla/core';
 import { vigo } from '@tla/sim/vigo';
 import { afterEach, expect, test, vi } from 'vitest';
-import { demoCityFeeds } from '../../src/sources/demo/cityFeeds.ts';
-import { simulatedSignals } from '../../src/sources/demo/signals.ts';
+import { demoCityFeeds } from '../../src/demo/cityFeeds.ts';
+import { simulatedSignals } from '../../src/demo/signals.ts';
 import { NOW } from './fixtures.ts';
 
 afterEach(() => void vi.useRealTimers());

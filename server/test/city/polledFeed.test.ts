@@ -1,8 +1,8 @@
 import { text } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
-import { mergeFeeds } from '../../src/sources/feeds.ts';
-import { poll } from '../../src/sources/polledFeed.ts';
+import { mergeFeeds } from '../../src/feedHealth.ts';
+import { poll } from '../../src/feeds/polledFeed.ts';
 import { localSource, quietLog, until } from './fixtures.ts';
 
 const RECENT = Date.now() - 60_000;

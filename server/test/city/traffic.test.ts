@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { followJams } from '../../src/sources/vigo/jams.ts';
-import { KEY_POINTS } from '../../src/sources/vigo/keyPoints.ts';
-import { parseStretchName } from '../../src/sources/vigo/stretchNames.ts';
-import { readTraffic } from '../../src/sources/vigo/traffic.ts';
-import { followTravelTimes } from '../../src/sources/vigo/travelTimes.ts';
+import { followJams } from '../../src/feeds/vigo/jams.ts';
+import { KEY_POINTS } from '@tla/city';
+import { parseStretchName } from '../../src/feeds/vigo/stretchNames.ts';
+import { readTraffic } from '../../src/feeds/vigo/traffic.ts';
+import { followTravelTimes } from '../../src/feeds/vigo/travelTimes.ts';
 import { collection, NOW, stretch } from './fixtures.ts';
 
 const MINUTE = 60_000;

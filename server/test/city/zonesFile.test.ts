@@ -2,7 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { liveCityFeeds } from '../../src/sources/city.ts';
+import { liveCityFeeds } from '../../src/feeds/city.ts';
 import { collection, quietLog } from './fixtures.ts';
 
 const RING = [

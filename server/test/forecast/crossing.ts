@@ -1,6 +1,6 @@
 import { seededRandom } from '@tla/sim';
 import { LightLog, measure } from '../../../bench/forecast/marks.ts';
-import { createForecast, type GroupReading } from '../../src/forecast/index.ts';
+import { createForecast, type GroupReading } from '../../src/signals/forecast/index.ts';
 
 type Aspect = 'green' | 'amber' | 'red' | 'preGreen' | 'dark' | 'flashing';
 /** The feed's timing for a state that runs from `start` to `end`. */

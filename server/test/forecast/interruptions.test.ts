@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { signalStateSchema } from '@tla/core';
 import { expect, test } from 'vitest';
-import { createForecast } from '../../src/forecast/index.ts';
+import { createForecast } from '../../src/signals/forecast/index.ts';
 import { Crossing, reading } from './crossing.ts';
 
 const learnedPlan = () => new Crossing().cycles(10, 20, 37);

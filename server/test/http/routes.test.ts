@@ -5,7 +5,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createServer } from '../../src/http/createServer.ts';
 import { MAX_IDS_PER_REQUEST } from '../../src/limits.ts';
-import { liveCityFeeds } from '../../src/sources/city.ts';
+import { liveCityFeeds } from '../../src/feeds/city.ts';
 import { feedWith, T0 } from '../support/feed.ts';
 import { memoryLog, testFolder } from '../support/live.ts';
 import { group, mapMessage, spatMessage } from '../support/messages.ts';

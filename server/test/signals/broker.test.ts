@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { MAX_MESSAGE_BYTES } from '../../src/limits.ts';
 import { backendSettings } from '../../src/settings.ts';
-import { liveSignals } from '../../src/sources/liveSignals.ts';
+import { liveSignals } from '../../src/liveSignals.ts';
 import { memoryLog, startBroker } from '../support/live.ts';
 import { group, mapMessage, spatMessage } from '../support/messages.ts';
 import { freePort, until } from '../support/processes.ts';

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { playRecording } from '../../src/sources/recording.ts';
+import { playRecording } from '../../src/demo/recording.ts';
 import { T0 } from '../support/feed.ts';
 import { memoryLog } from '../support/live.ts';
 import { group, mapMessage, spatMessage } from '../support/messages.ts';

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { readJsonLines } from '../../../cli/src/jsonLines.ts';
 import { recordingsDir } from '../../../e2e/support/needs.ts';
 import { BoardSource } from '../../src/signals/boardSource.ts';
-import { recordedMessageSchema } from '../../src/sources/recording.ts';
+import { recordedMessageSchema } from '../../src/demo/recording.ts';
 import { feedWith } from '../support/feed.ts';
 
 const folder = recordingsDir();

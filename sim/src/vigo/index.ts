@@ -1,7 +1,15 @@
-import type { SimulatedCity } from './city.ts';
-import snapshot from './snapshot.json' with { type: 'json' };
+import { snapshot } from '@tla/city/snapshot';
+import type { Alert, LatLon, TravelTime } from '@tla/core';
+import type { SignalPlan } from '../plans.ts';
+import scenario from './scenario.json' with { type: 'json' };
 
-export type * from './city.ts';
+/** What the demo invents on top of the city's snapshot. The `snapshot` command writes both. */
+export interface Scenario {
+  /** By approach id, for covered crossings. */
+  plans: Record<string, SignalPlan>;
+  incidents: Omit<Alert, 'startsAt' | 'endsAt'>[];
+  journeys: Omit<TravelTime, 'trend' | 'updatedAt'>[];
+  demoRoute: LatLon[];
+}
 
-/** Written by the `snapshot` command. A test holds it to the schemas, so start-up need not. */
-export const vigo = snapshot as unknown as SimulatedCity;
+export const vigo = { ...snapshot, ...(scenario as unknown as Scenario) };

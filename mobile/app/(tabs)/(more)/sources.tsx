@@ -1,4 +1,4 @@
-import { vigo } from '@tla/sim/vigo';
+import { snapshot } from '@tla/city/snapshot';
 import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup } from '@/components/settings/Menu';
@@ -36,7 +36,7 @@ export default function DataSourcesScreen() {
     ['zones', useZones(focused)],
   ] as const;
   const liveIncidents = feeds.some(([name, feed]) => name === 'alerts' && feed.origin === 'live');
-  const credits = liveIncidents ? [...vigo.credits, INCIDENTS_CREDIT] : vigo.credits;
+  const credits = liveIncidents ? [...snapshot.credits, INCIDENTS_CREDIT] : snapshot.credits;
 
   const lastUpdate = ({ updatedAt, items }: Resource<unknown>) =>
     updatedAt

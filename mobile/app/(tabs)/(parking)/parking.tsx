@@ -1,5 +1,5 @@
 import { distanceM } from '@tla/core';
-import { vigo } from '@tla/sim/vigo';
+import { snapshot } from '@tla/city/snapshot';
 import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
@@ -23,7 +23,7 @@ export default function ParkingScreen() {
     ),
   );
   const rows = carParks.items
-    .map((carPark) => ({ carPark, distanceM: distanceM(here ?? vigo.centre, carPark) }))
+    .map((carPark) => ({ carPark, distanceM: distanceM(here ?? snapshot.centre, carPark) }))
     .sort((a, b) => a.distanceM - b.distanceM)
     .map((row) => <CarParkRow key={row.carPark.id} {...row} now={now} />);
 

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { Counter, type Registry } from 'prom-client';
 import type { Feed } from '../../backend.ts';
 import { MAX_EVENTS_BYTES } from '../../limits.ts';
-import { describeIssue } from '../../sources/reading.ts';
+import { describeIssue } from '../../input/reading.ts';
 import { oncePer } from '../answerText.ts';
 import { refuse } from '../refusal.ts';
 

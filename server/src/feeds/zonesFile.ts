@@ -1,0 +1,89 @@
+import type { LatLon, Zone } from '@tla/core';
+import { readFile, stat } from 'node:fs/promises';
+import { z } from 'zod';
+import type { Log } from '../log.ts';
+import { fixedFeed, soundHealth } from '../feedHealth.ts';
+import { positionSchema, readFeatures } from '../input/geoJson.ts';
+import { figure, readRows, toInstant } from '../input/reading.ts';
+
+const MAX_BYTES = 16e6;
+const DEFAULT_LIMIT_KMH = 30;
+
+/** GeoJSON closes a ring by repeating its first corner. */
+const open = (ring: LatLon[]) =>
+  String(ring[0]) === String(ring.at(-1)) ? ring.slice(0, -1) : ring;
+
+const outlineSchema = z
+  .tuple([z.array(positionSchema).transform(open)], z.unknown())
+  .transform(([outline]) => outline)
+  .refine((outline) => outline.length >= 3, 'a zone needs at least three corners');
+
+/** Map tools write an attribute that was left blank as null or as no text. */
+const optional = <Schema extends z.ZodType>(schema: Schema) =>
+  z.preprocess(
+    (value) => (typeof value === 'string' ? value.trim() || null : value),
+    schema.nullish(),
+  );
+
+const idSchema = optional(z.union([z.string(), z.number()]));
+
+const featureSchema = z.object({
+  id: idSchema,
+  properties: z
+    .object({
+      id: idSchema,
+      kind: optional(
+        z
+          .string()
+          .toLowerCase()
+          .pipe(z.enum(['school', 'limit30'])),
+      ),
+      limitKmh: optional(figure(z.number().positive())),
+      maxspeed: optional(figure(z.number().positive())),
+      activeHours: optional(z.string()),
+      opening_hours: optional(z.string()),
+    })
+    .nullish(),
+  geometry: z.discriminatedUnion('type', [
+    z.object({ type: z.literal('Polygon'), coordinates: outlineSchema.transform((one) => [one]) }),
+    z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(outlineSchema).min(1) }),
+  ]),
+});
+
+function readZones(text: string) {
+  const { rows, skipped } = readRows(readFeatures(text), featureSchema, 'feature');
+  const taken = new Set<string>();
+  const uniqueId = (wanted: string) => {
+    let id = wanted;
+    for (let copy = 2; taken.has(id); copy += 1) id = `${wanted}-${copy}`;
+    taken.add(id);
+    return id;
+  };
+  const zones = rows.flatMap(({ id, properties, geometry }, index) =>
+    geometry.coordinates.map((polygon): Zone => ({
+      id: uniqueId(String(properties?.id ?? id ?? `zone-${index + 1}`)),
+      kind: properties?.kind ?? 'limit30',
+      polygon,
+      limitKmh: properties?.limitKmh ?? properties?.maxspeed ?? DEFAULT_LIMIT_KMH,
+      activeHours: properties?.activeHours ?? properties?.opening_hours ?? null,
+    })),
+  );
+  return { zones, skipped };
+}
+
+/** Reads the file once. One that cannot be read at all is a mistake in the settings, and throws. */
+export async function zonesFromFile(file: string, log: Log) {
+  try {
+    const { size, mtimeMs } = await stat(file);
+    if (size > MAX_BYTES) throw new Error(`it is over the limit of ${MAX_BYTES / 1e6} MB`);
+    const { zones, skipped } = readZones(new TextDecoder().decode(await readFile(file)));
+    for (const cause of skipped) log.warn({ feed: 'zones', cause }, 'skipped a zone');
+    return fixedFeed(zones, {
+      ...soundHealth('live', toInstant(mtimeMs)),
+      rejected: skipped.length,
+      lastError: skipped[0] ?? null,
+    });
+  } catch (error) {
+    throw new Error(`ZONES_FILE ${file}: ${(error as Error).message}`);
+  }
+}

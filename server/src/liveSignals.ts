@@ -1,0 +1,84 @@
+import type { SignalSource } from './backend.ts';
+import { MAX_MESSAGE_BYTES } from './limits.ts';
+import type { Log } from './log.ts';
+import type { BackendSettings } from './settings.ts';
+import { BoardSource } from './signals/boardSource.ts';
+import { Rejection, type RejectionReason } from './signals/rejection.ts';
+import { keepInDataDir } from './storage/dataDir.ts';
+import { subscribe } from './signals/transport/broker.ts';
+import { watchClockSteps } from './clockSteps.ts';
+import { readUncoveredLights } from './signals/layout/uncoveredLightsFile.ts';
+
+const LOG_EVERY_MS = 60_000;
+const decoder = new TextDecoder();
+
+function parsePayload(payload: Buffer): unknown {
+  if (payload.length > MAX_MESSAGE_BYTES) {
+    return new Rejection('tooLarge', `a message of over ${MAX_MESSAGE_BYTES / 2 ** 20} MB`);
+  }
+  try {
+    return JSON.parse(decoder.decode(payload));
+  } catch {
+    return new Rejection('notJson', 'a message that is not JSON');
+  }
+}
+
+/** A bad controller sends ten messages a second, so each reason is logged once a minute. */
+function faultLogger(log: Log) {
+  const loggedAt = new Map<RejectionReason, number>();
+  return ({ reason, detail }: Rejection) => {
+    if (performance.now() - (loggedAt.get(reason) ?? -Infinity) < LOG_EVERY_MS) return;
+    loggedAt.set(reason, performance.now());
+    log.warn({ reason, detail }, 'Rejected a signal message; /status has the totals.');
+  };
+}
+
+/** The city's signals from its broker. With no `MQTT_URL` the feed is off. */
+export async function liveSignals(settings: BackendSettings, log: Log): Promise<SignalSource> {
+  const { MQTT_URL: url, MQTT_TOPICS: topics, DATA_DIR, UNCOVERED_LIGHTS_FILE } = settings;
+  const uncovered = UNCOVERED_LIGHTS_FILE
+    ? await readUncoveredLights(UNCOVERED_LIGHTS_FILE, log)
+    : [];
+  const source = new BoardSource(url ? 'live' : 'none', uncovered, faultLogger(log));
+  if (!url) {
+    log.warn('MQTT_URL is not set, so the signal feed is off.');
+    return source;
+  }
+  if (!DATA_DIR) log.warn('DATA_DIR is not set, so a restart forgets crossings and learning.');
+  const store = DATA_DIR ? await keepInDataDir(DATA_DIR, source, log) : null;
+
+  // Otherwise an old colour would look new when the clock reached its time again.
+  const checkClock = watchClockSteps(() => {
+    log.warn("The server's clock was set back, so every light is unknown until its next message.");
+    source.board.forgetLights();
+  });
+
+  function onMessage(payload: Buffer, retained: boolean) {
+    checkClock();
+    const message = parsePayload(payload);
+    if (message instanceof Rejection) return source.refuse(message);
+    const { mapChanged } = source.take(message, { receivedAt: Date.now(), retained });
+    if (mapChanged) void store?.saveCrossings();
+  }
+  const link = subscribe({ url, topics, onMessage }, log);
+
+  return {
+    crossings: source.crossings,
+    signals(crossingIds, now) {
+      checkClock();
+      return source.signals(crossingIds, now);
+    },
+    report: () => source.report(),
+    health() {
+      checkClock();
+      const health = source.health();
+      const lastError = link.fault();
+      if (!lastError) return health;
+      return { ...health, state: health.state === 'ok' ? 'stale' : health.state, lastError };
+    },
+    async close() {
+      await link.close();
+      await store?.close();
+    },
+  };
+}
