@@ -39,7 +39,7 @@ test('check 4 and W5: red, 20 m out at 50 km/h, warns on the first fix and only 
     warnings: 1,
     notice: { kind: 'warning' },
   });
-  expect(road.happenings).toEqual([{ kind: 'redWarning', crossingId: 'c1' }]);
+  expect(road.effects).toEqual([{ kind: 'redWarning', crossingId: 'c1' }]);
 });
 
 test('check 5: an uncovered crossing shows no countdown, whatever the feed says', () => {

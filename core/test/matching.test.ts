@@ -99,7 +99,7 @@ test.each([0, null, -1, 250])(
     const at = (metres, aside = 0) => beforeLine(aside, -metres);
     const road = new Road({ crossings: [east] }).play([['red', 200]]);
     const driving = (now) => ({ ...at(now.metres), headingDeg: 90 });
-    road.place(52, 36).run(10, { ms2: -1, fix: driving });
+    road.place(52, 36).run(10, { mps2: -1, fix: driving });
     const wander = (now) => ({
       ...at(2 + 4 * Math.sin(now.at / 3000), 4 * Math.cos(now.at / 1700)),
       headingDeg,
@@ -114,9 +114,9 @@ test.each([0, null, -1, 250])(
       trip: { lightsMet: 0 },
     });
 
-    road.play([['green', 30]]).run(6, { ms2: 1.5, fix: driving });
+    road.play([['green', 30]]).run(6, { mps2: 1.5, fix: driving });
     expect(road.guidance).toMatchObject({ approach: null, trip: { lightsMet: 1, greenPasses: 0 } });
-    expect(road.happenings).toEqual([{ kind: 'stopped', crossingId: 'c1' }]);
+    expect(road.effects).toEqual([{ kind: 'stopped', crossingId: 'c1' }]);
   },
 );
 
@@ -127,7 +127,7 @@ test.each([
   ['a blip of speed, standing', 16, { speedMs: 1.5, headingDeg: 120 }],
 ])('M3: %s is not a pass', (_, second, glitch) => {
   const road = new Road().play([['red', 200]]).place(87, 47);
-  road.run(25, { ms2: -1, fix: (now) => (now.at === second * 1000 ? glitch : {}) });
+  road.run(25, { mps2: -1, fix: (now) => (now.at === second * 1000 ? glitch : {}) });
   expect(road.guidance).toMatchObject({ approach: { id: 'c1-a1' }, trip: { lightsMet: 0 } });
 });
 
@@ -135,7 +135,7 @@ test('M3 and M7: standing with no speed or heading, wander is not taken for moti
   const road = new Road()
     .play([['red', 200]])
     .place(52, 36)
-    .run(10, { ms2: -1 });
+    .run(10, { mps2: -1 });
   const wander = ({ at }) => ({
     ...beforeLine(2 + 4 * Math.sin(at), 4 * Math.cos(at * 1.7)),
     speedMs: null,
@@ -143,7 +143,7 @@ test('M3 and M7: standing with no speed or heading, wander is not taken for moti
   });
   expect(road.run(90, { fix: wander }).ticks.every((tick) => tick.approach)).toBe(true);
   const bare = { speedMs: null, headingDeg: null };
-  expect(road.run(10, { ms2: 1.2, fix: bare }).guidance.trip.lightsMet).toBe(1);
+  expect(road.run(10, { mps2: 1.2, fix: bare }).guidance.trip.lightsMet).toBe(1);
 });
 
 test('M7: vague fixes of a slow vehicle give no speed until they can, never a false zero', () => {

@@ -31,7 +31,7 @@ const alert = (id, metres, more = {}) => ({
 const tell = (road, alerts, origin = 'live') =>
   road.send({ type: 'alerts', answer: { ...liveAnswer(alerts, road.now), origin } });
 const spoken = (road) =>
-  road.happenings.filter(({ kind }) => kind === 'speakAlert').map((each) => each.alert.id);
+  road.effects.filter(({ kind }) => kind === 'speakAlert').map((each) => each.alert.id);
 
 describe('zones', () => {
   afterEach(() => void vi.unstubAllEnvs());

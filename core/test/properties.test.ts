@@ -54,7 +54,7 @@ test('one pass brings at most one warning, and advice never exceeds the limit', 
     colour: phase,
     seconds: between(0, 30),
     more: extras(between(0, 60)),
-    ms2: between(-4, 2),
+    mps2: between(-4, 2),
     errorM: between(-5, 5),
     accuracyM: fc.constantFrom(5, 5, 5, 60),
   });
@@ -63,10 +63,10 @@ test('one pass brings at most one warning, and advice never exceeds the limit', 
     between(20, 70),
     (seconds, kmh) => {
       const road = new Road().place(90, kmh);
-      for (const { colour, seconds: left, more, ms2, errorM, accuracyM } of seconds) {
+      for (const { colour, seconds: left, more, mps2, errorM, accuracyM } of seconds) {
         road
           .signal(colour, left, more)
-          .run(1, { ms2, fix: { ...beforeLine(road.metres + errorM), accuracyM } });
+          .run(1, { mps2, fix: { ...beforeLine(road.metres + errorM), accuracyM } });
       }
       expect(road.guidance.warnings).toBeLessThanOrEqual(1);
       expect(road.ticks.every(({ advice }: any) => (advice?.speed ?? 0) <= 50)).toBe(true);

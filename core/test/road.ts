@@ -19,7 +19,7 @@ export class Road {
   /** Where the vehicle truly was at each warning. */
   warnedAtM: number[] = [];
   metres = 0;
-  speedMs = 0;
+  speedMps = 0;
   feed: ((now: number) => any[]) | null = null;
 
   constructor(city = {}) {
@@ -40,8 +40,8 @@ export class Road {
     return this.state.guidance;
   }
 
-  get happenings() {
-    return this.ticks.flatMap((tick) => tick.happenings);
+  get effects() {
+    return this.ticks.flatMap((tick) => tick.effects);
   }
 
   send(event) {
@@ -66,7 +66,7 @@ export class Road {
 
   place(metres, kmh) {
     this.metres = metres;
-    this.speedMs = kmh / 3.6;
+    this.speedMps = kmh / 3.6;
     return this;
   }
 
@@ -96,18 +96,18 @@ export class Road {
   }
 
   /** A fix and an answer each second, and a tick every `tickMs`. */
-  run(seconds, { ms2 = 0, tickMs = 100, fix = {} as any, motion = null as any } = {}) {
+  run(seconds, { mps2 = 0, tickMs = 100, fix = {} as any, motion = null as any } = {}) {
     for (const end = this.at + seconds * 1000; this.at < end; this.at += 100) {
       if (this.at % 1000 === 0) {
         if (this.feed) this.answer(this.feed(this.now));
         if (fix)
-          this.fix(this.metres, this.speedMs * 3.6, typeof fix === 'function' ? fix(this) : fix);
+          this.fix(this.metres, this.speedMps * 3.6, typeof fix === 'function' ? fix(this) : fix);
       }
-      if (motion) this.send(motion(this.speedMs > 0 ? ms2 : 0));
+      if (motion) this.send(motion(this.speedMps > 0 ? mps2 : 0));
       if (this.at % tickMs === 0) this.tick();
-      const nextMs = Math.max(0, this.speedMs + ms2 / 10);
-      this.metres -= (this.speedMs + nextMs) / 20;
-      this.speedMs = nextMs;
+      const nextMps = Math.max(0, this.speedMps + mps2 / 10);
+      this.metres -= (this.speedMps + nextMps) / 20;
+      this.speedMps = nextMps;
     }
     return this;
   }

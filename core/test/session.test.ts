@@ -33,7 +33,7 @@ test('N2: a trip continues after a short pause and closes after five minutes pau
     trip: { startedAt: 3000 },
   });
   expect(road.run(3).guidance).toMatchObject({ parked: true, trip: null });
-  expect(road.happenings).toMatchObject([
+  expect(road.effects).toMatchObject([
     { kind: 'greenPass', crossingId: 'c1' },
     {
       kind: 'tripClosed',
@@ -53,7 +53,7 @@ test('a trip that ends underground, with no fix, still closes', () => {
     .place(9000, 30)
     .run(10)
     .run(370, { ...slowly, fix: null });
-  expect(road.happenings).toMatchObject([{ kind: 'tripClosed' }]);
+  expect(road.effects).toMatchObject([{ kind: 'tripClosed' }]);
 });
 
 test('a simulated drive never continues a real trip', () => {
@@ -61,7 +61,7 @@ test('a simulated drive never continues a real trip', () => {
     .place(9000, 30)
     .run(10)
     .run(10, { fix: { simulated: true } });
-  expect(road.happenings).toMatchObject([{ kind: 'tripClosed', trip: { simulated: false } }]);
+  expect(road.effects).toMatchObject([{ kind: 'tripClosed', trip: { simulated: false } }]);
   expect(road.guidance.trip).toMatchObject({ simulated: true, startedAt: 13_000 });
 });
 

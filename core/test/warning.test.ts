@@ -3,18 +3,18 @@ import { describe, expect, test } from 'vitest';
 import { beforeLine, Road, standInCrossing } from './road.ts';
 
 const red = (city = {}) => new Road(city).play([['red', 60]]);
-const stopM = (kmh, ms2) => (kmh / 3.6) ** 2 / (2 * ms2);
+const stopM = (kmh, mps2) => (kmh / 3.6) ** 2 / (2 * mps2);
 
 test.each([
   [50, 1.5],
   [50, 1],
   [40, 1.2],
   [60, 1.8],
-])('W1: braking evenly from %i km/h at %f m/s² brings no warning', (kmh, ms2) => {
+])('W1: braking evenly from %i km/h at %f m/s² brings no warning', (kmh, mps2) => {
   const road = red()
-    .place(stopM(kmh, ms2) + (4 * kmh) / 3.6, kmh)
+    .place(stopM(kmh, mps2) + (4 * kmh) / 3.6, kmh)
     .run(4)
-    .run(20, { ms2: -ms2 });
+    .run(20, { mps2: -mps2 });
   expect(Math.abs(road.metres)).toBeLessThan(1);
   expect(road.guidance.warnings).toBe(0);
 });
@@ -23,28 +23,28 @@ test('W2: a dab on the brake does not buy silence', () => {
   const road = red()
     .place(70 + 3 * 13.89, 50)
     .run(3)
-    .run(1, { ms2: -2.2 })
+    .run(1, { mps2: -2.2 })
     .run(8);
   expect(road.warnedAtM).toHaveLength(1);
   expect(road.warnedAtM[0]).toBeGreaterThan(30);
 });
 
 test('coasting is not stopping: it is warned while an emergency stop still works', () => {
-  const road = red().place(120, 55).run(12, { ms2: -0.5 });
+  const road = red().place(120, 55).run(12, { mps2: -0.5 });
   expect(road.warnedAtM).toHaveLength(1);
   expect(road.warnedAtM[0]).toBeGreaterThan(23.5);
 });
 
 test.each([1, 1.2, 1.3])(
   'braking at %f m/s² from 60 m, too little to stop, is warned of',
-  (ms2) => {
+  (mps2) => {
     const road = red()
       .place(60 + 3 * 13.89, 50)
       .run(3)
-      .run(8, { ms2: -ms2 });
+      .run(8, { mps2: -mps2 });
     expect(road.warnedAtM).toHaveLength(1);
     // From there, an emergency stop still works.
-    const speedSquared = 13.89 ** 2 - 2 * ms2 * (60 - road.warnedAtM[0]);
+    const speedSquared = 13.89 ** 2 - 2 * mps2 * (60 - road.warnedAtM[0]);
     expect(speedSquared / (2 * road.warnedAtM[0])).toBeLessThan(6);
   },
 );
@@ -144,7 +144,7 @@ test.each([100, 104, 108, 112])('W8: one step a second, from %i m, still warns b
 test('a late fix is carried forward from when it was taken', () => {
   const late = (road) => ({
     takenAt: road.at - 900,
-    ...beforeLine(road.metres + 0.9 * road.speedMs),
+    ...beforeLine(road.metres + 0.9 * road.speedMps),
   });
   const road = red().place(120, 50).run(10, { fix: late });
   expect(road.warnedAtM[0]).toBeGreaterThanOrEqual(43);
@@ -176,20 +176,21 @@ test('a red 25 m behind a green is warned of in time', () => {
 });
 
 describe('with the accelerometer', () => {
-  const aligned = (offset) => (ms2) => ({ type: 'motion', forwardMs2: ms2 + offset });
+  const aligned = (offset) => (mps2) => ({ type: 'motion', forwardMs2: mps2 + offset });
   // Tilted back and turned towards the driver, on a road that slopes by `slope`.
-  const mounted = (slope) => (ms2) => {
-    const [forward, up] = [ms2 + 9.81 * slope, 9.81];
+  const mounted = (slope) => (mps2) => {
+    const [forward, up] = [mps2 + 9.81 * slope, 9.81];
     const [tiltedForward, y] = [0.8 * forward - 0.6 * up, 0.6 * forward + 0.8 * up];
     return { type: 'acceleration', x: 0.5 * tiltedForward, y, z: -0.866 * tiltedForward };
   };
 
   function brakeLate(motion) {
     const road = red().place(5000, 20).run(3, { motion });
-    for (const ms2 of [1.5, -1.5, 1.5, -1.5, 1.5]) road.run(4, { ms2, motion }).run(3, { motion });
+    for (const mps2 of [1.5, -1.5, 1.5, -1.5, 1.5])
+      road.run(4, { mps2, motion }).run(3, { motion });
     // The brake goes on just after a fix, so GPS has not seen it when the trigger is crossed.
     road.place(stopM(42, 1.8) + 3.1 * 11.67, 42).run(3.1, { motion });
-    return road.run(10, { ms2: -1.8, motion }).guidance.warnings;
+    return road.run(10, { mps2: -1.8, motion }).guidance.warnings;
   }
 
   test('GPS alone misses braking that began since the last fix', () =>
@@ -203,7 +204,7 @@ describe('with the accelerometer', () => {
     const inTimeM = (kmh) => kmh / 3.6 + stopM(kmh, 4);
 
     test.each([20, 25, 30, 35])('W1: makes an ordinary stop from %i km/h in peace', (kmh) => {
-      const road = cruise(kmh, stopM(kmh, 1.5) + 1).run(10, { ms2: -1.5, motion: aligned(0) });
+      const road = cruise(kmh, stopM(kmh, 1.5) + 1).run(10, { mps2: -1.5, motion: aligned(0) });
       expect(road.metres).toBeCloseTo(1, 0);
       expect(road.guidance.warnings).toBe(0);
     });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { kmhToMs, movePlace } from '@tla/core';
+import { kmhToMps, movePlace } from '@tla/core';
 import { fileURLToPath } from 'node:url';
 import { CENTRE } from '../../server/test/support/messages.ts';
 import { acceptNotice } from '../support/driver.ts';
@@ -26,7 +26,7 @@ export async function startDriving(page: Page, url: string) {
   const gps = await browserGps(page);
   const startedAt = performance.now();
   const timer = setInterval(() => {
-    const drivenM = (kmhToMs(SPEED_KMH) * (performance.now() - startedAt)) / 1000;
+    const drivenM = (kmhToMps(SPEED_KMH) * (performance.now() - startedAt)) / 1000;
     // A fix can be under way as the page closes.
     gps(movePlace(CENTRE, 180, FROM_M - (drivenM % LAP_M)), SPEED_KMH).catch(() => {});
   }, 1_000);

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { kmhToMs } from '@tla/core';
+import { kmhToMps } from '@tla/core';
 import { beforeLine } from '@tla/sim/stand-in';
 import { fileURLToPath } from 'node:url';
 import { browserGps, type Gps } from './gps.ts';
@@ -85,7 +85,7 @@ export class Driver {
     for (let second = 0; second < seconds; second++) {
       await this.wait(500);
       await this.wait(500);
-      await this.fix(this.metres - kmhToMs(speedKmh), speedKmh);
+      await this.fix(this.metres - kmhToMps(speedKmh), speedKmh);
     }
   }
 }

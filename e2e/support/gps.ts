@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { kmhToMs, type Place } from '@tla/core';
+import { kmhToMps, type Place } from '@tla/core';
 
 /** Playwright's own `setGeolocation` cannot give a speed or a heading, so this speaks to Chromium. */
 export async function browserGps(page: Page) {
@@ -8,7 +8,7 @@ export async function browserGps(page: Page) {
     await session.send('Emulation.setGeolocationOverride', {
       latitude: lat,
       longitude: lon,
-      speed: kmhToMs(speedKmh),
+      speed: kmhToMps(speedKmh),
       heading: headingDeg,
       accuracy,
     });

@@ -1,6 +1,6 @@
 import {
   HANDLING,
-  kmhToMs,
+  kmhToMps,
   REACTION_SECONDS,
   saysStop,
   SURE_CONFIDENCE,
@@ -10,10 +10,10 @@ import {
 import type { Leg } from './demoLegs.ts';
 import { followAdvice, speedToStopIn } from './driver.ts';
 
-const ACCELERATION_MS2 = 1.5;
+const ACCELERATION_MPS2 = 1.5;
 /** The hardest that the driver brakes for an amber. Nearer than that allows, they go through. */
-const FIRM_BRAKING_MS2 = 3;
-const EMERGENCY_BRAKING_MS2 = 6;
+const FIRM_BRAKING_MPS2 = 3;
+const EMERGENCY_BRAKING_MPS2 = 6;
 const STOP_SHORT_M = 3;
 /** Braking this much ahead of need, the driver is seen to be stopping before a warning is due. */
 const IN_HAND_S = 1.5;
@@ -50,8 +50,8 @@ function chooseStart(legs: Leg[], signals: readonly SignalState[]) {
   return starts.sort((a, b) => a.cost - b.cost)[0] ?? { legIndex: 0, fromM: 0 };
 }
 
-function mustStop({ phase, distanceM, advice }: Sight, speedMs: number) {
-  if (phase === 'amber') return speedMs ** 2 <= 2 * FIRM_BRAKING_MS2 * (distanceM ?? 0);
+function mustStop({ phase, distanceM, advice }: Sight, speedMps: number) {
+  if (phase === 'amber') return speedMps ** 2 <= 2 * FIRM_BRAKING_MPS2 * (distanceM ?? 0);
   return phase === 'red' || saysStop(advice);
 }
 
@@ -62,22 +62,22 @@ function mustStop({ phase, distanceM, advice }: Sight, speedMs: number) {
 export function demoCar(legs: Leg[], signals: readonly SignalState[]) {
   let { legIndex, fromM: metres } = chooseStart(legs, signals);
   const cruisingKmh = () => legs[legIndex]?.lights[0]?.approach.speedLimitKmh ?? 0;
-  let speedMs = kmhToMs(cruisingKmh());
+  let speedMps = kmhToMps(cruisingKmh());
   let obey = followAdvice();
   let warnedAt = Infinity;
 
   function wantedSpeed(sight: Sight, seconds: number) {
-    const limitMs = kmhToMs(sight.limitKmh ?? cruisingKmh());
-    const gentlyMs = speedMs - HANDLING.car.gentleBrakingMs2 * seconds;
-    const freeMs = Math.min(speedMs + ACCELERATION_MS2 * seconds, Math.max(limitMs, gentlyMs));
+    const limitMps = kmhToMps(sight.limitKmh ?? cruisingKmh());
+    const gentlyMps = speedMps - HANDLING.car.gentleBrakingMps2 * seconds;
+    const freeMps = Math.min(speedMps + ACCELERATION_MPS2 * seconds, Math.max(limitMps, gentlyMps));
     if (sight.warnings > 0) warnedAt = Math.min(warnedAt, sight.at);
-    if (sight.at - warnedAt < REACTION_SECONDS * 1000) return freeMs;
+    if (sight.at - warnedAt < REACTION_SECONDS * 1000) return freeMps;
 
-    const advisedMs = obey({ ...sight, speedMs }, seconds);
-    const barred = sight.distanceM !== null && mustStop(sight, speedMs);
-    const roomM = (sight.distanceM ?? 0) - STOP_SHORT_M - speedMs * IN_HAND_S;
+    const advisedMps = obey({ ...sight, speedMps }, seconds);
+    const barred = sight.distanceM !== null && mustStop(sight, speedMps);
+    const roomM = (sight.distanceM ?? 0) - STOP_SHORT_M - speedMps * IN_HAND_S;
     const lineMs = barred ? speedToStopIn(roomM) : Infinity;
-    return Math.min(freeMs, advisedMs, lineMs);
+    return Math.min(freeMps, advisedMps, lineMs);
   }
 
   return {
@@ -86,16 +86,20 @@ export function demoCar(legs: Leg[], signals: readonly SignalState[]) {
 
     /** Moves the car on. Gives null once the drive is over. */
     drive(sight: Sight, seconds: number) {
-      const before = speedMs;
-      speedMs = Math.max(wantedSpeed(sight, seconds), speedMs - EMERGENCY_BRAKING_MS2 * seconds, 0);
-      metres += ((before + speedMs) / 2) * seconds;
+      const before = speedMps;
+      speedMps = Math.max(
+        wantedSpeed(sight, seconds),
+        speedMps - EMERGENCY_BRAKING_MPS2 * seconds,
+        0,
+      );
+      metres += ((before + speedMps) / 2) * seconds;
       if (metres >= (legs[legIndex]?.lengthM ?? 0)) {
         if (legs.length <= 1) return null;
         legIndex = (legIndex + 1) % legs.length;
         metres = 0;
         obey = followAdvice();
       }
-      return { ...legs[legIndex]!.placeAt(metres), speedMs };
+      return { ...legs[legIndex]!.placeAt(metres), speedMps };
     },
   };
 }

@@ -1,6 +1,6 @@
 import {
   HANDLING,
-  kmhToMs,
+  kmhToMps,
   REACTION_SECONDS,
   saysStop,
   unitsToKmh,
@@ -8,10 +8,10 @@ import {
   type Units,
 } from '@tla/core';
 
-const SLOWING_MS2 = 1.5;
+const SLOWING_MPS2 = 1.5;
 const SHORT_OF_LINE_M = 1;
 /** Told to stop while barely moving, a driver still rolls up to the line at this speed. */
-const ROLLING_MS = kmhToMs(15);
+const ROLLING_MPS = kmhToMps(15);
 
 /** What a driver sees in one glance at the card and the dashboard. */
 export interface Glance {
@@ -19,7 +19,7 @@ export interface Glance {
   at: number;
   advice: Advice | null;
   units: Units;
-  speedMs: number;
+  speedMps: number;
   /** To the next stop line. With it, a driver told to stop brakes even while the lamp is green. */
   lineM?: number;
 }
@@ -32,40 +32,40 @@ export interface Glance {
  */
 export function followAdvice() {
   const unheeded: Glance[] = [];
-  let wantedMs = Infinity;
+  let wantedMps = Infinity;
   let holding = false;
 
-  function heed({ advice, units }: Glance, speedMs: number) {
+  function heed({ advice, units }: Glance, speedMps: number) {
     const toldToStop = saysStop(advice);
-    if (advice?.kind === 'atMost') wantedMs = kmhToMs(unitsToKmh(advice.speed, units));
-    else if (!toldToStop) wantedMs = Infinity;
-    else if (!holding) wantedMs = Math.max(speedMs, ROLLING_MS);
+    if (advice?.kind === 'atMost') wantedMps = kmhToMps(unitsToKmh(advice.speed, units));
+    else if (!toldToStop) wantedMps = Infinity;
+    else if (!holding) wantedMps = Math.max(speedMps, ROLLING_MPS);
     holding = toldToStop;
   }
 
   return (glance: Glance, stepSeconds: number) => {
     unheeded.push(glance);
     while (unheeded[0] && glance.at - unheeded[0].at >= REACTION_SECONDS * 1000) {
-      heed(unheeded.shift()!, glance.speedMs);
+      heed(unheeded.shift()!, glance.speedMps);
     }
-    const { speedMs, lineM = Infinity } = glance;
-    const advisedMs = Math.max(wantedMs, speedMs - SLOWING_MS2 * stepSeconds);
-    return holding ? Math.min(advisedMs, brakeForLine(speedMs, lineM, stepSeconds)) : advisedMs;
+    const { speedMps, lineM = Infinity } = glance;
+    const advisedMps = Math.max(wantedMps, speedMps - SLOWING_MPS2 * stepSeconds);
+    return holding ? Math.min(advisedMps, brakeForLine(speedMps, lineM, stepSeconds)) : advisedMps;
   };
 }
 
 /** The speed from which that driver's even braking ends in a standstill after `distanceM`. */
 export const speedToStopIn = (distanceM: number) =>
-  Math.sqrt(2 * SLOWING_MS2 * Math.max(0, distanceM));
+  Math.sqrt(2 * SLOWING_MPS2 * Math.max(0, distanceM));
 
 /**
  * The highest speed, one step on, of a driver who means to stop at the line. They brake at
  * 1.5 m/s² where there is room and harder where there is not. Infinity when it is too late.
  */
-export function brakeForLine(speedMs: number, lineM: number, stepSeconds: number) {
-  if (speedMs ** 2 > 2 * HANDLING.car.brakingMs2 * lineM) return Infinity;
+export function brakeForLine(speedMps: number, lineM: number, stepSeconds: number) {
+  if (speedMps ** 2 > 2 * HANDLING.car.brakingMps2 * lineM) return Infinity;
   const roomM = lineM - SHORT_OF_LINE_M;
   if (roomM <= 0) return 0;
-  const evenlyMs = speedMs - (speedMs ** 2 / (2 * roomM)) * stepSeconds;
-  return Math.max(speedToStopIn(roomM - speedMs * stepSeconds), evenlyMs);
+  const evenlyMps = speedMps - (speedMps ** 2 / (2 * roomM)) * stepSeconds;
+  return Math.max(speedToStopIn(roomM - speedMps * stepSeconds), evenlyMps);
 }

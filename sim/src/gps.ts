@@ -2,12 +2,12 @@ import { normalBearing, planeAt, type EventOf, type Place } from '@tla/core';
 import type { Random } from './random.ts';
 
 export interface TruePosition extends Place {
-  speedMs: number;
+  speedMps: number;
   headingDeg: number;
 }
 
 const DRIFT_SECONDS = 20;
-const SPEED_NOISE_MS = 0.3;
+const SPEED_NOISE_MPS = 0.3;
 
 /**
  * A phone's GPS: 3 to 5 m of drifting error, noisy speed, and each fix 0.3 to 1 s late.
@@ -23,14 +23,14 @@ export function phoneGps(random: Random) {
 
   return (takenAt: number, truth: TruePosition): EventOf<'fix'> => {
     error = { x: drift(error.x), y: drift(error.y) };
-    const headingErrorDeg = (random.noise(SPEED_NOISE_MS) / truth.speedMs) * (180 / Math.PI);
+    const headingErrorDeg = (random.noise(SPEED_NOISE_MPS) / truth.speedMps) * (180 / Math.PI);
     return {
       type: 'fix',
       at: takenAt + random.between(300, 1000),
       takenAt,
       ...planeAt(truth).toPlace(error),
-      speedMs: Math.max(0, truth.speedMs + random.noise(SPEED_NOISE_MS)),
-      headingDeg: truth.speedMs > 1 ? normalBearing(truth.headingDeg + headingErrorDeg) : null,
+      speedMs: Math.max(0, truth.speedMps + random.noise(SPEED_NOISE_MPS)),
+      headingDeg: truth.speedMps > 1 ? normalBearing(truth.headingDeg + headingErrorDeg) : null,
       accuracyM: errorM,
     };
   };

@@ -1,6 +1,6 @@
 import {
   DEFAULT_AMBER_SECONDS,
-  kmhToMs,
+  kmhToMps,
   stopLineOf,
   turnDeg,
   type Approach,
@@ -68,7 +68,7 @@ export function planSignals(roads: readonly Road[], crossings: readonly Crossing
         const turn = Math.abs(turnDeg(line.bearingAt(alongM), approach.bearingDeg));
         if (asideM > ON_WAVE_M || turn > 180 - OPPOSITE_DEG) continue;
         const waveFirst = [approach, ...approaches.filter((other) => other !== approach)];
-        return planCrossing(waveFirst, cycleSeconds, alongM / kmhToMs(speedKmh));
+        return planCrossing(waveFirst, cycleSeconds, alongM / kmhToMps(speedKmh));
       }
     }
     // More stages need a longer cycle.

@@ -1,5 +1,5 @@
 import type { Units, Vehicle } from '../model/driver.ts';
-import type { Outlook } from '../signals/outlook.ts';
+import type { SignalTiming } from '../signals/timing.ts';
 
 export type Arrow = 'green' | 'amber' | 'red';
 
@@ -28,7 +28,7 @@ export interface LightAhead {
   distanceM: number;
   /** The lower of the approach's limit and the active zone's. */
   limitKmh: number;
-  outlook: Outlook;
+  timing: SignalTiming;
 }
 
 /** Only a light with a known phase and a sure countdown is advised on. */
@@ -36,7 +36,7 @@ export interface Situation {
   light: LightAhead;
   /** The light after it, where the road does not fork and that light is sure too. */
   following: LightAhead | null;
-  speedMs: number;
+  speedMps: number;
   vehicle: Vehicle;
   units: Units;
   /** The last decision on this same approach, to hold a figure steady. */

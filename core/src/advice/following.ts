@@ -1,44 +1,44 @@
 import { REACH_M } from '../matching/corridor.ts';
-import { kmhToMs } from '../model/driver.ts';
+import { kmhToMps } from '../model/driver.ts';
 import type { LightAhead, Situation } from './decision.ts';
-import { SLOWEST_ADVICE_MS } from './figures.ts';
+import { SLOWEST_ADVICE_MPS } from './figures.ts';
 import { currentGreen, nextGreen, type Green } from './greens.ts';
 import { longestSeconds, ROLLING_SECONDS, secondsUntilClear } from './waiting.ts';
 
-const SEARCH_STEP_MS = kmhToMs(1);
+const SEARCH_STEP_MPS = kmhToMps(1);
 /** A plan under way is given up only when it falls this much further short, or the words would flicker. */
 const PERSISTENCE_SECONDS = 2;
 
 /** Until the following light comes into reach nothing is advised, so drivers go back to the limit. */
-function longestBetweenSeconds(betweenM: number, entryMs: number, { limitKmh }: LightAhead) {
-  if (betweenM <= REACH_M) return longestSeconds(betweenM, entryMs);
-  const limitMs = kmhToMs(limitKmh);
-  return (betweenM - REACH_M) / limitMs + longestSeconds(REACH_M, limitMs);
+function longestBetweenSeconds(betweenM: number, entryMps: number, { limitKmh }: LightAhead) {
+  if (betweenM <= REACH_M) return longestSeconds(betweenM, entryMps);
+  const limitMps = kmhToMps(limitKmh);
+  return (betweenM - REACH_M) / limitMps + longestSeconds(REACH_M, limitMps);
 }
 
 /** The highest speed from which the road between can still use up the following light's wait. */
-export function paceForFollowingMs(first: Green, { light, following, previous }: Situation) {
-  const next = following && nextGreen(following.outlook);
+export function paceForFollowingMps(first: Green, { light, following, previous }: Situation) {
+  const next = following && nextGreen(following.timing);
   if (!following || !next) return Infinity;
   const betweenM = following.distanceM - light.distanceM;
-  const secondsToLine = (speedMs: number) => Math.max(first.opensIn, light.distanceM / speedMs);
-  const latestSeconds = (speedMs: number) =>
-    secondsToLine(speedMs) + longestBetweenSeconds(betweenM, speedMs, following);
+  const secondsToLine = (speedMps: number) => Math.max(first.opensIn, light.distanceM / speedMps);
+  const latestSeconds = (speedMps: number) =>
+    secondsToLine(speedMps) + longestBetweenSeconds(betweenM, speedMps, following);
 
-  const limitMs = kmhToMs(light.limitKmh);
-  const soonestSeconds = secondsToLine(limitMs) + betweenM / kmhToMs(following.limitKmh);
-  const green = currentGreen(following.outlook);
+  const limitMps = kmhToMps(light.limitKmh);
+  const soonestSeconds = secondsToLine(limitMps) + betweenM / kmhToMps(following.limitKmh);
+  const green = currentGreen(following.timing);
   if (green && soonestSeconds <= green.closesIn) return Infinity;
 
   const underWay = previous?.advice?.kind === 'atMost';
   const slackSeconds = ROLLING_SECONDS + (underWay ? PERSISTENCE_SECONDS : 0);
-  const stopsAnyway = latestSeconds(SLOWEST_ADVICE_MS) + slackSeconds < next.opensIn;
+  const stopsAnyway = latestSeconds(SLOWEST_ADVICE_MPS) + slackSeconds < next.opensIn;
   if (stopsAnyway) return Infinity;
 
   const clearIn = secondsUntilClear(next, following);
-  const tooSoon = (speedMs: number) => latestSeconds(speedMs) < clearIn;
-  if (!tooSoon(limitMs)) return Infinity;
-  let speedMs = limitMs;
-  while (speedMs > SLOWEST_ADVICE_MS && tooSoon(speedMs)) speedMs -= SEARCH_STEP_MS;
-  return speedMs;
+  const tooSoon = (speedMps: number) => latestSeconds(speedMps) < clearIn;
+  if (!tooSoon(limitMps)) return Infinity;
+  let speedMps = limitMps;
+  while (speedMps > SLOWEST_ADVICE_MPS && tooSoon(speedMps)) speedMps -= SEARCH_STEP_MPS;
+  return speedMps;
 }

@@ -1,43 +1,43 @@
 import type { Units } from '../model/driver.ts';
 import type { Decision, Situation, SpeedBand } from './decision.ts';
-import { figureAbove, figureBelow, figureToMs, STEP } from './figures.ts';
-import { paceForFollowingMs } from './following.ts';
+import { figureAbove, figureBelow, figureToMps, STEP } from './figures.ts';
+import { paceForFollowingMps } from './following.ts';
 import { currentGreen, nextGreen, type Green } from './greens.ts';
 import { secondsUntilClear } from './waiting.ts';
 
 /** Slowing by choice leaves this much more of the green to spare, for the cars behind too. */
 const SPARE_SECONDS = 7;
 
-const paceMs = (distanceM: number, seconds: number) =>
+const paceMps = (distanceM: number, seconds: number) =>
   seconds > 0 ? distanceM / seconds : Infinity;
 
 /** The figure on show stays until the speed is half a step outside what it stands for. */
-function steadyFigureBelow(speedMs: number, shown: number | null, units: Units) {
+function steadyFigureBelow(speedMps: number, shown: number | null, units: Units) {
   const holds =
     shown !== null &&
-    speedMs > figureToMs(shown - STEP / 2, units) &&
-    speedMs < figureToMs(shown + STEP * 1.5, units);
-  return holds ? shown : figureBelow(speedMs, units);
+    speedMps > figureToMps(shown - STEP / 2, units) &&
+    speedMps < figureToMps(shown + STEP * 1.5, units);
+  return holds ? shown : figureBelow(speedMps, units);
 }
 
 /** The highest figure in the band that also misses the queue and suits the following light. */
 function ceiling(band: SpeedBand, green: Green, waiting: boolean, situation: Situation) {
   const { light, units, previous } = situation;
-  const withSpareMs = paceMs(light.distanceM, green.closesIn - SPARE_SECONDS);
-  const lowest = Math.max(band.from, figureAbove(withSpareMs, units));
+  const withSpareMps = paceMps(light.distanceM, green.closesIn - SPARE_SECONDS);
+  const lowest = Math.max(band.from, figureAbove(withSpareMps, units));
 
-  const queueMs = waiting ? paceMs(light.distanceM, secondsUntilClear(green, light)) : Infinity;
-  const wantedMs = Math.min(queueMs, paceForFollowingMs(green, situation));
+  const queueMps = waiting ? paceMps(light.distanceM, secondsUntilClear(green, light)) : Infinity;
+  const wantedMps = Math.min(queueMps, paceForFollowingMps(green, situation));
 
   const shown = previous?.advice?.kind === 'atMost' ? previous.advice.speed : null;
-  return Math.min(band.to, Math.max(lowest, steadyFigureBelow(wantedMs, shown, units)));
+  return Math.min(band.to, Math.max(lowest, steadyFigureBelow(wantedMps, shown, units)));
 }
 
 function holdFloor(decision: Decision, band: SpeedBand, situation: Situation): Decision {
-  const { speedMs, units, previous } = situation;
+  const { speedMps, units, previous } = situation;
   const from = band.from + STEP;
   const shown = previous?.advice?.kind === 'atLeast' && previous.advice.speed === from;
-  if (!shown || from > band.to || speedMs <= figureToMs(band.from, units)) return decision;
+  if (!shown || from > band.to || speedMps <= figureToMps(band.from, units)) return decision;
   return { ...decision, advice: { kind: 'atLeast', speed: from }, band: { ...band, from } };
 }
 
@@ -47,16 +47,16 @@ function holdFloor(decision: Decision, band: SpeedBand, situation: Situation): D
  */
 export function plan(decision: Decision, situation: Situation): Decision {
   const { arrow, advice, band } = decision;
-  const { light, speedMs, units } = situation;
+  const { light, speedMps, units } = situation;
   const waiting = advice?.kind === 'atMost';
-  const green = waiting ? nextGreen(light.outlook) : currentGreen(light.outlook);
+  const green = waiting ? nextGreen(light.timing) : currentGreen(light.timing);
   if (!band || !green) return decision;
 
   const mustSpeedUp = !waiting && arrow !== 'green';
   const to = mustSpeedUp ? band.to : ceiling(band, green, waiting, situation);
   if (to === band.to) return waiting ? decision : holdFloor(decision, band, situation);
 
-  const mustSlow = arrow === 'green' && speedMs >= figureToMs(to + STEP, units);
+  const mustSlow = arrow === 'green' && speedMps >= figureToMps(to + STEP, units);
   return {
     arrow: mustSlow ? 'amber' : arrow,
     advice: { kind: 'atMost', speed: to },

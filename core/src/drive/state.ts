@@ -1,76 +1,65 @@
+import { NOT_ADVISING, type Advising } from '../advice/advise.ts';
 import { NOT_MATCHED, type Matching } from '../matching/match.ts';
 import { indexLights, type Lights } from '../matching/stopLines.ts';
-import { alertKindSchema, type Alert, type AlertKind } from '../model/city.ts';
 import type { Units, Vehicle } from '../model/driver.ts';
 import { SILENT_VOICE, type Voice } from '../notices/chooser.ts';
-import { indexZones, type ZoneBanner, type Zones } from '../notices/zones.ts';
+import { NO_SURROUNDINGS, type Surroundings } from '../notices/surroundings.ts';
+import type { ZoneBanner } from '../notices/zones.ts';
+import type { Passage } from '../session/passage.ts';
 import { IDLE, type Session } from '../session/session.ts';
 import type { OpenTrip } from '../session/trip.ts';
-import type { SignalBook } from '../signals/book.ts';
-import { NO_INERTIA, type Inertia } from '../tracking/inertia.ts';
-import type { Track } from '../tracking/track.ts';
+import { NO_RECEPTION, type Reception } from '../signals/reception.ts';
+import { NO_TRACKING, type Tracking } from '../tracking/tracking.ts';
 import { NO_WARNINGS, type Warnings } from '../warning/warnings.ts';
-import { silentCard } from './card.ts';
 import type { Guidance } from './guidance.ts';
-import type { Visit } from './visit.ts';
 
 /** What belongs to one vehicle. It starts afresh between a real drive and a simulated one. */
 interface Journey {
-  track: Track | null;
-  inertia: Inertia;
+  tracking: Tracking;
   session: Session;
   matching: Matching;
-  visit: Visit | null;
+  passage: Passage | null;
   zoneBanner: ZoneBanner | null;
   voice: Voice;
 }
 
+/** Each stage's own state, and the guidance of the last tick. */
 export interface DriveState extends Journey {
+  /** Null before the first fix. */
+  simulated: boolean | null;
   lights: Lights;
-  zones: Zones;
   vehicle: Vehicle;
   units: Units;
-  alertKinds: readonly AlertKind[];
-  alerts: { items: readonly Alert[]; demo: boolean };
-  signals: SignalBook;
-  demoSignals: boolean;
-  online: boolean;
-  /** The server's time less the events' clock. Null until an answer has come. */
-  epochOffsetMs: number | null;
-  /** Since when signals have been wanted and none has come. */
-  unansweredSince: number | null;
+  reception: Reception;
+  surroundings: Surroundings;
+  advising: Advising;
   warnings: Warnings;
   trip: OpenTrip | null;
   guidance: Guidance;
 }
 
 export const NEW_JOURNEY: Journey = {
-  track: null,
-  inertia: NO_INERTIA,
+  tracking: NO_TRACKING,
   session: IDLE,
   matching: NOT_MATCHED,
-  visit: null,
+  passage: null,
   zoneBanner: null,
   voice: SILENT_VOICE,
 };
 
 export const initialDrive: DriveState = {
   ...NEW_JOURNEY,
+  simulated: null,
   lights: indexLights([]),
-  zones: indexZones([], 'UTC', false),
   vehicle: 'car',
   units: 'kmh',
-  alertKinds: alertKindSchema.options,
-  alerts: { items: [], demo: false },
-  signals: new Map(),
-  demoSignals: false,
-  online: true,
-  epochOffsetMs: null,
-  unansweredSince: null,
+  reception: NO_RECEPTION,
+  surroundings: NO_SURROUNDINGS,
+  advising: NOT_ADVISING,
   warnings: NO_WARNINGS,
   trip: null,
   guidance: {
-    ...silentCard('weakPosition'),
+    ...NOT_ADVISING.card,
     at: 0,
     session: 'idle',
     parked: false,
@@ -84,6 +73,6 @@ export const initialDrive: DriveState = {
     notice: null,
     alertsAhead: [],
     trip: null,
-    happenings: [],
+    effects: [],
   },
 };

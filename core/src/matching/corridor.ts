@@ -38,7 +38,7 @@ export interface Corridor {
   mappedM: number;
 }
 
-export interface Footing {
+export interface Projection {
   /** To the stop line along the road; negative past it. */
   distanceM: number;
   /** From the road's line, to either side. */
@@ -108,15 +108,15 @@ export function roadTo(approach: Approach, lengthM: number): Place[] {
 }
 
 /** Where a place lies in a corridor, counting only legs that run within `toleranceDeg` of a heading. */
-export function footingIn(
+export function projectOnto(
   corridor: Corridor,
   place: Place,
   headingDeg: number,
   toleranceDeg: number,
-): Footing | null {
+): Projection | null {
   const { x, y } = corridor.plane.toPoint(place);
   const farthest = corridor.legs.at(-1);
-  let best: Footing | null = null;
+  let best: Projection | null = null;
   for (const leg of corridor.legs) {
     const dx = x - leg.start.x;
     const dy = y - leg.start.y;

@@ -1,9 +1,9 @@
 import { distanceM, movePlace, planeAt, toRadians, type Place } from '../geo/plane.ts';
 import type { Crossing } from '../model/city.ts';
-import { CORRIDOR_HALF_WIDTH_M, footingIn, REACH_M, type Footing } from './corridor.ts';
+import { CORRIDOR_HALF_WIDTH_M, projectOnto, REACH_M, type Projection } from './corridor.ts';
 import { goesStraight, type Lights, type StopLine } from './stopLines.ts';
 
-export interface Sighting extends Footing {
+export interface Candidate extends Projection {
   line: StopLine;
 }
 
@@ -15,47 +15,56 @@ const SAME_GUESSED_ROAD_M = 15;
 /** How far past a stop line the road is taken to run straight, to find a light beyond its reach. */
 const STRAIGHT_ON_M = 200;
 
-export function sight(line: StopLine, place: Place, headingDeg: number, toleranceDeg: number) {
-  let best: Sighting | null = null;
+export function candidateFor(
+  line: StopLine,
+  place: Place,
+  headingDeg: number,
+  toleranceDeg: number,
+) {
+  let best: Candidate | null = null;
   for (const corridor of line.corridors) {
-    const footing = footingIn(corridor, place, headingDeg, toleranceDeg);
-    if (footing && (!best || footing.offsetM < best.offsetM)) best = { line, ...footing };
+    const projection = projectOnto(corridor, place, headingDeg, toleranceDeg);
+    if (projection && (!best || projection.offsetM < best.offsetM)) best = { line, ...projection };
   }
   return best;
 }
 
 /** The stop lines whose corridors hold a place, nearest first. */
-export function linesAhead(lights: Lights, place: Place, headingDeg: number): Sighting[] {
-  const sightings: Sighting[] = [];
+export function linesAhead(lights: Lights, place: Place, headingDeg: number): Candidate[] {
+  const candidates: Candidate[] = [];
   for (const line of lights.linesNear(place, CORRIDOR_HALF_WIDTH_M)) {
-    const seen = sight(line, place, headingDeg, HEADING_TOLERANCE_DEG);
-    if (seen && seen.distanceM >= 0 && seen.distanceM <= REACH_M) sightings.push(seen);
+    const candidate = candidateFor(line, place, headingDeg, HEADING_TOLERANCE_DEG);
+    if (candidate && candidate.distanceM >= 0 && candidate.distanceM <= REACH_M)
+      candidates.push(candidate);
   }
-  return sightings.sort((a, b) => a.distanceM - b.distanceM);
+  return candidates.sort((a, b) => a.distanceM - b.distanceM);
 }
 
 /** Whether the road to `farther` runs over `nearer`: on the map, by its straight extension, or not. */
 export function leadsOver(farther: StopLine, nearer: StopLine) {
-  const seen = sight(farther, nearer, nearer.bearingDeg, 2 * HEADING_TOLERANCE_DEG);
-  if (!seen || seen.distanceM <= 0) return null;
-  const mapped = farther.corridors.some((corridor) => seen.distanceM <= corridor.mappedM);
-  if (mapped) return seen.offsetM <= SAME_ROAD_M ? 'mapped' : null;
-  return seen.offsetM <= SAME_GUESSED_ROAD_M ? 'guessed' : null;
+  const candidate = candidateFor(farther, nearer, nearer.bearingDeg, 2 * HEADING_TOLERANCE_DEG);
+  if (!candidate || candidate.distanceM <= 0) return null;
+  const mapped = farther.corridors.some((corridor) => candidate.distanceM <= corridor.mappedM);
+  if (mapped) return candidate.offsetM <= SAME_ROAD_M ? 'mapped' : null;
+  return candidate.offsetM <= SAME_GUESSED_ROAD_M ? 'guessed' : null;
 }
 
 /** The lines whose roads run over a stop line, or else pass straight on from it, nearest first. */
-function linesAfter(lights: Lights, line: StopLine): Sighting[] {
+function linesAfter(lights: Lights, line: StopLine): Candidate[] {
   const near = linesAhead(lights, line, line.bearingDeg).filter(
-    (seen) => seen.line.id !== line.id && seen.distanceM > 1 && leadsOver(seen.line, line),
+    (candidate) =>
+      candidate.line.id !== line.id && candidate.distanceM > 1 && leadsOver(candidate.line, line),
   );
   if (near.length > 0) return near;
   return linesAhead(lights, movePlace(line, line.bearingDeg, STRAIGHT_ON_M), line.bearingDeg)
-    .map((seen) => ({ ...seen, distanceM: seen.distanceM + STRAIGHT_ON_M }))
-    .filter((seen) => seen.offsetM <= SAME_GUESSED_ROAD_M && seen.distanceM > REACH_M);
+    .map((candidate) => ({ ...candidate, distanceM: candidate.distanceM + STRAIGHT_ON_M }))
+    .filter(
+      (candidate) => candidate.offsetM <= SAME_GUESSED_ROAD_M && candidate.distanceM > REACH_M,
+    );
 }
 
 /** The next stop line straight on, unless the road forks or a light known only as a point comes first. */
-export function lineAfter(lights: Lights, line: StopLine): Sighting | null {
+export function lineAfter(lights: Lights, line: StopLine): Candidate | null {
   if (!line.approaches.some(goesStraight)) return null;
   const [next, ...others] = linesAfter(lights, line);
   if (!next || !others.every((other) => leadsOver(other.line, next.line))) return null;
@@ -71,15 +80,15 @@ export function pointAhead(
   lights: Lights,
   place: Place,
   headingDeg: number,
-  next: Sighting | null,
+  next: Candidate | null,
 ): Crossing | null {
   const plane = planeAt(place);
   const sin = Math.sin(toRadians(headingDeg));
   const cos = Math.cos(toRadians(headingDeg));
   const aheadM = (point: Crossing) => {
     if (next) {
-      const seen = sight(next.line, point, headingDeg, ANY_HEADING);
-      return seen && seen.distanceM > 0 ? next.distanceM - seen.distanceM : Infinity;
+      const candidate = candidateFor(next.line, point, headingDeg, ANY_HEADING);
+      return candidate && candidate.distanceM > 0 ? next.distanceM - candidate.distanceM : Infinity;
     }
     const { x, y } = plane.toPoint(point);
     return Math.abs(x * cos - y * sin) <= CORRIDOR_HALF_WIDTH_M ? x * sin + y * cos : Infinity;

@@ -1,6 +1,10 @@
-import type { AlertAhead } from '../drive/guidance.ts';
 import { bearingOf, gapM, planeAt, turnDeg, type Place } from '../geo/plane.ts';
 import type { Alert, AlertKind } from '../model/city.ts';
+
+export interface AlertAhead {
+  alert: Alert;
+  distanceM: number;
+}
 
 const RANGE_M = 2_000;
 const AHEAD_DEG = 45;

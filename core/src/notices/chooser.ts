@@ -1,5 +1,9 @@
-import type { AlertAhead, Notice } from '../drive/guidance.ts';
 import type { Zone } from '../model/city.ts';
+import type { AlertAhead } from './alerts.ts';
+
+/** The one thing that claims the driver's attention. */
+export type Notice =
+  { kind: 'warning' } | { kind: 'zone'; zone: Zone } | ({ kind: 'alert' } & AlertAhead);
 
 export interface Voice {
   spokenIds: readonly string[];

@@ -1,6 +1,7 @@
-import type { SessionState } from '../drive/guidance.ts';
-import { kmhToMs, MOVING_MS } from '../model/driver.ts';
-import type { Pose } from '../tracking/pose.ts';
+import { kmhToMps, MOVING_MPS } from '../model/driver.ts';
+import type { Estimate } from '../tracking/estimate.ts';
+
+export type SessionState = 'idle' | 'locating' | 'driving' | 'paused';
 
 export interface Session {
   state: SessionState;
@@ -24,10 +25,10 @@ export const IDLE: Session = {
 const LOCK_ON_MS = 3_000;
 const PAUSE_MS = 60_000;
 const PARKED_MS = 5 * 60_000;
-const STILL_MS = kmhToMs(2);
+const STILL_MPS = kmhToMps(2);
 /** One noisy fix does not restart the wait. */
 const BLIP_MS = 1_500;
-const LOCK_SPEED_MS = kmhToMs(10);
+const LOCK_SPEED_MPS = kmhToMps(10);
 const LOCK_HOLD_MS = 60_000;
 
 function nextState({ state, movingSince, stillSince }: Session, at: number): SessionState {
@@ -36,19 +37,19 @@ function nextState({ state, movingSince, stillSince }: Session, at: number): Ses
   return at - (movingSince ?? at) >= LOCK_ON_MS ? 'driving' : 'locating';
 }
 
-export function updateSession(session: Session, pose: Pose | null, at: number): Session {
-  const speedMs = pose && !pose.lost ? pose.speedMs : null;
+export function updateSession(session: Session, estimate: Estimate | null, at: number): Session {
+  const speedMps = estimate && !estimate.lost ? estimate.speedMps : null;
   // With no fix the vehicle may be in an underground car park, so its trip must be able to end.
-  const still = (speedMs ?? 0) < STILL_MS;
-  const moving = (speedMs ?? 0) > MOVING_MS;
+  const still = (speedMps ?? 0) < STILL_MPS;
+  const moving = (speedMps ?? 0) > MOVING_MPS;
   const blip = !moving && at - session.lastStillAt <= BLIP_MS;
-  const lockedUntil = speedMs !== null && speedMs > LOCK_SPEED_MS ? at + LOCK_HOLD_MS : at;
+  const lockedUntil = speedMps !== null && speedMps > LOCK_SPEED_MPS ? at + LOCK_HOLD_MS : at;
   const timed = {
     ...session,
     movingSince: moving ? (session.movingSince ?? at) : null,
     stillSince: still || blip ? (session.stillSince ?? at) : null,
     lastStillAt: still ? at : session.lastStillAt,
-    lockedUntil: speedMs === null ? session.lockedUntil : lockedUntil,
+    lockedUntil: speedMps === null ? session.lockedUntil : lockedUntil,
   };
   const state = nextState(timed, at);
   return state === session.state ? timed : { ...timed, state, since: at };

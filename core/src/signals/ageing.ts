@@ -1,10 +1,23 @@
-import type { SignalView } from '../drive/guidance.ts';
-import { DEFAULT_AMBER_SECONDS, LATE_AFTER_MS, UNKNOWN_AFTER_MS } from '../model/signal.ts';
-import type { SignalEntry } from './book.ts';
-import type { Outlook } from './outlook.ts';
+import {
+  DEFAULT_AMBER_SECONDS,
+  LATE_AFTER_MS,
+  UNKNOWN_AFTER_MS,
+  type Phase,
+} from '../model/signal.ts';
+import type { SignalEntry } from './cache.ts';
+import type { SignalTiming } from './timing.ts';
 
-/** An outlook, with what only the lamp and the warning need. */
-export interface AgedSignal extends Outlook {
+/** What a lamp shows. */
+export interface SignalView {
+  phase: Phase;
+  /** Whole seconds, or null when hidden. */
+  countdownS: number | null;
+  countdownStale: boolean;
+  giveWay: boolean;
+}
+
+/** A timing, with what only the lamp and the warning need. */
+export interface AgedSignal extends SignalTiming {
   shownSeconds: number | null;
   /** How long the present phase has been watched. */
   phaseSeconds: number;

@@ -6,7 +6,7 @@ import { addScaled, magnitude, minus, scaled, toward, ZERO, type Vector } from '
  */
 export interface Mount {
   usualReading: Vector;
-  usualMs2: number;
+  usualMps2: number;
   /** Sum of reading swing × GPS swing. */
   agreement: Vector;
   /** Sum of GPS swing squared. */
@@ -16,23 +16,23 @@ export interface Mount {
 const AVERAGING = 0.15;
 const FORGETTING = 0.98;
 /** Smaller changes of speed are mostly GPS noise. */
-const CLEAR_SWING_MS2 = 0.8;
+const CLEAR_SWING_MPS2 = 0.8;
 const ENOUGH_EVIDENCE = 8;
 /** No driving does this for a whole second: the phone has been moved. */
-const MOVED_SWING_MS2 = 6;
+const MOVED_SWING_MPS2 = 6;
 
-export function learnMount(mount: Mount | null, reading: Vector, gpsMs2: number): Mount {
+export function learnMount(mount: Mount | null, reading: Vector, gpsMps2: number): Mount {
   const swing = mount ? minus(reading, mount.usualReading) : ZERO;
-  if (!mount || magnitude(swing) > MOVED_SWING_MS2) {
-    return { usualReading: reading, usualMs2: gpsMs2, agreement: ZERO, evidence: 0 };
+  if (!mount || magnitude(swing) > MOVED_SWING_MPS2) {
+    return { usualReading: reading, usualMps2: gpsMps2, agreement: ZERO, evidence: 0 };
   }
-  const gpsSwing = gpsMs2 - mount.usualMs2;
+  const gpsSwing = gpsMps2 - mount.usualMps2;
   const averaged = {
     ...mount,
     usualReading: toward(mount.usualReading, reading, AVERAGING),
-    usualMs2: mount.usualMs2 + gpsSwing * AVERAGING,
+    usualMps2: mount.usualMps2 + gpsSwing * AVERAGING,
   };
-  if (Math.abs(gpsSwing) < CLEAR_SWING_MS2) return averaged;
+  if (Math.abs(gpsSwing) < CLEAR_SWING_MPS2) return averaged;
   return {
     ...averaged,
     agreement: addScaled(scaled(mount.agreement, FORGETTING), swing, gpsSwing),

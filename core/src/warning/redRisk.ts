@@ -1,25 +1,25 @@
-import { HANDLING, kmhToMs, stoppingDistanceM, type Vehicle } from '../model/driver.ts';
+import { HANDLING, kmhToMps, stoppingDistanceM, type Vehicle } from '../model/driver.ts';
 import type { AgedSignal } from '../signals/ageing.ts';
-import { ramp } from '../tracking/pace.ts';
-import type { Pose } from '../tracking/pose.ts';
+import { ramp } from '../tracking/speedFilter.ts';
+import type { Estimate } from '../tracking/estimate.ts';
 
 const SAFETY_MARGIN_M = 5;
 /** Under the first speed an ordinary stop begins inside that margin; by the second, well before it. */
-const MARGIN_SPEEDS_MS = [kmhToMs(24), kmhToMs(35)] as const;
+const MARGIN_SPEEDS_MPS = [kmhToMps(24), kmhToMps(35)] as const;
 /** Slower than this, a driver is queueing or creeping up to the line. */
-const SLOWEST_WARNED_MS = kmhToMs(15);
+const SLOWEST_WARNED_MPS = kmhToMps(15);
 /** A driver who holds 15 km/h up to a stop reads up to this on GPS. */
-const SLOWEST_FOREWARNED_MS = kmhToMs(18);
+const SLOWEST_FOREWARNED_MPS = kmhToMps(18);
 /** Slower than this, a driver may be taking a turn that is open. */
-const FASTEST_TURN_MS = kmhToMs(25);
+const FASTEST_TURN_MPS = kmhToMps(25);
 /** Less than this is coasting, or noise. */
-const CLEAR_BRAKING_MS2 = 0.37;
+const CLEAR_BRAKING_MPS2 = 0.37;
 /** Measured braking lags, and drivers press harder near the line, so a part is enough at first. */
 const ENOUGH_SHARE = 0.3;
 /** Once a stop needs this much, the braking that is seen has to be the whole of it. */
-const FIRM_MS2 = 2.5;
+const FIRM_MPS2 = 2.5;
 /** A shortfall within these may be only error in what is measured. */
-const DOUBT = { metres: 9, ms2: 0.3 };
+const DOUBT = { metres: 9, mps2: 0.3 };
 /** An emergency stop, as a multiple of the braking that the warning counts on. */
 const EMERGENCY = 1.5;
 
@@ -43,38 +43,43 @@ export function redOnArrival(signal: AgedSignal, seconds: number) {
   return secondsLeft !== null && seconds > secondsLeft + amberSeconds;
 }
 
-function isStopping({ speedMs, brakingMs2 }: Pose, distanceM: number) {
-  const neededMs2 = speedMs ** 2 / (2 * (distanceM + SAFETY_MARGIN_M));
-  if (brakingMs2 < Math.max(CLEAR_BRAKING_MS2, neededMs2 * ENOUGH_SHARE)) return false;
-  const stopsInM = speedMs ** 2 / (2 * (brakingMs2 + DOUBT.ms2));
-  return neededMs2 < FIRM_MS2 || stopsInM < distanceM + DOUBT.metres;
+function isStopping({ speedMps, brakingMps2 }: Estimate, distanceM: number) {
+  const neededMps2 = speedMps ** 2 / (2 * (distanceM + SAFETY_MARGIN_M));
+  if (brakingMps2 < Math.max(CLEAR_BRAKING_MPS2, neededMps2 * ENOUGH_SHARE)) return false;
+  const stopsInM = speedMps ** 2 / (2 * (brakingMps2 + DOUBT.mps2));
+  return neededMps2 < FIRM_MPS2 || stopsInM < distanceM + DOUBT.metres;
 }
 
 /** A driver who was told to stop may start inside the margin, if the first touch of the brake shows. */
-const marginM = ({ speedMs, brakingFelt }: Pose, forewarned: boolean) =>
-  SAFETY_MARGIN_M * (forewarned && brakingFelt ? ramp(speedMs, MARGIN_SPEEDS_MS) : 1);
+const marginM = ({ speedMps, brakingFelt }: Estimate, forewarned: boolean) =>
+  SAFETY_MARGIN_M * (forewarned && brakingFelt ? ramp(speedMps, MARGIN_SPEEDS_MPS) : 1);
 
 /** A hint of braking puts the warning off, at most to the last point for an emergency stop. */
-function triggerM(pose: Pose, vehicle: Vehicle, forewarned: boolean) {
-  const { speedMs, brakingHint } = pose;
-  const { brakingMs2 } = HANDLING[vehicle];
-  const usualM = stoppingDistanceM(speedMs, brakingMs2) + marginM(pose, forewarned);
-  const lastChanceM = stoppingDistanceM(speedMs, brakingMs2 * EMERGENCY);
+function triggerM(estimate: Estimate, vehicle: Vehicle, forewarned: boolean) {
+  const { speedMps, brakingHint } = estimate;
+  const { brakingMps2 } = HANDLING[vehicle];
+  const usualM = stoppingDistanceM(speedMps, brakingMps2) + marginM(estimate, forewarned);
+  const lastChanceM = stoppingDistanceM(speedMps, brakingMps2 * EMERGENCY);
   return usualM + (lastChanceM - usualM) * brakingHint;
 }
 
 /** `stepSeconds` is the wait for the next check: a trigger crossed before then fires now. */
-export function risksRed(line: LineAhead, pose: Pose, vehicle: Vehicle, stepSeconds: number) {
+export function risksRed(
+  line: LineAhead,
+  estimate: Estimate,
+  vehicle: Vehicle,
+  stepSeconds: number,
+) {
   const { distanceM, forewarned, own, turns } = line;
-  const { speedMs } = pose;
-  const slowestMs = forewarned ? SLOWEST_FOREWARNED_MS : SLOWEST_WARNED_MS;
-  if (speedMs < slowestMs || distanceM <= 0) return false;
-  if (distanceM - speedMs * stepSeconds > triggerM(pose, vehicle, forewarned)) return false;
-  if (isStopping(pose, distanceM)) return false;
+  const { speedMps } = estimate;
+  const slowestMps = forewarned ? SLOWEST_FOREWARNED_MPS : SLOWEST_WARNED_MPS;
+  if (speedMps < slowestMps || distanceM <= 0) return false;
+  if (distanceM - speedMps * stepSeconds > triggerM(estimate, vehicle, forewarned)) return false;
+  if (isStopping(estimate, distanceM)) return false;
 
-  const seconds = distanceM / speedMs;
+  const seconds = distanceM / speedMps;
   const isRed = (signal: AgedSignal) => redOnArrival(signal, seconds);
   const isOpen = (signal: AgedSignal) => signal.gap === null && !isRed(signal);
   if (!own.some(isRed)) return false;
-  return speedMs >= FASTEST_TURN_MS || ![...own, ...turns].some(isOpen);
+  return speedMps >= FASTEST_TURN_MPS || ![...own, ...turns].some(isOpen);
 }

@@ -1,21 +1,38 @@
-import { signalsAt } from '../drive/lineSignals.ts';
-import type { Moment } from '../drive/moment.ts';
-import type { DriveState } from '../drive/state.ts';
-import type { Visit } from '../drive/visit.ts';
 import { distanceM } from '../geo/plane.ts';
+import type { Match } from '../matching/match.ts';
 import { goesStraight, type StopLine } from '../matching/stopLines.ts';
+import type { Vehicle } from '../model/driver.ts';
+import type { SignalsAt } from '../signals/lineSignals.ts';
+import type { Estimate } from '../tracking/estimate.ts';
 import { redOnArrival, risksRed } from './redRisk.ts';
 
 export interface Warnings {
   count: number;
   lastAt: number;
+  checkedAt: number;
   /** Lines warned of on this pass, with the distance at which the pass is over. */
   given: readonly { line: StopLine; overBeyondM: number }[];
   /** The longest recent wait between ticks, and when it ended. */
   stepGap: { ms: number; at: number } | null;
 }
 
-export const NO_WARNINGS: Warnings = { count: 0, lastAt: -Infinity, given: [], stepGap: null };
+export const NO_WARNINGS: Warnings = {
+  count: 0,
+  lastAt: -Infinity,
+  checkedAt: 0,
+  given: [],
+  stepGap: null,
+};
+
+interface Approaching {
+  at: number;
+  estimate: Estimate | null;
+  match: Match | null;
+  passed: StopLine | null;
+  signalsAt: SignalsAt;
+  vehicle: Vehicle;
+  told: { lineId: string; toldToStopAt: number | null } | null;
+}
 
 const USUAL_STEP_MS = 100;
 const LONGEST_STEP_MS = 1_200;
@@ -31,37 +48,43 @@ function updateStepGap({ stepGap }: Warnings, previousAt: number, at: number) {
   return ms >= stepGap.ms || at - stepGap.at > STEP_MEMORY_MS ? { ms, at } : stepGap;
 }
 
-const wasForewarned = (visit: Visit | null, line: StopLine, at: number) =>
-  visit?.lineId === line.id && at - (visit.toldToStopAt ?? at) >= FOREWARNING_MS;
+const wasForewarned = (told: Approaching['told'], line: StopLine, at: number) =>
+  told?.lineId === line.id && at - (told.toldToStopAt ?? at) >= FOREWARNING_MS;
 
 /** The covered line to watch: the next one, or the one after when the next will not stop the vehicle. */
-function lineAtRisk(state: DriveState, { at, pose, match }: Moment, stepSeconds: number) {
-  if (!pose || !match) return null;
+function lineAtRisk(
+  { at, estimate, match, signalsAt, vehicle, told }: Approaching,
+  stepSeconds: number,
+) {
+  if (!estimate || !match) return null;
   const roadEnds = match.line.crossing.centralized && !match.line.approaches.some(goesStraight);
   for (const { line, distanceM } of match.beyond && !roadEnds ? [match, match.beyond] : [match]) {
     if (!line.crossing.centralized) continue;
-    const signals = signalsAt(state, line, at);
-    const forewarned = wasForewarned(state.visit, line, at);
-    if (risksRed({ distanceM, forewarned, ...signals }, pose, state.vehicle, stepSeconds)) {
+    const signals = signalsAt(line);
+    const forewarned = wasForewarned(told, line, at);
+    if (risksRed({ distanceM, forewarned, ...signals }, estimate, vehicle, stepSeconds)) {
       return line;
     }
-    if (distanceM > 0 && redOnArrival(signals.own[0], distanceM / pose.speedMs)) return null;
+    if (distanceM > 0 && redOnArrival(signals.own[0], distanceM / estimate.speedMps)) return null;
   }
   return null;
 }
 
-export function updateWarnings(state: DriveState, moment: Moment) {
-  const { warnings } = state;
-  const { at, pose, passed } = moment;
-  const stepGap = updateStepGap(warnings, state.guidance.at, at);
+export function updateWarnings(warnings: Warnings, approaching: Approaching) {
+  const { at, estimate, passed } = approaching;
+  const stepGap = updateStepGap(warnings, warnings.checkedAt, at);
   const given = warnings.given.filter(
     ({ line, overBeyondM }) =>
-      line.id !== passed?.id && (!pose || pose.weak || distanceM(line, pose) <= overBeyondM),
+      line.id !== passed?.id &&
+      (!estimate || estimate.weak || distanceM(line, estimate) <= overBeyondM),
   );
-  const line = lineAtRisk(state, moment, stepGap.ms / 1000);
-  if (!pose || !line || given.some((earlier) => earlier.line.id === line.id)) {
-    return { warnings: { ...warnings, given, stepGap }, warnedOf: null };
+  const line = lineAtRisk(approaching, stepGap.ms / 1000);
+  if (!estimate || !line || given.some((earlier) => earlier.line.id === line.id)) {
+    return { warnings: { ...warnings, checkedAt: at, given, stepGap }, warnedOf: null };
   }
-  given.push({ line, overBeyondM: distanceM(line, pose) + PASS_OVER_M });
-  return { warnings: { count: warnings.count + 1, lastAt: at, given, stepGap }, warnedOf: line };
+  given.push({ line, overBeyondM: distanceM(line, estimate) + PASS_OVER_M });
+  return {
+    warnings: { count: warnings.count + 1, lastAt: at, checkedAt: at, given, stepGap },
+    warnedOf: line,
+  };
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { decide } from '../../src/advice/decide.ts';
 import type { Decision, LightAhead, Situation } from '../../src/advice/decision.ts';
-import { kmhToMs, msToKmh, stoppingDistanceM, unitsToKmh } from '../../src/model/driver.ts';
+import { kmhToMps, mpsToKmh, stoppingDistanceM, unitsToKmh } from '../../src/model/driver.ts';
 import { decideAt, light } from './situations.ts';
 
 const RUNS = { seed: 4, numRuns: 5_000 };
@@ -34,7 +34,7 @@ const situations = fc
   .record({
     light: lights,
     following: optional(lights),
-    speedMs: upTo(80).map(kmhToMs),
+    speedMps: upTo(80).map(kmhToMps),
     vehicle: fc.constantFrom('car', 'van', 'bus'),
     units: fc.constantFrom('kmh', 'mph'),
     shiftM: optional(upTo(80)),
@@ -63,9 +63,9 @@ function figuresOf({ band }: Decision) {
   return Array.from({ length: (band.to - band.from) / 5 + 1 }, (_, step) => band.from + step * 5);
 }
 
-function meetsGreen({ distanceM, outlook }: LightAhead, kmh: number) {
-  const { phase, secondsLeft, secondsToGreen, greenSeconds, marginSeconds } = outlook;
-  const seconds = distanceM / kmhToMs(kmh);
+function meetsGreen({ distanceM, timing }: LightAhead, kmh: number) {
+  const { phase, secondsLeft, secondsToGreen, greenSeconds, marginSeconds } = timing;
+  const seconds = distanceM / kmhToMps(kmh);
   if (phase === 'green' && seconds <= secondsLeft! - 1 + DUST) return true;
   if (secondsToGreen === null || seconds < secondsToGreen + marginSeconds - DUST) return false;
   return seconds <= secondsToGreen + (greenSeconds ?? Infinity) - 1 + DUST;
@@ -73,7 +73,7 @@ function meetsGreen({ distanceM, outlook }: LightAhead, kmh: number) {
 
 const unplanned = (situation: Situation): Situation => ({
   ...situation,
-  light: { ...situation.light, outlook: { ...situation.light.outlook, plannable: false } },
+  light: { ...situation.light, timing: { ...situation.light.timing, plannable: false } },
 });
 
 test('every figure is a multiple of 5, from 15 km/h up to the limit', () => {
@@ -95,8 +95,8 @@ test('holding any speed in the band arrives on green', () => {
 });
 
 test('a green arrow means green on arrival, with or without any speed above the limit', () => {
-  always(({ arrow }, { light, speedMs }) => {
-    const kmh = msToKmh(speedMs);
+  always(({ arrow }, { light, speedMps }) => {
+    const kmh = mpsToKmh(speedMps);
     if (arrow !== 'green' || kmh < 5) return;
     expect(meetsGreen(light, kmh)).toBe(true);
     expect(meetsGreen(light, Math.min(kmh, light.limitKmh))).toBe(true);
@@ -112,9 +112,9 @@ test('the words name the edge of the band', () => {
 });
 
 test('the arrow agrees with the words to within one step', () => {
-  always(({ arrow, advice, band }, { light, speedMs, units }) => {
-    const kmh = Math.min(msToKmh(speedMs), light.limitKmh);
-    if (advice?.kind === 'atLeast') expect(light.outlook.phase).toBe('green');
+  always(({ arrow, advice, band }, { light, speedMps, units }) => {
+    const kmh = Math.min(mpsToKmh(speedMps), light.limitKmh);
+    if (advice?.kind === 'atLeast') expect(light.timing.phase).toBe('green');
     if (!band) return void (advice && expect(arrow).not.toBe('green'));
 
     if (arrow === 'green') {
@@ -123,14 +123,14 @@ test('the arrow agrees with the words to within one step', () => {
     } else if (advice?.kind === 'atLeast') {
       expect(kmh).toBeLessThan(unitsToKmh(band.from, units));
     } else if (arrow === 'red') {
-      expect(msToKmh(speedMs)).toBeGreaterThan(unitsToKmh(band.to, units));
+      expect(mpsToKmh(speedMps)).toBeGreaterThan(unitsToKmh(band.to, units));
     }
   });
 });
 
 test('no speed is urged under 10 km/h', () => {
-  always(({ advice }, { speedMs }) => {
-    if (speedMs < kmhToMs(10)) expect(advice).toBeNull();
+  always(({ advice }, { speedMps }) => {
+    if (speedMps < kmhToMps(10)) expect(advice).toBeNull();
   });
 });
 
@@ -155,15 +155,15 @@ test('a bus that holds its speed and will miss the green is told while it can st
   const approaches = fc.record({ kmh: fc.integer({ min: 15, max: 50 }), share: upTo(1) });
   fc.assert(
     fc.property(approaches, fc.constantFrom(0.1, 1), ({ kmh, share }, stepSeconds) => {
-      const speedMs = kmhToMs(kmh);
-      const greenSeconds = (300 / speedMs) * (0.8 + share * 0.2);
+      const speedMps = kmhToMps(kmh);
+      const greenSeconds = (300 / speedMps) * (0.8 + share * 0.2);
       let previous: Decision | null = null;
       for (let seconds = 0; seconds < greenSeconds; seconds += stepSeconds) {
-        const distanceM = 300 - speedMs * seconds;
+        const distanceM = 300 - speedMps * seconds;
         const ahead = light('green', greenSeconds - seconds, distanceM);
         previous = decideAt(kmh, ahead, { vehicle: 'bus', previous });
         if (previous.advice?.kind !== 'prepareToStop') continue;
-        expect(distanceM).toBeGreaterThanOrEqual(stoppingDistanceM(speedMs, 1));
+        expect(distanceM).toBeGreaterThanOrEqual(stoppingDistanceM(speedMps, 1));
         return;
       }
       expect.unreachable('never told to stop');

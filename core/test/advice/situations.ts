@@ -1,18 +1,18 @@
 import { decide } from '../../src/advice/decide.ts';
 import type { LightAhead, Situation } from '../../src/advice/decision.ts';
-import { kmhToMs } from '../../src/model/driver.ts';
+import { kmhToMps } from '../../src/model/driver.ts';
 import type { Phase } from '../../src/model/signal.ts';
 import { NO_SIGNAL } from '../../src/signals/ageing.ts';
-import type { Outlook } from '../../src/signals/outlook.ts';
+import type { SignalTiming } from '../../src/signals/timing.ts';
 
 /** A sure light. As in the feed, `secondsToGreen` or `greenSeconds` lets advice plan. */
 export function light(
   phase: Phase,
   secondsLeft: number,
   distanceM: number,
-  { limitKmh = 50, ...fields }: Partial<Outlook> & { limitKmh?: number } = {},
+  { limitKmh = 50, ...fields }: Partial<SignalTiming> & { limitKmh?: number } = {},
 ): LightAhead {
-  const outlook = {
+  const timing = {
     ...NO_SIGNAL,
     gap: null,
     phase,
@@ -21,14 +21,14 @@ export function light(
     plannable: fields.secondsToGreen != null || fields.greenSeconds != null,
     ...fields,
   };
-  return { distanceM, limitKmh, outlook };
+  return { distanceM, limitKmh, timing };
 }
 
 export const decideAt = (kmh: number, ahead: LightAhead, more: Partial<Situation> = {}) =>
   decide({
     light: ahead,
     following: null,
-    speedMs: kmhToMs(kmh),
+    speedMps: kmhToMps(kmh),
     vehicle: 'car',
     units: 'kmh',
     previous: null,

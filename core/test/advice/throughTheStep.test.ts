@@ -34,7 +34,7 @@ test('the figure stays on show as a driver settles at 15 km/h, and goes in a rea
       ['green', 30],
     ])
     .place(290, 42);
-  road.run(5.1, { ms2: -1.5 }).run(5);
+  road.run(5.1, { mps2: -1.5 }).run(5);
   expect(road.ticks.filter(({ advice }) => advice?.kind !== 'atMost')).toEqual([]);
-  expect(road.run(2, { ms2: -1 }).run(2).guidance.advice).toBeNull();
+  expect(road.run(2, { mps2: -1 }).run(2).guidance.advice).toBeNull();
 });

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 import { SignalHead } from '@/components/drive/card/SignalHead';
-import { crossingName, limitIn, movementWords, speedWords } from '@/components/drive/wording';
 import { CardSlice } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -15,6 +14,8 @@ import { useDrive } from '@/lib/drive/driveStore';
 import { signalView, watchCrossings } from '@/lib/drive/loop';
 import { useCrossings } from '@/lib/queries';
 import { useSettings } from '@/lib/stores';
+import { crossingName, movementWords } from '@/lib/wording/card';
+import { limitIn, speedWords } from '@/lib/wording/measures';
 import { Sheet } from './Sheet';
 
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;

@@ -8,8 +8,8 @@ import { ALERT_ICONS } from '@/constants/markers';
 import { colors, roadColors, rounded, spacing } from '@/constants/theme';
 import { askForLocation, openSystemSettings } from '@/lib/device/permissions';
 import { locationProblem, useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
+import { noticeWords } from '@/lib/wording/notice';
 import { CardScale, CardText } from './card/CardText';
-import { noticeWords } from './wording';
 
 const ZONE_ICONS = { school: 'human-male-child', limit30: 'speedometer-slow' } as const;
 

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
-import { crossingName, signalSpoken } from '@/components/drive/wording';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
 import { signalView } from '@/lib/drive/loop';
 import { approachesMet, mainApproach } from '@/lib/map/approaches';
+import { crossingName, signalSpoken } from '@/lib/wording/card';
 import { MapPin } from './MapPin';
 import { PIN_IMAGES } from './pinImages';
 

@@ -1,7 +1,6 @@
 import type { CarPark } from '@tla/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { distanceWords } from '@/components/drive/wording';
 import { StarButton } from '@/components/saved/StarButton';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -11,6 +10,7 @@ import { colors, rounded, spacing } from '@/constants/theme';
 import { formatMoment } from '@/lib/format';
 import { showOnMap } from '@/lib/map/focus';
 import { useSettings } from '@/lib/stores';
+import { distanceWords } from '@/lib/wording/measures';
 import { isRecent } from './isRecent';
 import { openInMaps } from './openInMaps';
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { distanceWords } from '@/components/drive/wording';
 import { CardSlice } from '@/components/ui/Card';
 import { showPrompt } from '@/components/ui/ConfirmDialog';
 import { FreshnessPill } from '@/components/ui/FreshnessPill';
@@ -11,6 +10,7 @@ import { colors, spacing } from '@/constants/theme';
 import { formatDateTime, formatMinutes } from '@/lib/format';
 import { useSettings } from '@/lib/stores';
 import { deleteTrip, type Trip } from '@/lib/stores/trips';
+import { distanceWords } from '@/lib/wording/measures';
 
 const COUNTS = ['lightsMet', 'greenPasses', 'redRiskWarnings'] as const;
 

@@ -1,10 +1,10 @@
 import type { Guidance } from '@tla/core';
-import { cardWords } from '@/components/drive/wording';
 import { arrowLines } from '@/constants/arrows';
 import { colors, roadColors, signalColors } from '@/constants/theme';
 import { locationProblem, type DriveSnapshot } from '@/lib/drive/driveStore';
 import { i18n } from '@/lib/i18n';
 import type { CarCard } from '@/modules/car';
+import { cardWords } from '@/lib/wording/card';
 import { disc, line } from './strokes';
 
 const LAMPS = ['red', 'amber', 'green'] as const;

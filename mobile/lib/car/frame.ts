@@ -1,8 +1,8 @@
-import { noticeWords, type NoticeWords } from '@/components/drive/wording';
 import { mapColors, roadColors } from '@/constants/theme';
 import type { DriveSnapshot } from '@/lib/drive/driveStore';
 import { i18n } from '@/lib/i18n';
 import type { CarFrame } from '@/modules/car';
+import { noticeWords, type NoticeWords } from '@/lib/wording/notice';
 import { carCard, unlitCard } from './card';
 import { mapStrokes } from './map';
 

@@ -3,7 +3,7 @@ import { Accelerometer } from 'expo-sensors';
 import { now } from './clock';
 import { onPhone } from './permissions';
 
-const GRAVITY_MS2 = 9.80665;
+const GRAVITY_MPS2 = 9.80665;
 const SAMPLE_MS = 100;
 
 /** Phones report in g. The browser's "accelerometer" reports tilt angles, so it is left off. */
@@ -14,9 +14,9 @@ export function watchAcceleration(emit: (sample: EventOf<'acceleration'>) => voi
     emit({
       type: 'acceleration',
       at: now(),
-      x: x * GRAVITY_MS2,
-      y: y * GRAVITY_MS2,
-      z: z * GRAVITY_MS2,
+      x: x * GRAVITY_MPS2,
+      y: y * GRAVITY_MPS2,
+      z: z * GRAVITY_MPS2,
     }),
   );
   return () => subscription.remove();

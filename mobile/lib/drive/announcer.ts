@@ -1,9 +1,9 @@
 import type { AlertAhead, Guidance } from '@tla/core';
-import { noticeWords } from '@/components/drive/wording';
 import { dismissNotice, showNotice } from '@/lib/device/notices';
 import { usePresence } from '@/lib/device/presence';
 import { endHungSound, hush, playTone, say } from '@/lib/device/sound';
 import { useSettings } from '@/lib/stores';
+import { noticeWords } from '@/lib/wording/notice';
 
 /** A feed's street name can be any length, and the voice must not run on. */
 const LONGEST_SPEECH = 100;
@@ -37,9 +37,9 @@ export function announce(guidance: Guidance) {
   endHungSound();
   if (useSettings.getState().muted) hush();
   if (guidance.notice?.kind !== 'warning') withdrawWarning();
-  for (const happening of guidance.happenings) {
-    if (happening.kind === 'redWarning') warn(guidance);
-    if (happening.kind === 'speakAlert') speak(happening, guidance);
+  for (const effect of guidance.effects) {
+    if (effect.kind === 'redWarning') warn(guidance);
+    if (effect.kind === 'speakAlert') speak(effect, guidance);
   }
 }
 

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { initialDrive, viewSignal, type Approach, type Happening } from '@tla/core';
+import { initialDrive, viewSignal, type Approach, type Effect } from '@tla/core';
 import { endDemoDrive } from '@/lib/demo';
 import { watchAcceleration } from '@/lib/device/acceleration';
 import { now } from '@/lib/device/clock';
@@ -92,12 +92,12 @@ function runWhatIsNeeded() {
   steerBackground(guidance);
 }
 
-function record(happening: Happening) {
-  if (happening.kind === 'tripClosed') {
-    recordTrip(happening.trip, true);
+function record(effect: Effect) {
+  if (effect.kind === 'tripClosed') {
+    recordTrip(effect.trip, true);
     void sendUsage();
-  } else if ('crossingId' in happening && !drives.demo && city.backendIsLive()) {
-    countUsage(happening);
+  } else if ('crossingId' in effect && !drives.demo && city.backendIsLive()) {
+    countUsage(effect);
   }
 }
 
@@ -125,7 +125,7 @@ export function pulse() {
     liveDataUnavailable: !online || signals.missing(guidance) || city.cityUnreachable(),
   });
   announce(guidance);
-  guidance.happenings.forEach(record);
+  guidance.effects.forEach(record);
   if (guidance.trip) recordTrip(guidance.trip, false);
 
   signals.poll(guidance, inSight() ? [...watched.values()] : []);

@@ -2,12 +2,22 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { car } from './strings/car';
+import { card } from './strings/card';
 import { device } from './strings/device';
-import { drive } from './strings/drive';
+import { map } from './strings/map';
+import { menus } from './strings/menus';
+import { notices } from './strings/notices';
 import { pages } from './strings/pages';
+import { welcome } from './strings/welcome';
 
-const en = { car: car.en, device: device.en, drive: drive.en, pages: pages.en };
-const es = { car: car.es, device: device.es, drive: drive.es, pages: pages.es };
+const stringsIn = <Language extends 'en' | 'es'>(language: Language) => ({
+  car: car[language],
+  device: device[language],
+  drive: { ...card[language], ...map[language], ...notices[language], ...welcome[language] },
+  pages: { ...menus[language], ...pages[language] },
+});
+const en = stringsIn('en');
+const es = stringsIn('es');
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,6 +1,6 @@
 import {
   distanceM,
-  kmhToMs,
+  kmhToMps,
   movePlace,
   normalBearing,
   turnDeg,
@@ -25,7 +25,7 @@ const frameGapMs = (lastTookMs: number) =>
 
 function aimAt(position: VehiclePosition, ageMs: number, lastHeadingDeg: number) {
   const headingDeg = position.headingDeg ?? lastHeadingDeg;
-  const sinceM = (kmhToMs(position.speedKmh) * Math.min(ageMs, LONGEST_GUESS_MS)) / 1000;
+  const sinceM = (kmhToMps(position.speedKmh) * Math.min(ageMs, LONGEST_GUESS_MS)) / 1000;
   return {
     centre: movePlace(position, headingDeg, sinceM),
     headingDeg,

@@ -83,7 +83,7 @@ export const fixAt = (metres, kmh, more) =>
   happen(() =>
     gps.deliver({
       ...beforeLine(metres),
-      speedMs: kmh / 3.6,
+      speedMps: kmh / 3.6,
       headingDeg: kmh > 0 ? 0 : undefined,
       ...more,
     }),

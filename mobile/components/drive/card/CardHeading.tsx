@@ -2,7 +2,7 @@ import type { Movement, TurnSignal } from '@tla/core';
 import { memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
-import { movementWords } from '../wording';
+import { movementWords } from '@/lib/wording/card';
 import { CardScale, CardText } from './CardText';
 import { MovementIcons, TurnSignals } from './TurnSignals';
 

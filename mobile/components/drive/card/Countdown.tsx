@@ -3,7 +3,7 @@ import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { signalColors, spacing } from '@/constants/theme';
-import { signalSpoken } from '../wording';
+import { signalSpoken } from '@/lib/wording/card';
 import { CardScale, CardText } from './CardText';
 import { SignalHead } from './SignalHead';
 

@@ -3,7 +3,7 @@ import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, roadColors, signalColors, spacing } from '@/constants/theme';
-import { speedWords } from '../wording';
+import { speedWords } from '@/lib/wording/measures';
 import { CardScale, CardText } from './CardText';
 
 /** Holding the limit must not make the tag flicker red. */

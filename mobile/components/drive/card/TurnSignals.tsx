@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { colors, rounded, signalColors, spacing } from '@/constants/theme';
-import { movementWords, signalSpoken } from '../wording';
+import { movementWords, signalSpoken } from '@/lib/wording/card';
 import { CardScale, CardText } from './CardText';
 import { SignalHead } from './SignalHead';
 

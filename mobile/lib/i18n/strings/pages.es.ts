@@ -15,7 +15,6 @@ export const pagesEs = {
     settings: 'Ajustes',
     sources: 'Fuentes de datos',
   },
-  more: { yours: 'En este dispositivo', app: 'Aplicación' },
   freshness: {
     loading: 'Cargando',
     fresh: 'En directo',
@@ -89,35 +88,6 @@ export const pagesEs = {
     clear: 'Vaciar',
     clearTitle: '¿Vaciar el registro?',
     clearBody: 'Se eliminarán todos los trayectos. No se puede deshacer.',
-  },
-  settings: {
-    groups: { sound: 'Sonido', driving: 'Conducción', alerts: 'Avisos en ruta', data: 'Tus datos' },
-    tone: 'Tono',
-    voice: 'Voz',
-    vehicle: 'Vehículo',
-    units: 'Unidades',
-    keepAwake: 'Pantalla encendida',
-    backgroundGuidance: 'Guía en segundo plano',
-    logTrips: 'Registrar trayectos',
-    about: {
-      tone: 'Suena con el aviso de semáforo en rojo',
-      voice: 'Lee en voz alta los avisos graves',
-      vehicle: 'Cuanto más pesado, antes llega el aviso',
-      keepAwake: 'Mientras la aplicación está abierta',
-      backgroundGuidance: 'Sigue avisando mientras usas otras aplicaciones',
-      logTrips: 'Solo los totales, nunca tu ruta',
-    },
-    vehicles: { car: 'Coche', van: 'Furgoneta', bus: 'Autobús' },
-    backgroundRefused:
-      'Necesita la ubicación precisa, permitida siempre. Sin ella, los consejos se detienen al salir de la aplicación.',
-    openSettings: 'Abrir ajustes',
-    clear: 'Borrar datos',
-    clearTitle: '¿Borrar todos los datos?',
-    clearBody:
-      'Se eliminarán los lugares guardados, los trayectos y los ajustes, y el dispositivo tendrá un nuevo identificador aleatorio. No se puede deshacer.',
-    clearFailedTitle: 'No se han borrado los datos',
-    clearFailed:
-      'Cierra cualquier otra copia de la aplicación, vuelve a abrirla e inténtalo de nuevo.',
   },
   sources: {
     updates: 'Últimas actualizaciones',

@@ -19,7 +19,6 @@ export const pages = translated(
       settings: 'Settings',
       sources: 'Data sources',
     },
-    more: { yours: 'On this device', app: 'App' },
     freshness: {
       loading: 'Loading',
       fresh: 'Live',
@@ -93,39 +92,6 @@ export const pages = translated(
       clear: 'Clear all',
       clearTitle: 'Clear the trip log?',
       clearBody: 'Every trip is deleted. This cannot be undone.',
-    },
-    settings: {
-      groups: {
-        sound: 'Sound',
-        driving: 'Driving',
-        alerts: 'Alerts to show on the road',
-        data: 'Your data',
-      },
-      tone: 'Tone',
-      voice: 'Voice',
-      vehicle: 'Vehicle',
-      units: 'Units',
-      keepAwake: 'Keep screen awake',
-      backgroundGuidance: 'Background guidance',
-      logTrips: 'Trip logging',
-      about: {
-        tone: 'Sounds with a red-light warning',
-        voice: 'Reads serious alerts aloud',
-        vehicle: 'Heavier vehicles are warned sooner',
-        keepAwake: 'While the app is open',
-        backgroundGuidance: 'Keeps warning you behind other apps',
-        logTrips: 'Counts only, never your route',
-      },
-      vehicles: { car: 'Car', van: 'Van', bus: 'Bus' },
-      backgroundRefused:
-        'It needs precise location, allowed all the time. Without that, advice stops when you leave the app.',
-      openSettings: 'Open settings',
-      clear: 'Clear data',
-      clearTitle: 'Clear all data?',
-      clearBody:
-        'Saved places, trips and settings are deleted, and this device gets a new random id. This cannot be undone.',
-      clearFailedTitle: 'The data was not cleared',
-      clearFailed: 'Close any other copy of the app, then open it and try again.',
     },
     sources: {
       updates: 'Last updates',

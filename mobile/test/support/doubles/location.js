@@ -26,14 +26,14 @@ const gps = {
     executors.clear();
   },
 
-  /** Leave out `speedMs` or `headingDeg` for a fix that lacks it. */
-  deliver({ lat, lon, speedMs, headingDeg, accuracyM = 5, timestamp = Date.now() }) {
+  /** Leave out `speedMps` or `headingDeg` for a fix that lacks it. */
+  deliver({ lat, lon, speedMps, headingDeg, accuracyM = 5, timestamp = Date.now() }) {
     if (gps.permission !== 'granted' || !gps.servicesOn) return;
     const unknown = android ? 0 : -1;
     const coords = {
       latitude: lat,
       longitude: lon,
-      speed: speedMs ?? unknown,
+      speed: speedMps ?? unknown,
       heading: headingDeg ?? unknown,
       accuracy: gps.precise ? accuracyM : 2_000,
     };

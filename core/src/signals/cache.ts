@@ -1,4 +1,4 @@
-import type { EventOf } from '../drive/events.ts';
+import type { EventOf } from '../model/events.ts';
 import { isDemoOrigin } from '../model/answer.ts';
 import { SURE_CONFIDENCE, UNKNOWN_AFTER_MS, type SignalState } from '../model/signal.ts';
 
@@ -19,7 +19,7 @@ export interface SignalEntry {
   heldSince: number;
 }
 
-export type SignalBook = ReadonlyMap<string, SignalEntry>;
+export type SignalCache = ReadonlyMap<string, SignalEntry>;
 
 const SMALL_SHIFT_MS = 1_500;
 const NEAR_END_SECONDS = 3;
@@ -42,18 +42,18 @@ function endTimes(state: SignalState, observedAt: number, samePhase: SignalEntry
 }
 
 export function addAnswer(
-  book: SignalBook,
+  cache: SignalCache,
   { at, sentAt, answer }: EventOf<'signals'>,
-): SignalBook {
+): SignalCache {
   const askedAt = Math.min(sentAt ?? at, at);
   const serverTime = Date.parse(answer.serverTime);
   const next = new Map<string, SignalEntry>();
-  book.forEach((entry, approachId) => {
+  cache.forEach((entry, approachId) => {
     if (at - entry.observedAt < FORGOTTEN_AFTER_MS) next.set(approachId, entry);
   });
 
   for (const state of answer.items) {
-    const earlier = book.get(state.approachId);
+    const earlier = cache.get(state.approachId);
     if (earlier && isOlder(earlier, sentAt, serverTime)) continue;
     const ageMs = serverTime - Date.parse(state.observedAt);
     const observedAt = askedAt - (ageMs >= -MAX_AHEAD_MS ? Math.max(0, ageMs) : UNKNOWN_AFTER_MS);

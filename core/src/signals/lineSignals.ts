@@ -1,9 +1,7 @@
 import { goesStraight, type StopLine } from '../matching/stopLines.ts';
 import type { Approach } from '../model/city.ts';
-import { MOVING_MS } from '../model/driver.ts';
-import { ageSignal, NO_SIGNAL, viewOf, type AgedSignal } from '../signals/ageing.ts';
-import type { SignalView } from './guidance.ts';
-import type { DriveState } from './state.ts';
+import { ageSignal, NO_SIGNAL, viewOf, type AgedSignal, type SignalView } from './ageing.ts';
+import type { Reception } from './reception.ts';
 
 export interface ApproachSignal extends AgedSignal {
   approach: Approach;
@@ -18,16 +16,22 @@ export interface LineSignals {
   turns: ApproachSignal[];
 }
 
+/** Who is asking for a signal, and when. */
+export interface Enquiry {
+  at: number;
+  /** Demo signals are kept from a real vehicle. */
+  realVehicle: boolean;
+}
+
 /** Every signal that reaches a driver passes through here. */
 function allowedSignal(
-  state: DriveState,
+  reception: Reception,
   approach: Approach,
-  at: number,
-  realVehicle: boolean,
+  { at, realVehicle }: Enquiry,
 ): ApproachSignal {
-  const entry = state.signals.get(approach.id);
-  const demo = entry?.demo ?? state.demoSignals;
-  if (!state.online) return { approach, barred: 'offline', ...NO_SIGNAL };
+  const entry = reception.cache.get(approach.id);
+  const demo = entry?.demo ?? reception.demo;
+  if (!reception.online) return { approach, barred: 'offline', ...NO_SIGNAL };
   if (demo && realVehicle) return { approach, barred: 'demoData', ...NO_SIGNAL };
   return { approach, barred: null, ...ageSignal(entry, at) };
 }
@@ -52,29 +56,25 @@ function sortOut(all: ApproachSignal[]): LineSignals {
   return { own: own as LineSignals['own'], turns };
 }
 
-export function signalsAt(state: DriveState, line: StopLine, at: number): LineSignals {
-  const realVehicle = !state.track?.simulated;
-  return sortOut(
-    line.approaches.map((approach) => allowedSignal(state, approach, at, realVehicle)),
-  );
-}
-
-/**
- * For markers and the detail sheet: of one or more approaches, the lamp that a card would lead
- * with. Demo signals may be browsed, but not from a real drive.
- */
-export function viewSignal(
-  state: DriveState,
+export const signalsOf = (
+  reception: Reception,
   approaches: Approach[],
-  at: number,
+  enquiry: Enquiry,
+): LineSignals =>
+  sortOut(approaches.map((approach) => allowedSignal(reception, approach, enquiry)));
+
+export type SignalsAt = (line: StopLine) => LineSignals;
+
+/** Of one or more approaches, the lamp that a card would lead with. */
+export function leadingLamp(
+  reception: Reception,
+  approaches: Approach[],
+  enquiry: Enquiry,
 ): SignalView & { ageMs: number | null } {
-  const { track, session } = state;
-  const underWay =
-    session.state === 'driving' ||
-    session.state === 'paused' ||
-    (track?.pace?.measuredMs ?? 0) > MOVING_MS;
-  const realVehicle = underWay && !track?.simulated;
-  const [lead] = sortOut(approaches.map((each) => allowedSignal(state, each, at, realVehicle))).own;
-  const observedAt = state.signals.get(lead.approach.id)?.observedAt;
-  return { ...viewOf(lead), ageMs: observedAt === undefined ? null : Math.max(0, at - observedAt) };
+  const [lead] = signalsOf(reception, approaches, enquiry).own;
+  const observedAt = reception.cache.get(lead.approach.id)?.observedAt;
+  return {
+    ...viewOf(lead),
+    ageMs: observedAt === undefined ? null : Math.max(0, enquiry.at - observedAt),
+  };
 }

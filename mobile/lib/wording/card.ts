@@ -4,34 +4,13 @@ import {
   type Crossing,
   type Guidance,
   type Movement,
-  type Notice,
   type SignalView,
   type Units,
 } from '@tla/core';
 import { i18n } from '@/lib/i18n';
+import { distanceWords, speedWords } from './measures';
 
 /** The words for a Guidance. The card, the car display and the voice all take them from here. */
-
-const METRES_PER_YARD = 0.9144;
-const METRES_PER_MILE = 1609.344;
-
-/** `speed` is already in the driver's units. */
-export const speedWords = (speed: number, units: Units) =>
-  `${speed} ${i18n.t(`drive.units.${units}`)}`;
-
-/** Rounded down, so that a limit in mph is never above the real one. */
-export const limitIn = (units: Units, limitKmh: number) => Math.floor(kmhToUnits(limitKmh, units));
-
-/** In coarse steps: a figure that changes ten times a second pulls the eye from the road. */
-export function distanceWords(metres: number, units: Units) {
-  const [short, long] = units === 'mph' ? ['yd', 'mi'] : ['m', 'km'];
-  const near = units === 'mph' ? metres / METRES_PER_YARD : metres;
-  const step = near < 300 ? 10 : 50;
-  const rounded = Math.round(near / step) * step;
-  if (rounded < 1000) return `${rounded} ${short}`;
-  const far = metres / (units === 'mph' ? METRES_PER_MILE : 1000);
-  return `${far.toLocaleString(i18n.language, { maximumFractionDigits: 1 })} ${long}`;
-}
 
 function adviceWords(advice: Advice, units: Units, form: 'advice' | 'spoken' = 'advice') {
   return 'speed' in advice
@@ -102,28 +81,3 @@ export const headlineSpoken = (guidance: Guidance) =>
   guidance.advice
     ? adviceWords(guidance.advice, guidance.units, 'spoken')
     : cardWords(guidance).headline;
-
-export interface NoticeWords {
-  title: string;
-  /** The feed's own text. */
-  detail: string | null;
-}
-
-export function noticeWords(notice: Notice, units: Units): NoticeWords {
-  switch (notice.kind) {
-    case 'warning':
-      return { title: i18n.t('drive.warning'), detail: null };
-    case 'zone': {
-      const speed = speedWords(limitIn(units, notice.zone.limitKmh), units);
-      return { title: i18n.t(`drive.zone.${notice.zone.kind}`, { speed }), detail: null };
-    }
-    case 'alert': {
-      const kind = i18n.t(`drive.alert.${notice.alert.kind}`);
-      const distance = distanceWords(notice.distanceM, units);
-      return {
-        title: i18n.t('drive.alertAhead', { kind, distance }),
-        detail: notice.alert.street || null,
-      };
-    }
-  }
-}

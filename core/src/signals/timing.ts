@@ -1,7 +1,7 @@
 import type { Phase } from '../model/signal.ts';
 
 /** One signal as it is known at this moment. Seconds count from now. */
-export interface Outlook {
+export interface SignalTiming {
   phase: Phase;
   /** To the end of this phase. Null when the timing is unsure or has run out. */
   secondsLeft: number | null;

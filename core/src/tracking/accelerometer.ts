@@ -7,7 +7,7 @@ interface Sample {
 }
 
 /** The accelerometer, checked against GPS at every fix and used only while the two agree. */
-export interface Inertia {
+export interface Accelerometer {
   samples: readonly Sample[];
   /** The samples already lie along the vehicle's axis, so no mount has to be learned. */
   aligned: boolean;
@@ -16,7 +16,7 @@ export interface Inertia {
   /** The reading at a steady speed: gravity, the slope and the sensor's own offset. */
   rest: Vector;
   /** How far a changing slope moves that reading along the axis, from one check to the next. */
-  restTrendMs2: number;
+  restTrendMps2: number;
   checks: number;
   /** Running mean of the squared disagreement with GPS. */
   misfit: number;
@@ -26,17 +26,17 @@ export interface Inertia {
 export interface SpeedChange {
   from: number;
   to: number;
-  ms2: number;
+  mps2: number;
   turning: boolean;
 }
 
-export const NO_INERTIA: Inertia = {
+export const NO_ACCELEROMETER: Accelerometer = {
   samples: [],
   aligned: false,
   mount: null,
   axis: null,
   rest: ZERO,
-  restTrendMs2: 0,
+  restTrendMps2: 0,
   checks: 0,
   misfit: 0,
 };
@@ -50,9 +50,13 @@ const TREND = { afterChecks: 3, kept: 0.92, gain: 0.07 };
 const MISFIT_AVERAGING = 0.25;
 const MAX_MISFIT = 1;
 
-export function addSample(inertia: Inertia, sample: Sample, aligned: boolean): Inertia {
-  if (!(dot(sample.reading, sample.reading) < 100 ** 2)) return inertia;
-  const base = inertia.aligned === aligned ? inertia : { ...NO_INERTIA, aligned };
+export function addSample(
+  accelerometer: Accelerometer,
+  sample: Sample,
+  aligned: boolean,
+): Accelerometer {
+  if (!(dot(sample.reading, sample.reading) < 100 ** 2)) return accelerometer;
+  const base = accelerometer.aligned === aligned ? accelerometer : { ...NO_ACCELEROMETER, aligned };
   const recent = base.samples.filter(({ at }) => at > sample.at - KEPT_MS && at < sample.at);
   return { ...base, samples: [...recent.slice(-MAX_SAMPLES), sample] };
 }
@@ -72,36 +76,40 @@ function meanReading(samples: readonly Sample[], from: number, to: number): Vect
   return count > 0 && to - last <= MAX_SAMPLE_GAP_MS ? scaled(sum, 1 / count) : null;
 }
 
-export function checkAgainstGps(inertia: Inertia, change: SpeedChange): Inertia {
-  const reading = meanReading(inertia.samples, change.from, change.to);
-  if (!reading) return inertia.checks === 0 ? inertia : { ...inertia, checks: 0 };
+export function checkAgainstGps(accelerometer: Accelerometer, change: SpeedChange): Accelerometer {
+  const reading = meanReading(accelerometer.samples, change.from, change.to);
+  if (!reading) return accelerometer.checks === 0 ? accelerometer : { ...accelerometer, checks: 0 };
 
   // A turn pushes sideways just when drivers brake, which would skew the axis.
-  const learns = !inertia.aligned && !change.turning;
-  const mount = learns ? learnMount(inertia.mount, reading, change.ms2) : inertia.mount;
-  const axis = inertia.aligned ? ALONG_X : forwardAxis(mount);
-  if (!axis) return { ...inertia, mount, axis, checks: 0 };
+  const learns = !accelerometer.aligned && !change.turning;
+  const mount = learns
+    ? learnMount(accelerometer.mount, reading, change.mps2)
+    : accelerometer.mount;
+  const axis = accelerometer.aligned ? ALONG_X : forwardAxis(mount);
+  if (!axis) return { ...accelerometer, mount, axis, checks: 0 };
 
-  const rest = addScaled(reading, axis, -change.ms2);
-  const checks = inertia.checks + 1;
-  const error = checks === 1 ? 0 : dot(minus(rest, inertia.rest), axis);
-  const restTrendMs2 =
-    checks > TREND.afterChecks ? inertia.restTrendMs2 * TREND.kept + error * TREND.gain : 0;
-  const averaged = toward(inertia.rest, rest, Math.max(REST_AVERAGING, 1 / checks));
+  const rest = addScaled(reading, axis, -change.mps2);
+  const checks = accelerometer.checks + 1;
+  const error = checks === 1 ? 0 : dot(minus(rest, accelerometer.rest), axis);
+  const restTrendMps2 =
+    checks > TREND.afterChecks ? accelerometer.restTrendMps2 * TREND.kept + error * TREND.gain : 0;
+  const averaged = toward(accelerometer.rest, rest, Math.max(REST_AVERAGING, 1 / checks));
   return {
-    ...inertia,
+    ...accelerometer,
     mount,
     axis,
     checks,
-    rest: addScaled(averaged, axis, restTrendMs2),
-    restTrendMs2,
-    misfit: inertia.misfit + (Math.min(error ** 2, 9) - inertia.misfit) * MISFIT_AVERAGING,
+    rest: addScaled(averaged, axis, restTrendMps2),
+    restTrendMps2,
+    misfit:
+      accelerometer.misfit + (Math.min(error ** 2, 9) - accelerometer.misfit) * MISFIT_AVERAGING,
   };
 }
 
 /** Mean forward acceleration over a span, or null when the sensor is absent or unsure. */
-export function feltMs2(inertia: Inertia, from: number, to: number): number | null {
-  if (!inertia.axis || inertia.checks === 0 || inertia.misfit > MAX_MISFIT) return null;
-  const reading = meanReading(inertia.samples, from, to);
-  return reading && dot(minus(reading, inertia.rest), inertia.axis);
+export function feltMps2(accelerometer: Accelerometer, from: number, to: number): number | null {
+  if (!accelerometer.axis || accelerometer.checks === 0 || accelerometer.misfit > MAX_MISFIT)
+    return null;
+  const reading = meanReading(accelerometer.samples, from, to);
+  return reading && dot(minus(reading, accelerometer.rest), accelerometer.axis);
 }

@@ -1,12 +1,8 @@
 import { z } from 'zod';
-import { alertsAnswerSchema, originSchema, signalsAnswerSchema } from '../model/answer.ts';
-import { alertKindSchema, crossingSchema, zoneSchema } from '../model/city.ts';
-import { unitsSchema, vehicleSchema } from '../model/driver.ts';
-
-/** Milliseconds on a monotonic clock. */
-const at = z.number().min(-1e15).max(1e15);
-/** Phones report an unknown value as null or as a negative number. */
-const reading = z.number().nullish();
+import { alertsAnswerSchema, originSchema, signalsAnswerSchema } from './answer.ts';
+import { alertKindSchema, crossingSchema, zoneSchema } from './city.ts';
+import { unitsSchema, vehicleSchema } from './driver.ts';
+import { at, sensingSchemas } from './sensing.ts';
 
 function isTimeZone(timeZone: string) {
   try {
@@ -35,20 +31,7 @@ export const driveEventSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('signals'), at, sentAt: at.optional(), answer: signalsAnswerSchema }),
   z.object({ type: z.literal('alerts'), at, answer: alertsAnswerSchema }),
-  z.object({
-    type: z.literal('fix'),
-    at,
-    takenAt: at.optional(),
-    lat: z.number().min(-90).max(90),
-    lon: z.number().min(-180).max(180),
-    speedMs: reading,
-    headingDeg: reading,
-    accuracyM: reading,
-    simulated: z.boolean().optional(),
-  }),
-  z.object({ type: z.literal('motion'), at, forwardMs2: z.number() }),
-  /** A raw accelerometer sample in the device's axes, gravity included, in m/s². */
-  z.object({ type: z.literal('acceleration'), at, x: z.number(), y: z.number(), z: z.number() }),
+  ...sensingSchemas,
   z.object({ type: z.literal('network'), at, online: z.boolean() }),
   z.object({ type: z.literal('tick'), at }),
 ]);

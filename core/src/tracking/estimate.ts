@@ -1,16 +1,19 @@
 import { movePlace, type Place } from '../geo/plane.ts';
-import { MOVING_MS } from '../model/driver.ts';
+import { MOVING_MPS } from '../model/driver.ts';
 import { brakingAt, type Braking } from './braking.ts';
-import { feltMs2, type Inertia } from './inertia.ts';
-import { clearMs2, updatePace } from './pace.ts';
+import { feltMps2, type Accelerometer } from './accelerometer.ts';
+import { clearMps2, updateSpeedFilter } from './speedFilter.ts';
 import { WORST_ACCURACY_M, type Track } from './track.ts';
 
 /** The vehicle at this moment, carried forward from when the last fix was taken. */
-export interface Pose extends Place, Braking {
-  speedMs: number;
+export interface Estimate extends Place, Braking {
+  speedMps: number;
   headingDeg: number | null;
   headingSure: boolean;
   simulated: boolean;
+  /** As the last fix gave it. */
+  measuredMps: number;
+  odometerM: number;
   /** Fixes have stopped coming, or give no speed. */
   lost: boolean;
   /** Lost, or too inexact to tell one street from the next. */
@@ -22,32 +25,34 @@ const LOST_MOVING_MS = 3_000;
 const LOST_STANDING_MS = 120_000;
 /** A fix is usually under a second old on arrival. A cached one can be far older. */
 const ALLOWED_LAG_MS = 1_500;
-const STANDING = updatePace(null, 0, 0);
+const STANDING = updateSpeedFilter(null, 0, 0);
 
-export function poseAt(track: Track, inertia: Inertia, at: number): Pose {
-  const pace = track.pace ?? STANDING;
+export function carryForward(track: Track, accelerometer: Accelerometer, at: number): Estimate {
+  const speed = track.speed ?? STANDING;
   const silentMs = at - Math.min(track.receivedAt, track.takenAt + ALLOWED_LAG_MS);
   const lost =
-    track.pace === null ||
-    silentMs >= (pace.speedMs > MOVING_MS ? LOST_MOVING_MS : LOST_STANDING_MS);
+    track.speed === null ||
+    silentMs >= (speed.speedMps > MOVING_MPS ? LOST_MOVING_MS : LOST_STANDING_MS);
 
   const carriedMs = Math.max(0, Math.min(at - track.takenAt, LOST_MOVING_MS + ALLOWED_LAG_MS));
-  const ms2 = clearMs2(feltMs2(inertia, track.takenAt, at) ?? pace.ms2);
+  const mps2 = clearMps2(feltMps2(accelerometer, track.takenAt, at) ?? speed.mps2);
   // Noise must not roll a standing vehicle over the line.
-  const carried = pace.speedMs > MOVING_MS / 2 ? carriedMs / 1000 : 0;
-  const seconds = ms2 < 0 ? Math.min(carried, pace.speedMs / -ms2) : carried;
-  const speedMs = Math.max(0, pace.speedMs + ms2 * seconds);
-  const metres = ((pace.speedMs + speedMs) / 2) * seconds;
+  const carried = speed.speedMps > MOVING_MPS / 2 ? carriedMs / 1000 : 0;
+  const seconds = mps2 < 0 ? Math.min(carried, speed.speedMps / -mps2) : carried;
+  const speedMps = Math.max(0, speed.speedMps + mps2 * seconds);
+  const metres = ((speed.speedMps + speedMps) / 2) * seconds;
   const place = track.headingDeg === null ? track : movePlace(track, track.headingDeg, metres);
 
   return {
     lat: place.lat,
     lon: place.lon,
-    speedMs,
-    ...brakingAt(pace, inertia, at),
+    speedMps,
+    ...brakingAt(speed, accelerometer, at),
     headingDeg: track.headingDeg,
     headingSure: track.headingSure,
     simulated: track.simulated,
+    measuredMps: speed.measuredMps,
+    odometerM: track.odometerM,
     lost,
     weak: lost || track.accuracyM > WORST_ACCURACY_M,
   };

@@ -1,0 +1,56 @@
+import { translated } from '../translated';
+
+export const notices = translated(
+  {
+    zone: { school: 'School zone – {{speed}}', limit30: 'Slow zone – {{speed}}' },
+    alert: { jam: 'Traffic jam', works: 'Road works', accident: 'Accident', closure: 'Closure' },
+    alertAhead: '{{kind}} in {{distance}}',
+    liveDataUnavailable: 'Live data unavailable',
+    demo: 'Demo',
+    waiting: 'Waiting for movement',
+    detail: {
+      close: 'Close',
+      carPark: 'Car park',
+      gone: 'This is no longer on the map',
+      notAvailable: 'Not available for this crossing',
+      uncoveredWhy: 'Only centrally controlled lights report their phase.',
+      updated: 'Last update {{time}}',
+      heading: {
+        n: 'Northbound',
+        ne: 'North-eastbound',
+        e: 'Eastbound',
+        se: 'South-eastbound',
+        s: 'Southbound',
+        sw: 'South-westbound',
+        w: 'Westbound',
+        nw: 'North-westbound',
+      },
+    },
+  },
+  {
+    zone: { school: 'Zona escolar – {{speed}}', limit30: 'Zona limitada – {{speed}}' },
+    alert: { jam: 'Atasco', works: 'Obras', accident: 'Accidente', closure: 'Corte' },
+    alertAhead: '{{kind}} a {{distance}}',
+    liveDataUnavailable: 'Datos en directo no disponibles',
+    demo: 'Demo',
+    waiting: 'Esperando movimiento',
+    detail: {
+      close: 'Cerrar',
+      carPark: 'Parking',
+      gone: 'Esto ya no está en el mapa',
+      notAvailable: 'No disponible para este cruce',
+      uncoveredWhy: 'Solo los semáforos centralizados informan de su fase.',
+      updated: 'Actualizado a las {{time}}',
+      heading: {
+        n: 'Hacia el norte',
+        ne: 'Hacia el noreste',
+        e: 'Hacia el este',
+        se: 'Hacia el sureste',
+        s: 'Hacia el sur',
+        sw: 'Hacia el suroeste',
+        w: 'Hacia el oeste',
+        nw: 'Hacia el noroeste',
+      },
+    },
+  },
+);

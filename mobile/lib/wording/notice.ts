@@ -1,0 +1,28 @@
+import type { Notice, Units } from '@tla/core';
+import { i18n } from '@/lib/i18n';
+import { distanceWords, limitIn, speedWords } from './measures';
+
+export interface NoticeWords {
+  title: string;
+  /** The feed's own text. */
+  detail: string | null;
+}
+
+export function noticeWords(notice: Notice, units: Units): NoticeWords {
+  switch (notice.kind) {
+    case 'warning':
+      return { title: i18n.t('drive.warning'), detail: null };
+    case 'zone': {
+      const speed = speedWords(limitIn(units, notice.zone.limitKmh), units);
+      return { title: i18n.t(`drive.zone.${notice.zone.kind}`, { speed }), detail: null };
+    }
+    case 'alert': {
+      const kind = i18n.t(`drive.alert.${notice.alert.kind}`);
+      const distance = distanceWords(notice.distanceM, units);
+      return {
+        title: i18n.t('drive.alertAhead', { kind, distance }),
+        detail: notice.alert.street || null,
+      };
+    }
+  }
+}
