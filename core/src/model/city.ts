@@ -22,6 +22,10 @@ export const approachSchema = z.object({
   movements: z.array(movementSchema).optional(),
 });
 
+export const reservedApproachSchema = approachSchema.extend({
+  vehicles: z.array(z.enum(['bus', 'taxi'])),
+});
+
 export const crossingSchema = z.object({
   id,
   name: z.string(),
@@ -29,6 +33,8 @@ export const crossingSchema = z.object({
   lon,
   centralized: z.boolean(),
   approaches: z.array(approachSchema),
+  /** For some vehicles only, and so kept out of `approaches`. */
+  reservedApproaches: z.array(reservedApproachSchema).optional(),
 });
 
 export const alertKindSchema = z.enum(['jam', 'works', 'accident', 'closure']);
@@ -78,6 +84,7 @@ export const carParkSchema = z.object({
 export type LatLon = z.infer<typeof latLon>;
 export type Movement = z.infer<typeof movementSchema>;
 export type Approach = z.infer<typeof approachSchema>;
+export type ReservedApproach = z.infer<typeof reservedApproachSchema>;
 export type Crossing = z.infer<typeof crossingSchema>;
 export type AlertKind = z.infer<typeof alertKindSchema>;
 export type Alert = z.infer<typeof alertSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const unitsSchema = z.enum(['kmh', 'mph']);
-export const vehicleSchema = z.enum(['car', 'van', 'bus']);
+export const vehicleSchema = z.enum(['car', 'taxi', 'van', 'bus']);
 
 export type Units = z.infer<typeof unitsSchema>;
 export type Vehicle = z.infer<typeof vehicleSchema>;
@@ -16,8 +16,11 @@ interface Handling {
   accelerationMps2: number;
 }
 
+const CAR: Handling = { brakingMps2: 4, gentleBrakingMps2: 1.5, accelerationMps2: 1 };
+
 export const HANDLING: Record<Vehicle, Handling> = {
-  car: { brakingMps2: 4, gentleBrakingMps2: 1.5, accelerationMps2: 1 },
+  car: CAR,
+  taxi: CAR,
   van: { brakingMps2: 3, gentleBrakingMps2: 1.25, accelerationMps2: 0.8 },
   bus: { brakingMps2: 2.5, gentleBrakingMps2: 1, accelerationMps2: 0.6 },
 };

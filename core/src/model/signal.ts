@@ -13,6 +13,15 @@ const seconds = z.number().nonnegative();
 
 export const phaseSchema = z.enum(['green', 'amber', 'red', 'unknown']);
 
+const confidence = z.number().min(0).max(1);
+
+/** The phase ends within these. With no latest, only its earliest end is known. */
+const endWindowSchema = z.object({
+  earliestSeconds: seconds,
+  latestSeconds: seconds.optional(),
+  confidence,
+});
+
 /** Seconds count from `observedAt`. */
 export const signalStateSchema = z.object({
   approachId: z.string().min(1),
@@ -20,7 +29,8 @@ export const signalStateSchema = z.object({
   secondsToChange: seconds,
   nextPhase: phaseSchema,
   observedAt: instantSchema,
-  confidence: z.number().min(0).max(1),
+  confidence,
+  window: endWindowSchema.optional(),
   secondsToGreen: seconds.optional(),
   greenSeconds: seconds.optional(),
   amberSeconds: seconds.optional(),
@@ -31,4 +41,5 @@ export const signalStateSchema = z.object({
 });
 
 export type Phase = z.infer<typeof phaseSchema>;
+export type EndWindow = z.infer<typeof endWindowSchema>;
 export type SignalState = z.infer<typeof signalStateSchema>;

@@ -25,7 +25,7 @@ export const menus = translated(
         backgroundGuidance: 'Keeps warning you behind other apps',
         logTrips: 'Counts only, never your route',
       },
-      vehicles: { car: 'Car', van: 'Van', bus: 'Bus' },
+      vehicles: { car: 'Car', taxi: 'Taxi', van: 'Van', bus: 'Bus' },
       backgroundRefused:
         'It needs precise location, allowed all the time. Without that, advice stops when you leave the app.',
       openSettings: 'Open settings',
@@ -61,7 +61,7 @@ export const menus = translated(
         backgroundGuidance: 'Sigue avisando mientras usas otras aplicaciones',
         logTrips: 'Solo los totales, nunca tu ruta',
       },
-      vehicles: { car: 'Coche', van: 'Furgoneta', bus: 'Autobús' },
+      vehicles: { car: 'Coche', taxi: 'Taxi', van: 'Furgoneta', bus: 'Autobús' },
       backgroundRefused:
         'Necesita la ubicación precisa, permitida siempre. Sin ella, los consejos se detienen al salir de la aplicación.',
       openSettings: 'Abrir ajustes',
