@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { MenuGroup, MenuSwitch } from '@/components/settings/Menu';
+import { SpokenAdviceChoice } from '@/components/settings/SpokenAdviceChoice';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -60,19 +62,16 @@ export function FirstLaunch() {
         </View>
 
         {onPhone && (
-          <View style={[styles.group, styles.row]}>
-            <View style={styles.words}>
-              <Text variant="title">{t('drive.welcome.background.title')}</Text>
-              <Text color={colors.soft}>{t('drive.welcome.background.body')}</Text>
-            </View>
-            <Switch
-              aria-label={t('drive.welcome.background.title')}
+          <MenuGroup>
+            <MenuSwitch
+              icon="layers-outline"
+              title={t('drive.welcome.background.title')}
+              detail={t('drive.welcome.background.body')}
               value={inBackground}
-              onValueChange={setInBackground}
-              trackColor={{ false: colors.pressed, true: colors.accent }}
-              thumbColor={colors.text}
+              onChange={setInBackground}
             />
-          </View>
+            {inBackground && <SpokenAdviceChoice />}
+          </MenuGroup>
         )}
 
         <Text variant="caption" color={colors.soft} style={styles.centred}>

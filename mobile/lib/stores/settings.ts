@@ -3,9 +3,12 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { putRecord, readRecord } from '@/lib/storage/records';
 
+export const spokenAdviceSchema = z.enum(['off', 'offScreen', 'always']);
+
 const settingsSchema = z.object({
   tone: z.boolean(),
   voice: z.boolean(),
+  spokenAdvice: spokenAdviceSchema,
   alertKinds: z.array(alertKindSchema),
   units: unitsSchema,
   keepAwake: z.boolean(),
@@ -21,6 +24,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const useSettings = create<Settings>(() => ({
   tone: true,
   voice: true,
+  spokenAdvice: 'off',
   alertKinds: alertKindSchema.options,
   units: 'kmh',
   keepAwake: true,

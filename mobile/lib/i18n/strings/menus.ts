@@ -12,6 +12,7 @@ export const menus = translated(
       },
       tone: 'Tone',
       voice: 'Voice',
+      spokenAdvice: 'Spoken advice',
       vehicle: 'Vehicle',
       units: 'Units',
       keepAwake: 'Keep screen awake',
@@ -20,11 +21,13 @@ export const menus = translated(
       about: {
         tone: 'Sounds with a red-light warning',
         voice: 'Reads serious alerts aloud',
-        vehicle: 'Heavier vehicles are warned sooner',
+        spokenAdvice: 'Says when to slow down or stop for a light',
+        vehicle: 'Vans and buses are warned sooner. Taxis and buses see their own signals.',
         keepAwake: 'While the app is open',
         backgroundGuidance: 'Keeps warning you behind other apps',
         logTrips: 'Counts only, never your route',
       },
+      spokenWhen: { off: 'Off', offScreen: 'Off screen', always: 'Always' },
       vehicles: { car: 'Car', taxi: 'Taxi', van: 'Van', bus: 'Bus' },
       backgroundRefused:
         'It needs precise location, allowed all the time. Without that, advice stops when you leave the app.',
@@ -48,6 +51,7 @@ export const menus = translated(
       },
       tone: 'Tono',
       voice: 'Voz',
+      spokenAdvice: 'Consejos por voz',
       vehicle: 'Vehículo',
       units: 'Unidades',
       keepAwake: 'Pantalla encendida',
@@ -56,11 +60,14 @@ export const menus = translated(
       about: {
         tone: 'Suena con el aviso de semáforo en rojo',
         voice: 'Lee en voz alta los avisos graves',
-        vehicle: 'Cuanto más pesado, antes llega el aviso',
+        spokenAdvice: 'Dice cuándo reducir o parar ante un semáforo',
+        vehicle:
+          'Furgonetas y autobuses reciben antes el aviso. Taxis y autobuses ven sus semáforos.',
         keepAwake: 'Mientras la aplicación está abierta',
         backgroundGuidance: 'Sigue avisando mientras usas otras aplicaciones',
         logTrips: 'Solo los totales, nunca tu ruta',
       },
+      spokenWhen: { off: 'Nunca', offScreen: 'En segundo plano', always: 'Siempre' },
       vehicles: { car: 'Coche', taxi: 'Taxi', van: 'Furgoneta', bus: 'Autobús' },
       backgroundRefused:
         'Necesita la ubicación precisa, permitida siempre. Sin ella, los consejos se detienen al salir de la aplicación.',
