@@ -1,3 +1,4 @@
+export * from './accelerometer.ts';
 export * from './demoCar.ts';
 export * from './demoLegs.ts';
 export * from './driver.ts';

@@ -13,6 +13,12 @@ export interface Estimate extends Place, Braking {
   simulated: boolean;
   /** As the last fix gave it. */
   measuredMps: number;
+  /** As the last fix gave it. */
+  accuracyM: number;
+  /** The standard deviation of this position along the road. */
+  positionSdM: number;
+  /** The filtered position when the last accepted fix was taken. A rejected fix leaves it as it is. */
+  lastFix: Place & { takenAt: number };
   odometerM: number;
   /** Fixes have stopped coming, or give no speed. */
   lost: boolean;
@@ -52,6 +58,9 @@ export function carryForward(track: Track, accelerometer: Accelerometer, at: num
     headingSure: track.headingSure,
     simulated: track.simulated,
     measuredMps: speed.measuredMps,
+    accuracyM: track.accuracyM,
+    positionSdM: track.accuracyM / Math.SQRT2,
+    lastFix: track,
     odometerM: track.odometerM,
     lost,
     weak: lost || track.accuracyM > WORST_ACCURACY_M,
