@@ -1,18 +1,25 @@
-import type { Place } from '@tla/core';
+import type { Alert, Place } from '@tla/core';
 import { router } from 'expo-router';
 import { create } from 'zustand';
 
+/** Somewhere to drive to, such as a car park or a key point. */
+export interface Destination extends Place {
+  name: string;
+}
+
 type Focus = { kind: 'vehicle' } | { kind: 'place'; place: Place } | { kind: 'dragged' };
 
-/** What the map was last asked to show. Each request is a new object, so that it can repeat. */
+/** Where the camera was last asked to look. Each request is a new object, so that it can repeat. */
 export const useMapFocus = create<Focus>(() => ({ kind: 'vehicle' }));
 
 export const returnToVehicle = () => useMapFocus.setState({ kind: 'vehicle' }, true);
 
 export const leaveToDriver = () => useMapFocus.setState({ kind: 'dragged' }, true);
 
-/** Opens the Drive Map, centred on a place. */
-export function showOnMap({ lat, lon }: Place) {
+/** Opens the Drive Map, centred on an alert or a destination. */
+export function showOnMap({ lat, lon }: Alert | Destination) {
   useMapFocus.setState({ kind: 'place', place: { lat, lon } }, true);
+  // From a sheet, navigating alone would open a second map on top of it.
+  if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
 }
