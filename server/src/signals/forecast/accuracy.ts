@@ -1,5 +1,4 @@
-/** A countdown is right when the light changes within this of it. */
-export const RIGHT_WITHIN_MS = 2_000;
+export { RIGHT_WITHIN_MS } from './contract.ts';
 /** The least chance that earns a countdown. Most have far more, so 95% of them are right. */
 export const SHOWN_CHANCE = 0.77;
 

@@ -14,7 +14,12 @@ export interface GroupReading {
   minEnd: number | null;
   maxEnd: number | null;
   likelyEnd: number | null;
+  /** The chance that the feed gives `likelyEnd`. */
+  likelyConfidence?: number;
 }
+
+/** A countdown is right when the light changes within this of it. */
+export const RIGHT_WITHIN_MS = 2_000;
 
 /** Seconds count from the moment that the forecast was asked for. */
 export type Timing = Pick<
@@ -22,6 +27,7 @@ export type Timing = Pick<
   | 'secondsToChange'
   | 'nextPhase'
   | 'confidence'
+  | 'window'
   | 'secondsToGreen'
   | 'greenSeconds'
   | 'amberSeconds'
@@ -30,11 +36,23 @@ export type Timing = Pick<
 
 export const NO_TIMING: Timing = { secondsToChange: 0, nextPhase: 'unknown', confidence: 0 };
 
-/** Red and green readings whose phase has since ended. */
+/** Counts of what was said on red and green, once the light has shown whether it was right. */
 export interface ForecastScore {
   readings: number;
+  /** Readings with a countdown, and those of them that were right. */
   shown: number;
   right: number;
+  /** The same for countdowns of 10 s or more. */
+  longShown: number;
+  longRight: number;
+  /** Four to a reading: 5, 10, 15 and 20 s after it. */
+  arrivals: number;
+  /** Arrivals that a countdown or a window put on one side of the change. */
+  called: number;
+  calledRight: number;
+  /** The same for arrivals that were called green. */
+  calledGreen: number;
+  calledGreenRight: number;
 }
 
 /** What is learned about one crossing, from its past alone. */

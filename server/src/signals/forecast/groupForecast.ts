@@ -9,6 +9,7 @@ import { History, savedHistorySchema } from './history.ts';
 import { PhaseWatch, TIMED_WITHIN_MS, type Ending } from './phaseWatch.ts';
 import { RunForecast } from './runForecast.ts';
 import { Scorecard } from './scorecard.ts';
+import { GroupScorer } from './scorer.ts';
 import { kindOf, type Trust } from './trust.ts';
 
 const MARGIN_SECONDS = 2;
@@ -31,6 +32,7 @@ const seconds = (ms: number) => Math.max(0, Math.round(ms) / 1000);
 export class GroupForecast {
   /** Its part in the crossing's stage: 0 unless it is green, or about to be. */
   stageCode = 0;
+  readonly scorer = new GroupScorer();
   private readonly watch = new PhaseWatch();
   private readonly histories: Record<Colour, History>;
   /** Null until it is asked for after a phase has ended. */
@@ -44,7 +46,7 @@ export class GroupForecast {
   constructor(
     private readonly signalGroup: number,
     private readonly trust: Trust,
-    private readonly onScore: (at: number, score: ForecastScore) => void,
+    private readonly onScore: (at: number, score: Pick<ForecastScore, 'shown' | 'right'>) => void,
     saved?: z.output<typeof savedGroupSchema>,
   ) {
     this.histories = {
@@ -74,12 +76,14 @@ export class GroupForecast {
 
   advance(at: number, heardAt: number, stage: number) {
     const { forecast, watch } = this;
+    if (!watch.showing) this.scorer.add(at, 'unknown', NO_TIMING);
     if (!forecast || !watch.showing || !watch.covers(at)) return;
     const beganUnseen = at === forecast.run.firstSeen && !forecast.run.timed;
     forecast.advance(at, stage, this.window, at - heardAt <= TIMED_WITHIN_MS && !beganUnseen);
     const { estimate } = forecast;
     const shown = estimate !== null && estimate.chance >= SHOWN_CHANCE;
     this.scorecard.note(shown ? Math.max(estimate.time, at) : null);
+    this.scorer.add(at, forecast.run.colour, this.timing(at));
   }
 
   timing(at: number): Timing {

@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { LEARNED_CLUES } from './clues.ts';
 import { NO_TIMING, type CrossingForecast, type ForecastScore } from './contract.ts';
 import { GroupForecast, savedGroupSchema } from './groupForecast.ts';
+import { sumScores } from './scorer.ts';
 import { savedTrustSchema, Trust } from './trust.ts';
 
 export type * from './contract.ts';
+export { GroupScorer, sumScores } from './scorer.ts';
 
 /** After this long unheard, a crossing may well be on another plan. */
 const LONG_SILENCE_MS = 15 * 60_000;
@@ -41,13 +43,9 @@ export function createForecast(saved?: unknown): CrossingForecast {
   const learned = saved === undefined ? undefined : load(saved);
   const groups = new Map<number, GroupForecast>();
   const trust = new Trust(() => groups.keys(), learned?.trust);
-  const total = { readings: 0, shown: 0, right: 0 };
   let heardAt = learned?.heardAt ?? 0;
 
-  function noteScore(at: number, { readings, shown, right }: ForecastScore) {
-    total.readings += readings;
-    total.shown += shown;
-    total.right += right;
+  function noteScore(at: number, { shown, right }: Pick<ForecastScore, 'shown' | 'right'>) {
     trust.noteCountdowns(at, shown, right);
   }
 
@@ -73,7 +71,7 @@ export function createForecast(saved?: unknown): CrossingForecast {
       heardAt = at;
     },
     timing: (signalGroup, at) => groups.get(signalGroup)?.timing(at) ?? NO_TIMING,
-    score: () => ({ ...total }),
+    score: () => sumScores([...groups.values()].map(({ scorer }) => scorer.score())),
     save: (): z.input<typeof savedSchema> => ({
       format: FORMAT,
       heardAt,

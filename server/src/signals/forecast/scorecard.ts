@@ -1,5 +1,4 @@
 import { RIGHT_WITHIN_MS } from './accuracy.ts';
-import type { ForecastScore } from './contract.ts';
 
 const SAME_END_MS = 100;
 /** Past this many different ends in one phase, the rest count as wrong. */
@@ -21,7 +20,7 @@ export class Scorecard {
     else if (this.ends.length < ENDS_KEPT) this.ends.push({ time: shownEnd, readings: 1 });
   }
 
-  mark(realEnd: number): ForecastScore {
+  mark(realEnd: number) {
     const right = this.ends
       .filter(({ time }) => Math.abs(time - realEnd) <= RIGHT_WITHIN_MS)
       .reduce((sum, { readings }) => sum + readings, 0);
