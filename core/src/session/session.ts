@@ -30,6 +30,17 @@ const STILL_MPS = kmhToMps(2);
 const BLIP_MS = 1_500;
 const LOCK_SPEED_MPS = kmhToMps(10);
 const LOCK_HOLD_MS = 60_000;
+/** A speed that hovers round the lock's must not make the tabs flicker. */
+const UNLOCK_MS = 1_500;
+
+/** Driving on within this long of the last movement continues a trip. */
+export const TRIP_BREAK_MS = PAUSE_MS + PARKED_MS;
+
+function lockEnd({ lockedUntil }: Session, speedMps: number | null, at: number) {
+  if (speedMps === null) return lockedUntil;
+  if (speedMps > LOCK_SPEED_MPS) return at + LOCK_HOLD_MS;
+  return Math.min(lockedUntil, speedMps < STILL_MPS ? at : at + UNLOCK_MS);
+}
 
 function nextState({ state, movingSince, stillSince }: Session, at: number): SessionState {
   if (state === 'driving') return at - (stillSince ?? at) >= PAUSE_MS ? 'paused' : 'driving';
@@ -43,13 +54,12 @@ export function updateSession(session: Session, estimate: Estimate | null, at: n
   const still = (speedMps ?? 0) < STILL_MPS;
   const moving = (speedMps ?? 0) > MOVING_MPS;
   const blip = !moving && at - session.lastStillAt <= BLIP_MS;
-  const lockedUntil = speedMps !== null && speedMps > LOCK_SPEED_MPS ? at + LOCK_HOLD_MS : at;
   const timed = {
     ...session,
     movingSince: moving ? (session.movingSince ?? at) : null,
     stillSince: still || blip ? (session.stillSince ?? at) : null,
     lastStillAt: still ? at : session.lastStillAt,
-    lockedUntil: speedMps === null ? session.lockedUntil : lockedUntil,
+    lockedUntil: lockEnd(session, speedMps, at),
   };
   const state = nextState(timed, at);
   return state === session.state ? timed : { ...timed, state, since: at };
@@ -57,3 +67,9 @@ export function updateSession(session: Session, estimate: Estimate | null, at: n
 
 export const isParked = ({ state, since, movingSince }: Session, at: number) =>
   state !== 'driving' && movingSince === null && at - since >= PARKED_MS;
+
+export const isLocked = ({ lockedUntil }: Session, at: number) => at < lockedUntil;
+
+/** A vehicle that cannot be placed counts as standing, once the lock has lifted. */
+export const isStanding = (session: Session, at: number) =>
+  session.stillSince !== null && !isLocked(session, at);
