@@ -1,6 +1,7 @@
 import type { Card } from '../advice/card.ts';
 import type { Place } from '../geo/plane.ts';
 import type { Units } from '../model/driver.ts';
+import type { Mount, SensorStatus } from '../model/sensing.ts';
 import type { AlertAhead } from '../notices/alerts.ts';
 import type { Notice } from '../notices/chooser.ts';
 import type { LightOutcome } from '../session/passage.ts';
@@ -27,6 +28,9 @@ export interface Guidance extends Card {
   locked: boolean;
   /** Carried forward to `at`. */
   position: VehiclePosition | null;
+  sensor: SensorStatus;
+  /** To keep for the next drive. It is a new object only when it is worth saving. */
+  mount: Mount | null;
   units: Units;
   /** Red-light warnings so far in this drive. */
   warnings: number;

@@ -13,6 +13,7 @@ export const replayLine = (guidance: Guidance) => ({
   advice: guidance.advice,
   silence: guidance.silence,
   warnings: guidance.warnings,
+  sensorInUse: guidance.sensor === 'inUse',
   band: guidance.band,
   turns: guidance.turns,
   locked: guidance.locked,

@@ -50,7 +50,7 @@ export const NEW_JOURNEY: Journey = {
 export const initialDrive: DriveState = {
   ...NEW_JOURNEY,
   simulated: null,
-  lights: indexLights([]),
+  lights: indexLights([], 'car'),
   vehicle: 'car',
   units: 'kmh',
   reception: NO_RECEPTION,
@@ -65,6 +65,8 @@ export const initialDrive: DriveState = {
     parked: false,
     locked: false,
     position: null,
+    sensor: 'noReadings',
+    mount: null,
     units: 'kmh',
     warnings: 0,
     liveDataUnavailable: false,

@@ -1,5 +1,7 @@
 import { NOT_MATCHED } from '../matching/match.ts';
 import { indexLights } from '../matching/stopLines.ts';
+import type { Crossing } from '../model/city.ts';
+import type { Vehicle } from '../model/driver.ts';
 import type { DriveEvent } from '../model/events.ts';
 import { feedSurroundings } from '../notices/surroundings.ts';
 import { feedReception } from '../signals/reception.ts';
@@ -7,17 +9,19 @@ import { feedTracking } from '../tracking/tracking.ts';
 import { NEW_JOURNEY, type DriveState } from './state.ts';
 import { tick } from './tick.ts';
 
+function withLights(state: DriveState, crossings: readonly Crossing[], vehicle: Vehicle) {
+  const lights = indexLights(crossings, vehicle);
+  return lights === state.lights ? state : { ...state, lights, vehicle, matching: NOT_MATCHED };
+}
+
 /** What an event changes beyond any one stage: the city, the settings, or which vehicle this is. */
 function configure(state: DriveState, event: DriveEvent): DriveState {
   switch (event.type) {
-    case 'city': {
-      const lights = indexLights(event.crossings);
-      return lights === state.lights ? state : { ...state, lights, matching: NOT_MATCHED };
-    }
+    case 'city':
+      return withLights(state, event.crossings, state.vehicle);
     case 'settings':
       return {
-        ...state,
-        vehicle: event.vehicle ?? state.vehicle,
+        ...withLights(state, state.lights.crossings, event.vehicle ?? state.vehicle),
         units: event.units ?? state.units,
       };
     case 'fix': {

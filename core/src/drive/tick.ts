@@ -10,9 +10,9 @@ import { updateZoneBanner, zoneOnShow } from '../notices/zones.ts';
 import { outcomeOf, updatePassage } from '../session/passage.ts';
 import { isParked, updateSession } from '../session/session.ts';
 import { updateTrip } from '../session/trip.ts';
-import { signalsOf, type SignalsAt } from '../signals/lineSignals.ts';
+import { isBarred, signalsOf, type SignalsAt } from '../signals/lineSignals.ts';
 import { awaitSignals, isCutOff } from '../signals/reception.ts';
-import { estimateAt } from '../tracking/tracking.ts';
+import { estimateAt, mountToSave, sensorStatus } from '../tracking/tracking.ts';
 import { updateWarnings } from '../warning/warnings.ts';
 import type { Effect } from './guidance.ts';
 import type { DriveState } from './state.ts';
@@ -22,9 +22,12 @@ export function tick(state: DriveState, at: number): DriveState {
   const { lights, vehicle, units } = state;
   const estimate = estimateAt(state.tracking, at);
 
-  const { passed, ...matching } = estimate
-    ? updateMatching(state.matching, lights, estimate)
-    : { ...state.matching, passed: null };
+  const enquiry = { at, realVehicle: !state.simulated };
+  const signalsAt: SignalsAt = (line) => signalsOf(state.reception, line.approaches, enquiry);
+
+  const { passed, ...matching } = updateMatching(state.matching, lights, estimate, (held) =>
+    isBarred(held, signalsAt),
+  );
   const located = estimate && !estimate.weak;
   const match = located ? matching.match : null;
   const uncovered =
@@ -34,8 +37,6 @@ export function tick(state: DriveState, at: number): DriveState {
   const wanted = wantedCrossingIds(matching, lights, estimate);
 
   const reception = awaitSignals(state.reception, wanted.length > 0, at);
-  const enquiry = { at, realVehicle: !state.simulated };
-  const signalsAt: SignalsAt = (line) => signalsOf(reception, line.approaches, enquiry);
 
   const { zone, zoneLimitKmh, alertsAhead } = lookAround(state.surroundings, estimate, at);
   const advising = advise(state.advising, {
@@ -103,6 +104,8 @@ export function tick(state: DriveState, at: number): DriveState {
         headingDeg: estimate.headingDeg,
         simulated: estimate.simulated,
       },
+      sensor: sensorStatus(state.tracking, at),
+      mount: mountToSave(state.tracking),
       units,
       warnings: warnings.count,
       liveDataUnavailable: isCutOff(reception, at) || card.silence === 'stale',

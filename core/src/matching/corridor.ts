@@ -46,7 +46,7 @@ export interface Projection {
 }
 
 /** From the stop line backwards, without repeated points, and no further than is needed. */
-function mappedPoints(approach: Approach, plane: Plane) {
+function mappedPoints(approach: Approach, plane: Plane, neededM: number) {
   const points: Point[] = [{ x: 0, y: 0 }];
   let lengthM = 0;
   for (const [lat, lon] of [...(approach.path ?? [])].reverse()) {
@@ -55,26 +55,28 @@ function mappedPoints(approach: Approach, plane: Plane) {
     if (stepM < 1) continue;
     points.push(point);
     lengthM += stepM;
-    if (lengthM > REACH_M) break;
+    if (lengthM > neededM) break;
   }
   return { points, lengthM };
 }
 
-export function corridorOf(approach: Approach): Corridor {
+/** Distances count to a place `setBackM` before the approach's own line. */
+export function corridorOf(approach: Approach, setBackM = 0): Corridor {
   const plane = planeAt(stopLineOf(approach));
-  const { points, lengthM } = mappedPoints(approach, plane);
+  const neededM = REACH_M + setBackM;
+  const { points, lengthM } = mappedPoints(approach, plane, neededM);
   const line = points[0]!;
   const far = points.at(-1)!;
   const route = [...points].reverse();
-  if (lengthM <= REACH_M) {
+  if (lengthM <= neededM) {
     const inner = route.find((point) => gapM(point, far) >= CHORD_M) ?? line;
     const backDeg = gapM(inner, far) >= 5 ? bearingOf(inner, far) : approach.bearingDeg + 180;
-    route.unshift(movePoint(far, backDeg, REACH_M + 1 - lengthM));
+    route.unshift(movePoint(far, backDeg, neededM + 1 - lengthM));
   }
   route.push(movePoint(line, approach.bearingDeg, RUN_OUT_M));
 
   const legs: Leg[] = [];
-  let remainingM = -RUN_OUT_M;
+  let remainingM = -RUN_OUT_M - setBackM;
   for (let index = route.length - 1; index > 0; index -= 1) {
     const start = route[index - 1]!;
     const end = route[index]!;
@@ -89,7 +91,7 @@ export function corridorOf(approach: Approach): Corridor {
       remainingM,
     });
   }
-  return { plane, legs, outline: route.map(plane.toPlace), mappedM: lengthM };
+  return { plane, legs, outline: route.map(plane.toPlace), mappedM: lengthM - setBackM };
 }
 
 export function placeBefore({ legs, plane }: Corridor, distanceM: number): Place {

@@ -1,27 +1,21 @@
-import { distanceM, turnDeg } from '../geo/plane.ts';
 import { MOVING_MPS } from '../model/driver.ts';
 import type { Estimate } from '../tracking/estimate.ts';
-import { REACH_M } from './corridor.ts';
-import {
-  HEADING_TOLERANCE_DEG,
-  leadsOver,
-  lineAfter,
-  linesAhead,
-  candidateFor,
-  type Candidate,
-} from './roadAhead.ts';
+import { holdLine, OVERSHOOT_M, type Held } from './hold.ts';
+import { leadsOver, lineAfter, linesAhead, type Candidate } from './roadAhead.ts';
 import { goesStraight, type Lights, type StopLine } from './stopLines.ts';
 
 /** The stop line that the vehicle is driving up to. */
-export interface Match extends Candidate {
+export interface Match extends Held {
   /** The line after it, measured from this one. */
   after: Candidate | null;
-  /** Other branches into the same crossing, which the position cannot yet tell from this one. */
-  rivals: StopLine[];
-  /** A signalled turn off the road, before this line. */
-  bay: StopLine | null;
+  /** The next line of each other road that the position cannot rule out. */
+  otherRoads: Candidate[];
+  /** Signalled turns off the road, before this line. */
+  bays: StopLine[];
   /** The nearest covered line farther along the same road. */
   beyond: Candidate | null;
+  rivals: StopLine[];
+  bay: StopLine | null;
 }
 
 export interface Matching {
@@ -32,34 +26,23 @@ export interface Matching {
 
 export const NOT_MATCHED: Matching = { match: null, behind: null };
 
-/** A matched line is kept through lane changes and the start of a turn. */
-const HELD_TOLERANCE_DEG = 50;
-/** Another road must fit this much better to take over from the matched one. */
+/** Hysteresis: a road keeps its place until another fits this much better, or it this much worse. */
 const STICKINESS_M = 3;
 /** Until the vehicle has moved, only its own lane is believed. */
 const UNSURE_HEADING_OFFSET_M = 5;
-/** Turning off this close to the line is going through the crossing. */
-const AT_THE_LINE_M = 15;
-const STRAY_M = 40;
-const JUST_BEHIND_M = 15;
-const RIVAL = { offsetM: 4, distanceM: 25 };
+/** Phones understate their error, so no road this close is ever ruled out. */
+const LEAST_DOUBT_M = 10;
+/** Lines of one crossing this close along a road may be for different lanes. */
+const ABREAST_M = 25;
 
-/** The slower the vehicle, the more a position past the line may be only GPS error. */
-function clearlyPast(distanceM: number, speedMps: number) {
-  if (speedMps > 3 * MOVING_MPS) return distanceM < -4;
-  return distanceM < (speedMps > MOVING_MPS ? -9 : -20);
+/** Only its turns are signalled, and the map shows that the road goes on past it. */
+function isTurnBay(line: StopLine, farther: StopLine) {
+  if (line.approaches.some(goesStraight)) return false;
+  const over = leadsOver(farther, line);
+  return over === 'mapped' || (over === 'guessed' && farther.crossing === line.crossing);
 }
 
-const turnedAtLine = ({ line, distanceM }: Candidate, headingDeg: number, speedMps: number) =>
-  distanceM < 0 ||
-  (distanceM < AT_THE_LINE_M + speedMps &&
-    Math.abs(turnDeg(line.bearingDeg, headingDeg)) > HEADING_TOLERANCE_DEG);
-
-/** Only its turns are signalled, and the map shows the road going on past it. */
-const isTurnBay = (line: StopLine, farther: StopLine) =>
-  !line.approaches.some(goesStraight) && leadsOver(farther, line) === 'mapped';
-
-/** Of lines on one road the nearest comes first; of rival roads, the one the vehicle is on. */
+/** Of lines on one road the nearest comes first; of different roads, the one that fits best. */
 function choose(candidates: Candidate[], held: Candidate | null) {
   const misfitM = (candidate: Candidate) =>
     candidate.offsetM - (candidate === held ? STICKINESS_M : 0);
@@ -72,59 +55,85 @@ function choose(candidates: Candidate[], held: Candidate | null) {
   return best;
 }
 
-function matchOf(next: Candidate, after: Candidate | null, candidates: Candidate[]): Match {
-  const others = candidates.filter((candidate) => candidate !== next);
-  const isRival = ({ line, offsetM, distanceM }: Candidate) =>
-    line.crossing === next.line.crossing &&
-    offsetM < next.offsetM + RIVAL.offsetM &&
-    Math.abs(distanceM - next.distanceM) < RIVAL.distanceM;
-  return {
-    line: next.line,
-    distanceM: next.distanceM,
-    offsetM: next.offsetM,
-    after,
-    rivals: others.filter(isRival).map(({ line }) => line),
-    beyond:
-      others.find(({ line }) => line.crossing.centralized && leadsOver(line, next.line)) ?? null,
-    bay: others.find(({ line }) => isTurnBay(line, next.line))?.line ?? null,
-  };
+function isOtherRoad({ line, distanceM }: Candidate, next: Candidate) {
+  if (isTurnBay(line, next.line)) return false;
+  const abreast =
+    line.crossing === next.line.crossing && Math.abs(distanceM - next.distanceM) < ABREAST_M;
+  return abreast || !(leadsOver(line, next.line) || leadsOver(next.line, line));
 }
 
+function otherRoads(next: Candidate, others: Candidate[], accuracyM: number, before: Match | null) {
+  const wasInDoubt = (line: StopLine) =>
+    before?.line === line || before?.otherRoads.some((other) => other.line === line);
+  const doubtM = Math.max(LEAST_DOUBT_M, 2 * accuracyM);
+  const fitting = others.filter(
+    (other) =>
+      other.offsetM <= doubtM + (wasInDoubt(other.line) ? STICKINESS_M : 0) &&
+      isOtherRoad(other, next),
+  );
+  const comesLater = ({ line }: Candidate) =>
+    fitting.some((first) => leadsOver(line, first.line) && !isTurnBay(first.line, line));
+  return fitting.filter((other) => !comesLater(other));
+}
+
+/** `isBarred` says whether a line's signal may be holding traffic. */
 export function updateMatching(
   matching: Matching,
   lights: Lights,
-  estimate: Estimate,
+  estimate: Estimate | null,
+  isBarred: (match: Match) => boolean,
 ): Matching & { passed: StopLine | null } {
   const { match } = matching;
-  if (estimate.weak || estimate.headingDeg === null) return { ...matching, passed: null };
+  if (!estimate || estimate.weak || estimate.headingDeg === null)
+    return { ...matching, passed: null };
+  const { headingDeg, speedMps, accuracyM } = estimate;
 
-  let held: Candidate | null =
-    match && candidateFor(match.line, estimate, estimate.headingDeg, HELD_TOLERANCE_DEG);
-  // A standing vehicle has not left the road, wherever a fix puts it.
-  if (
-    match &&
-    !held &&
-    estimate.speedMps <= MOVING_MPS &&
-    distanceM(match.line, estimate) < match.distanceM + STRAY_M
-  )
-    held = match;
-  const crossed = held
-    ? clearlyPast(held.distanceM, estimate.speedMps)
-    : match && turnedAtLine(match, estimate.headingDeg, estimate.speedMps);
-  const passed = match && crossed ? match.line : null;
-  if (held && (crossed || held.distanceM > REACH_M + 20)) held = null;
+  const outcome = match && holdLine(match, { ...estimate, headingDeg }, isBarred(match));
+  const passed = match && outcome === 'passed' ? match.line : null;
+  const held = outcome === 'passed' ? null : outcome;
   const behind = passed ?? matching.behind;
 
-  const candidates = linesAhead(lights, estimate, estimate.headingDeg).filter(
-    ({ line, distanceM, offsetM }) =>
-      line.id !== held?.line.id &&
-      (line.id !== behind?.id || distanceM > JUST_BEHIND_M + (passed ? estimate.speedMps : 0)) &&
-      (estimate.headingSure || offsetM <= UNSURE_HEADING_OFFSET_M),
+  const standing = speedMps <= MOVING_MPS;
+  const waitsPastLine = standing && !held;
+  const candidates = linesAhead(
+    lights,
+    estimate,
+    headingDeg,
+    waitsPastLine ? OVERSHOOT_M : 0,
+  ).filter(
+    ({ line, distanceM }) =>
+      line !== held?.line &&
+      (line.id !== behind?.id || distanceM > OVERSHOOT_M + (passed ? speedMps : 0)),
   );
   if (held) candidates.push(held);
   candidates.sort((a, b) => a.distanceM - b.distanceM);
 
-  const next = held && held.distanceM < AT_THE_LINE_M ? held : choose(candidates, held);
-  const after = next && (match && next === held ? match.after : lineAfter(lights, next.line));
-  return { match: next && matchOf(next, after, candidates), behind, passed };
+  const believed = candidates.filter(
+    (candidate) =>
+      estimate.headingSure || candidate === held || candidate.offsetM <= UNSURE_HEADING_OFFSET_M,
+  );
+  const settled = held && (held.distanceM < OVERSHOOT_M || held.leavingSince !== undefined);
+  const next: Held | null = settled ? held : choose(believed, held);
+  if (!next) return { match: null, behind, passed };
+
+  const others = candidates.filter((candidate) => candidate !== next);
+  const roads = otherRoads(next, others, accuracyM, match);
+  const bays = others.map(({ line }) => line).filter((line) => isTurnBay(line, next.line));
+  return {
+    match: {
+      line: next.line,
+      distanceM: next.distanceM,
+      offsetM: next.offsetM,
+      leavingSince: next.leavingSince,
+      after: match && next === held ? match.after : lineAfter(lights, next.line),
+      otherRoads: roads,
+      bays,
+      beyond:
+        others.find(({ line }) => line.crossing.centralized && leadsOver(line, next.line)) ?? null,
+      rivals: roads.map(({ line }) => line),
+      bay: bays[0] ?? null,
+    },
+    behind,
+    passed,
+  };
 }

@@ -8,7 +8,7 @@ export interface Candidate extends Projection {
 }
 
 export const HEADING_TOLERANCE_DEG = 30;
-const ANY_HEADING = 180;
+export const ANY_HEADING = 180;
 /** A stop line this close to another's path stands on the same road. */
 const SAME_ROAD_M = 9;
 const SAME_GUESSED_ROAD_M = 15;
@@ -30,11 +30,16 @@ export function candidateFor(
 }
 
 /** The stop lines whose corridors hold a place, nearest first. */
-export function linesAhead(lights: Lights, place: Place, headingDeg: number): Candidate[] {
+export function linesAhead(
+  lights: Lights,
+  place: Place,
+  headingDeg: number,
+  behindM = 0,
+): Candidate[] {
   const candidates: Candidate[] = [];
   for (const line of lights.linesNear(place, CORRIDOR_HALF_WIDTH_M)) {
     const candidate = candidateFor(line, place, headingDeg, HEADING_TOLERANCE_DEG);
-    if (candidate && candidate.distanceM >= 0 && candidate.distanceM <= REACH_M)
+    if (candidate && candidate.distanceM >= -behindM && candidate.distanceM <= REACH_M)
       candidates.push(candidate);
   }
   return candidates.sort((a, b) => a.distanceM - b.distanceM);
@@ -43,7 +48,8 @@ export function linesAhead(lights: Lights, place: Place, headingDeg: number): Ca
 /** Whether the road to `farther` runs over `nearer`: on the map, by its straight extension, or not. */
 export function leadsOver(farther: StopLine, nearer: StopLine) {
   const candidate = candidateFor(farther, nearer, nearer.bearingDeg, 2 * HEADING_TOLERANCE_DEG);
-  if (!candidate || candidate.distanceM <= 0) return null;
+  // Lines side by side are on different roads.
+  if (!candidate || candidate.distanceM <= candidate.offsetM + 1) return null;
   const mapped = farther.corridors.some((corridor) => candidate.distanceM <= corridor.mappedM);
   if (mapped) return candidate.offsetM <= SAME_ROAD_M ? 'mapped' : null;
   return candidate.offsetM <= SAME_GUESSED_ROAD_M ? 'guessed' : null;
@@ -51,9 +57,8 @@ export function leadsOver(farther: StopLine, nearer: StopLine) {
 
 /** The lines whose roads run over a stop line, or else pass straight on from it, nearest first. */
 function linesAfter(lights: Lights, line: StopLine): Candidate[] {
-  const near = linesAhead(lights, line, line.bearingDeg).filter(
-    (candidate) =>
-      candidate.line.id !== line.id && candidate.distanceM > 1 && leadsOver(candidate.line, line),
+  const near = linesAhead(lights, line, line.bearingDeg).filter((candidate) =>
+    leadsOver(candidate.line, line),
   );
   if (near.length > 0) return near;
   return linesAhead(lights, movePlace(line, line.bearingDeg, STRAIGHT_ON_M), line.bearingDeg)

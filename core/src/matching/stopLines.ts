@@ -1,18 +1,24 @@
 import { planeAt, toRadians, turnDeg, type Place } from '../geo/plane.ts';
 import { spatialIndex, type SpatialIndex } from '../geo/spatialIndex.ts';
-import { stopLineOf, type Approach, type Crossing } from '../model/city.ts';
+import { stopLineOf, type Approach, type Crossing, type ReservedApproach } from '../model/city.ts';
+import type { Vehicle } from '../model/driver.ts';
 import { corridorOf, type Corridor } from './corridor.ts';
 
-/** One road into a crossing, with a signal for each of its movements. */
+/** One road into a crossing, placed at the nearest line of its leading movement. */
 export interface StopLine extends Place {
   id: string;
   crossing: Crossing;
   bearingDeg: number;
   approaches: Approach[];
+  /** One for each approach. Each measures distance to this place. */
   corridors: Corridor[];
+  /** How far beyond this place the last of the road's staggered lines lies. */
+  staggerM: number;
 }
 
+/** A city's lights, as one kind of vehicle meets them. */
 export interface Lights {
+  crossings: readonly Crossing[];
   linesNear: SpatialIndex<StopLine>;
   /** Lights known only as a point. None of them is covered. */
   pointsNear: SpatialIndex<Crossing>;
@@ -21,53 +27,86 @@ export interface Lights {
 export const goesStraight = (approach: Approach) =>
   !approach.movements?.length || approach.movements.includes('straight');
 
+/** Those for all traffic, and the reserved ones that this vehicle may use. */
+export const approachesFor = (
+  { approaches, reservedApproaches = [] }: Crossing,
+  vehicle: Vehicle,
+): Approach[] => [
+  ...approaches,
+  ...reservedApproaches.filter(({ vehicles }) => vehicles.some((allowed) => allowed === vehicle)),
+];
+
+export const isReserved = (approach: Approach): approach is ReservedApproach =>
+  'vehicles' in approach;
+
 const SAME_LINE = { bearingDeg: 30, alongM: 20, acrossM: 13, acrossBothStraightM: 8 };
 
-/** Turn lanes share a line. A service road alongside, which also goes straight, does not. */
-function sharesLine(line: StopLine, approach: Approach) {
-  const { x, y } = planeAt(line).toPoint(stopLineOf(approach));
-  const sin = Math.sin(toRadians(line.bearingDeg));
-  const cos = Math.cos(toRadians(line.bearingDeg));
-  const bothStraight = goesStraight(approach) && line.approaches.some(goesStraight);
+/** Where an approach's line lies from another's, in that one's driving direction. */
+function offsetFrom(origin: Approach, approach: Approach) {
+  const { x, y } = planeAt(stopLineOf(origin)).toPoint(stopLineOf(approach));
+  const sin = Math.sin(toRadians(origin.bearingDeg));
+  const cos = Math.cos(toRadians(origin.bearingDeg));
+  return { alongM: x * sin + y * cos, acrossM: x * cos - y * sin };
+}
+
+const isThroughRoad = (approach: Approach) => goesStraight(approach) && !isReserved(approach);
+
+/** Turn lanes and bus lanes share a road. A service road alongside, which also goes straight, does not. */
+function sharesRoad(road: Approach[], approach: Approach) {
+  const first = road[0]!;
+  const { alongM, acrossM } = offsetFrom(first, approach);
+  const bothStraight = isThroughRoad(approach) && road.some(isThroughRoad);
   return (
-    Math.abs(turnDeg(line.bearingDeg, approach.bearingDeg)) <= SAME_LINE.bearingDeg &&
-    Math.abs(x * sin + y * cos) <= SAME_LINE.alongM &&
-    Math.abs(x * cos - y * sin) <=
-      (bothStraight ? SAME_LINE.acrossBothStraightM : SAME_LINE.acrossM)
+    Math.abs(turnDeg(first.bearingDeg, approach.bearingDeg)) <= SAME_LINE.bearingDeg &&
+    Math.abs(alongM) <= SAME_LINE.alongM &&
+    Math.abs(acrossM) <= (bothStraight ? SAME_LINE.acrossBothStraightM : SAME_LINE.acrossM)
   );
 }
 
-function stopLinesOf(crossing: Crossing): StopLine[] {
-  const lines: StopLine[] = [];
-  const straightFirst = [...crossing.approaches].sort(
+function stopLineOn(road: Approach[], crossing: Crossing): StopLine {
+  const leading = road.some(goesStraight) ? road.filter(goesStraight) : road;
+  const nearest = leading.reduce((a, b) => (offsetFrom(a, b).alongM < 0 ? b : a));
+  const beyondM = road.map((approach) => offsetFrom(nearest, approach).alongM);
+  return {
+    id: road[0]!.id,
+    crossing,
+    bearingDeg: nearest.bearingDeg,
+    lat: nearest.stopLineLat,
+    lon: nearest.stopLineLon,
+    approaches: road,
+    corridors: road.map((approach, index) => corridorOf(approach, beyondM[index])),
+    staggerM: Math.max(...beyondM),
+  };
+}
+
+function stopLinesOf(crossing: Crossing, vehicle: Vehicle): StopLine[] {
+  const roads: Approach[][] = [];
+  const straightFirst = approachesFor(crossing, vehicle).sort(
     (a, b) => Number(goesStraight(b)) - Number(goesStraight(a)),
   );
   for (const approach of straightFirst) {
-    let line = lines.find((candidate) => sharesLine(candidate, approach));
-    if (!line) {
-      const { id, bearingDeg, stopLineLat: lat, stopLineLon: lon } = approach;
-      line = { id, crossing, bearingDeg, lat, lon, approaches: [], corridors: [] };
-      lines.push(line);
-    }
-    line.approaches.push(approach);
-    line.corridors.push(corridorOf(approach));
+    const road = roads.find((candidate) => sharesRoad(candidate, approach));
+    if (road) road.push(approach);
+    else roads.push([approach]);
   }
-  return lines;
+  return roads.map((road) => stopLineOn(road, crossing));
 }
 
 /** A city is sent again whenever its zones change, and many replayed drives share one. */
-const indexed = new WeakMap<readonly Crossing[], Lights>();
+const indexed = new WeakMap<readonly Crossing[], Partial<Record<Vehicle, Lights>>>();
 
-export function indexLights(crossings: readonly Crossing[]): Lights {
-  const lights = indexed.get(crossings) ?? {
-    linesNear: spatialIndex(crossings.flatMap(stopLinesOf), (line) =>
-      line.corridors.flatMap((corridor) => corridor.outline),
+export function indexLights(crossings: readonly Crossing[], vehicle: Vehicle): Lights {
+  const byVehicle = indexed.get(crossings) ?? {};
+  indexed.set(crossings, byVehicle);
+  return (byVehicle[vehicle] ??= {
+    crossings,
+    linesNear: spatialIndex(
+      crossings.flatMap((crossing) => stopLinesOf(crossing, vehicle)),
+      (line) => line.corridors.flatMap((corridor) => corridor.outline),
     ),
     pointsNear: spatialIndex(
-      crossings.filter((crossing) => crossing.approaches.length === 0),
+      crossings.filter((crossing) => approachesFor(crossing, vehicle).length === 0),
       (crossing) => [crossing],
     ),
-  };
-  indexed.set(crossings, lights);
-  return lights;
+  });
 }

@@ -16,7 +16,10 @@ export function wantedCrossingIds({ match }: Matching, lights: Lights, estimate:
       ({ line }) => line.id !== match?.line.id,
     );
   }
-  const crossings = [match?.line.crossing, coming?.line.crossing];
+  const lines = match
+    ? [match.line, ...match.otherRoads.map(({ line }) => line), ...match.bays]
+    : [];
+  const crossings = [...lines, coming?.line].map((line) => line?.crossing);
   return [
     ...new Set(crossings.flatMap((crossing) => (crossing?.centralized ? [crossing.id] : []))),
   ];

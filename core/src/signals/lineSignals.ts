@@ -1,3 +1,5 @@
+import type { Match } from '../matching/match.ts';
+import type { Candidate } from '../matching/roadAhead.ts';
 import { goesStraight, type StopLine } from '../matching/stopLines.ts';
 import type { Approach } from '../model/city.ts';
 import { ageSignal, NO_SIGNAL, viewOf, type AgedSignal, type SignalView } from './ageing.ts';
@@ -64,6 +66,35 @@ export const signalsOf = (
   sortOut(approaches.map((approach) => allowedSignal(reception, approach, enquiry)));
 
 export type SignalsAt = (line: StopLine) => LineSignals;
+
+/** The signals on a matched road, its turn bays included. */
+export function signalsOnRoad({ line, bays }: Match, signalsAt: SignalsAt): LineSignals {
+  const { own, turns } = signalsAt(line);
+  const covered = bays.filter(({ crossing }) => crossing.centralized);
+  return { own, turns: [...turns, ...covered.flatMap((bay) => signalsAt(bay).own)] };
+}
+
+/** The signals of every road that the vehicle may be on. `lead` is the line of the most restrictive. */
+export function signalsAhead(
+  match: Match,
+  signalsAt: SignalsAt,
+): LineSignals & { lead: Candidate } {
+  const { own, turns } = signalsOnRoad(match, signalsAt);
+  if (match.otherRoads.length === 0) return { lead: match, own, turns };
+  const all: LineSignals['own'] = [
+    ...own,
+    ...match.otherRoads.flatMap(({ line }) => signalsAt(line).own),
+  ];
+  const [{ approach }] = all.sort(mostCautiousFirst);
+  const lead = match.otherRoads.find(({ line }) => line.approaches.includes(approach)) ?? match;
+  return { lead, own: all, turns };
+}
+
+/** Whether a covered light ahead may be holding the vehicle. */
+export function isBarred(match: Match, signalsAt: SignalsAt) {
+  const { lead, own } = signalsAhead(match, signalsAt);
+  return lead.line.crossing.centralized && own[0].phase !== 'green' && !own[0].giveWay;
+}
 
 /** Of one or more approaches, the lamp that a card would lead with. */
 export function leadingLamp(
