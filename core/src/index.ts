@@ -19,5 +19,5 @@ export { zoneIsActive } from './notices/hours.ts';
 export { roadTo } from './matching/corridor.ts';
 export { approachesFor, goesStraight, isReserved } from './matching/stopLines.ts';
 export type { SignalView } from './signals/ageing.ts';
-export type { SessionState } from './session/session.ts';
+export { TRIP_BREAK_MS, type SessionState } from './session/session.ts';
 export type { TripProgress } from './session/trip.ts';

@@ -26,6 +26,8 @@ export interface Guidance extends Card {
   parked: boolean;
   /** The distraction lock. */
   locked: boolean;
+  /** At a standstill. */
+  standing: boolean;
   /** Carried forward to `at`. */
   position: VehiclePosition | null;
   sensor: SensorStatus;

@@ -64,6 +64,7 @@ export const initialDrive: DriveState = {
     session: 'idle',
     parked: false,
     locked: false,
+    standing: true,
     position: null,
     sensor: 'noReadings',
     mount: null,

@@ -8,7 +8,7 @@ import { chooseNotice } from '../notices/chooser.ts';
 import { lookAround } from '../notices/surroundings.ts';
 import { updateZoneBanner, zoneOnShow } from '../notices/zones.ts';
 import { outcomeOf, updatePassage } from '../session/passage.ts';
-import { isParked, updateSession } from '../session/session.ts';
+import { isLocked, isParked, isStanding, updateSession } from '../session/session.ts';
 import { updateTrip } from '../session/trip.ts';
 import { isBarred, signalsOf, type SignalsAt } from '../signals/lineSignals.ts';
 import { awaitSignals, isCutOff } from '../signals/reception.ts';
@@ -73,6 +73,7 @@ export function tick(state: DriveState, at: number): DriveState {
     match,
     phase: card.phase,
     toldToStop: saysStop(card.advice),
+    onTrip: state.trip !== null,
   });
   const passedLight = passed?.crossing.centralized ?? false;
   const { trip, closed } = updateTrip(state.trip, { at, estimate, session, passedLight, outcomes });
@@ -96,7 +97,8 @@ export function tick(state: DriveState, at: number): DriveState {
       at,
       session: session.state,
       parked: isParked(session, at),
-      locked: at < session.lockedUntil,
+      locked: isLocked(session, at),
+      standing: isStanding(session, at),
       position: estimate && {
         lat: estimate.lat,
         lon: estimate.lon,

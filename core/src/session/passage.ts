@@ -27,17 +27,20 @@ interface Nearing {
   /** Null unless the light is covered. */
   phase: Phase | null;
   toldToStop: boolean;
+  /** Standing before a trip began is not a stop at a light. */
+  onTrip: boolean;
 }
 
 export function updatePassage(
   passage: Passage | null,
-  { at, match, estimate, phase, toldToStop }: Nearing,
+  { at, match, estimate, phase, toldToStop, onTrip }: Nearing,
 ) {
   if (!match || !estimate) return passage;
   const earlier = passage?.lineId === match.line.id ? passage : null;
+  const waiting = phase !== null && estimate.speedMps < MOVING_MPS;
   return {
     lineId: match.line.id,
-    stopped: (earlier?.stopped ?? false) || (phase !== null && estimate.speedMps < MOVING_MPS),
+    stopped: onTrip && (waiting || (earlier?.stopped ?? false)),
     green: match.distanceM > 0 || !earlier ? phase === 'green' : earlier.green,
     toldToStopAt: toldToStop ? (earlier?.toldToStopAt ?? at) : null,
   };
