@@ -20,12 +20,26 @@ module.exports = {
     { name: 'no-import-circles', severity: 'error', from: {}, to: { circular: true } },
     ...pipeline('core/src', [
       'model|geo',
+      'calibration',
       'tracking',
       'matching',
       'signals',
       'advice|warning|notices|session',
       'drive',
     ]),
+    ...pipeline('server/src/signals', [
+      'transport',
+      'decode',
+      'layout|state',
+      'checks',
+      'forecast',
+    ]),
+    {
+      name: 'signal-stages-do-not-import-their-wiring',
+      severity: 'error',
+      from: { path: '^server/src/signals/[^/]+/' },
+      to: { path: '^server/src/(signals/[^/]+$|(http|storage|feeds|demo)/)' },
+    },
   ],
   options: {
     // Counts type imports too.

@@ -1,9 +1,9 @@
-import { BoardSource, recordedMessageSchema, signalsText } from '@tla/server';
+import { PipelineSource, recordedMessageSchema, signalsText } from '@tla/server';
 import { once } from 'node:events';
 import { readJsonLines } from './jsonLines.ts';
 
 export async function countdowns(file: string | undefined) {
-  const source = new BoardSource('replay');
+  const source = new PipelineSource('replay');
   for await (const batch of readJsonLines(file, recordedMessageSchema)) {
     let lines = '';
     for (const { receivedAt, message } of batch) {

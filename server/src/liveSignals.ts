@@ -1,27 +1,14 @@
 import type { SignalSource } from './backend.ts';
-import { MAX_MESSAGE_BYTES } from './limits.ts';
 import type { Log } from './log.ts';
 import type { BackendSettings } from './settings.ts';
 import { BoardSource } from './signals/boardSource.ts';
-import { Rejection, type RejectionReason } from './signals/rejection.ts';
+import type { Rejection, RejectionReason } from './signals/decode/rejection.ts';
 import { keepInDataDir } from './storage/dataDir.ts';
 import { subscribe } from './signals/transport/broker.ts';
 import { watchClockSteps } from './clockSteps.ts';
 import { readUncoveredLights } from './signals/layout/uncoveredLightsFile.ts';
 
 const LOG_EVERY_MS = 60_000;
-const decoder = new TextDecoder();
-
-function parsePayload(payload: Buffer): unknown {
-  if (payload.length > MAX_MESSAGE_BYTES) {
-    return new Rejection('tooLarge', `a message of over ${MAX_MESSAGE_BYTES / 2 ** 20} MB`);
-  }
-  try {
-    return JSON.parse(decoder.decode(payload));
-  } catch {
-    return new Rejection('notJson', 'a message that is not JSON');
-  }
-}
 
 /** A bad controller sends ten messages a second, so each reason is logged once a minute. */
 function faultLogger(log: Log) {
@@ -50,14 +37,12 @@ export async function liveSignals(settings: BackendSettings, log: Log): Promise<
   // Otherwise an old colour would look new when the clock reached its time again.
   const checkClock = watchClockSteps(() => {
     log.warn("The server's clock was set back, so every light is unknown until its next message.");
-    source.board.forgetLights();
+    source.pipeline.forgetLights();
   });
 
   function onMessage(payload: Buffer, retained: boolean) {
     checkClock();
-    const message = parsePayload(payload);
-    if (message instanceof Rejection) return source.refuse(message);
-    const { mapChanged } = source.take(message, { receivedAt: Date.now(), retained });
+    const { mapChanged } = source.take(payload, { receivedAt: Date.now(), retained });
     if (mapChanged) void store?.saveCrossings();
   }
   const link = subscribe({ url, topics, onMessage }, log);

@@ -1,7 +1,7 @@
 import { crossingSchema, movePlace, planeAt } from '@tla/core';
 import { describe, expect, test } from 'vitest';
 import { MAX_CROSSINGS } from '../../src/limits.ts';
-import { BoardSource } from '../../src/signals/boardSource.ts';
+import { PipelineSource } from '../../src/signals/source.ts';
 import { DIALECTS } from '../support/dialects.ts';
 import { feedWith, T0 } from '../support/feed.ts';
 import {
@@ -343,7 +343,7 @@ test('uncovered lights are listed, less those within 40 m of a covered stop line
     centralized: false,
     approaches: [],
   });
-  const source = new BoardSource('live', [light('near', 49), light('far', 51)]);
+  const source = new PipelineSource('live', [light('near', 49), light('far', 51)]);
   expect(ids(source.crossings.read().items)).toEqual(['near', 'far']);
   source.take(mapMessage(1), { receivedAt: T0 });
   expect(ids(source.crossings.read().items)).toEqual(['c1', 'far']);

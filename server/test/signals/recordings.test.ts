@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { readJsonLines } from '../../../cli/src/jsonLines.ts';
 import { recordingsDir } from '../../../e2e/support/needs.ts';
-import { BoardSource } from '../../src/signals/boardSource.ts';
+import { PipelineSource } from '../../src/signals/source.ts';
 import { recordedMessageSchema } from '../../src/demo/recording.ts';
 import { feedWith } from '../support/feed.ts';
 
@@ -26,7 +26,7 @@ describe.skipIf(!folder)('real feeds', () => {
     '%s: every mapped group always has the colour that was last sent',
     { timeout: 180_000 },
     async (name, crossings, approaches) => {
-      const source = new BoardSource('replay');
+      const source = new PipelineSource('replay');
       const sent = new Map<string, string>();
       const wrong: unknown[] = [];
       let checked = 0;
@@ -92,7 +92,7 @@ describe.skipIf(!folder)('real feeds', () => {
     const now = Date.parse('2025-11-11T15:38:18Z');
     expect(send(sample('vanetza-spatem'), now)).toEqual([]);
     expect(
-      source.board.watches.get('c1')!.state({ approachId: 'a', signalGroup: 5 }, now)!.phase,
+      source.pipeline.crossings.get('c1')!.signal({ approachId: 'a', signalGroup: 5 }, now)!.phase,
     ).toBe('red');
   });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { openMessage } from '../../src/signals/envelope.ts';
-import { readSpat } from '../../src/signals/spat.ts';
+import { openMessage } from '../../src/signals/decode/envelope.ts';
+import { readSpat } from '../../src/signals/decode/spat.ts';
 import { DIALECTS, EVENT_STATES } from '../support/dialects.ts';
 import { feedWith, T0 } from '../support/feed.ts';
 import { EXITS, group, leadsTo, mapMessage, northbound, spatMessage } from '../support/messages.ts';

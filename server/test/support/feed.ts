@@ -1,11 +1,11 @@
-import { BoardSource } from '../../src/signals/boardSource.ts';
+import { PipelineSource } from '../../src/signals/source.ts';
 import { mapMessage } from './messages.ts';
 
 export const T0 = Date.parse('2026-03-10T10:20:00Z');
 
 /** A source that knows crossing c1. Every message goes through JSON, as it does on the wire. */
 export function feedWith(...maps: object[]) {
-  const source = new BoardSource('live');
+  const source = new PipelineSource('live');
   const send = (message: object, receivedAt = T0, retained = false) =>
     source
       .take(JSON.parse(JSON.stringify(message)), { receivedAt, retained })

@@ -1,35 +1,27 @@
-import { SURE_CONFIDENCE, UNKNOWN_AFTER_MS, type SignalState } from '@tla/core';
+import { UNKNOWN_AFTER_MS } from '@tla/core';
 import {
-  NO_TIMING,
-  type CrossingForecast,
+  unknownReading,
+  type Arrival,
   type GroupReading,
-  type Timing,
-} from './forecast/contract.ts';
-import { toInstant } from '../input/reading.ts';
-import type { GroupApproach } from './approaches.ts';
+  type SpatMessage,
+} from '../decode/message.ts';
+import { Rejection, type RejectionReason } from '../decode/rejection.ts';
 import { ControllerClock, refuseLag } from './controllerClock.ts';
-import { Rejection } from './rejection.ts';
-import type { Arrival, Spat } from './spat.ts';
 
 /** `at` is the last moment at which the reading was known to hold. */
-interface Held {
+export interface Held {
   reading: GroupReading;
   at: number;
 }
 
-const UNKNOWN_GROUP = 0;
-const ALWAYS_GREEN_GROUP = 255;
-const DOUBTED_CONFIDENCE = SURE_CONFIDENCE / 2;
+/** What a message proved, on the server's clock. Even one that is rejected may prove something. */
+export interface Update {
+  readings?: GroupReading[];
+  rejection?: Rejection;
+}
 
-const blank = (signalGroup: number, giveWay = false): GroupReading => ({
-  signalGroup,
-  phase: 'unknown',
-  giveWay,
-  preGreen: false,
-  minEnd: null,
-  maxEnd: null,
-  likelyEnd: null,
-});
+const UNKNOWN_GROUP = 0;
+export const ALWAYS_GREEN_GROUP = 255;
 
 function shifted(reading: GroupReading, byMs: number): GroupReading {
   const shift = (time: number | null) => (time === null ? null : time + byMs);
@@ -40,22 +32,30 @@ function shifted(reading: GroupReading, byMs: number): GroupReading {
 const cannotHaveEnded = ({ minEnd, maxEnd }: GroupReading, at: number) =>
   minEnd !== null && Math.min(minEnd, maxEnd ?? minEnd) > at;
 
-const sameContent = (a: Spat, b: Spat) =>
+const rejected = (reason: RejectionReason, detail: string): Update => ({
+  rejection: new Rejection(reason, detail),
+});
+
+const sameContent = (a: SpatMessage, b: SpatMessage) =>
   a.revision === b.revision &&
   a.condition === b.condition &&
   JSON.stringify(a.readings) === JSON.stringify(b.readings);
 
 /** What one crossing's SPaT messages prove about its lights, and until when. */
-export class CrossingWatch {
-  private readonly groups = new Map<number, Held>();
+export class CrossingState {
+  readonly groups = new Map<number, Held>();
   private readonly clock = new ControllerClock();
-  private last: Spat | null = null;
+  /** The latest message that was accepted. */
+  last: SpatMessage | null = null;
   /** The newest evidence, on the server's clock. */
   observedAt = -Infinity;
 
-  constructor(readonly forecast: CrossingForecast) {}
+  /** The colours may hold while the timing does not. */
+  get timingHolds() {
+    return this.last?.condition === 'normal' && !this.clock.doubtful;
+  }
 
-  take(spat: Spat, { receivedAt, retained }: Arrival) {
+  take(spat: SpatMessage, { receivedAt, retained }: Arrival): Update {
     const lagMs = receivedAt - spat.at;
     const refusal =
       retained && !spat.dated
@@ -63,23 +63,23 @@ export class CrossingWatch {
         : refuseLag(lagMs);
     if (refusal) {
       this.noteGroups(spat, receivedAt - Math.max(lagMs, UNKNOWN_AFTER_MS));
-      return refusal;
+      return { rejection: refusal };
     }
 
     const { last } = this;
     const stamped = spat.millisecond !== null;
     // Left to itself, a stamp with no minute would look new again each minute.
     const stuck = stamped && !spat.dated && spat.millisecond === last?.millisecond;
-    if (last && stuck && spat.at !== last.at) return new Rejection('repeated', 'the same time');
+    if (last && stuck && spat.at !== last.at) return rejected('repeated', 'the same time');
     if (last && stamped && spat.at < last.at) {
-      return new Rejection('outOfOrder', 'older than the message before it');
+      return rejected('outOfOrder', 'older than the message before it');
     }
     if (last && (!stamped || spat.at === last.at) && sameContent(spat, last)) {
-      if (stamped) return new Rejection('repeated', 'the same time and states');
+      if (stamped) return rejected('repeated', 'the same time and states');
       // With no time it may be a copy, so it proves only what the controller had promised.
       const promised = this.refreshUnchanged(receivedAt);
-      if (promised.length > 0) this.forecast.observe(this.observedAt, promised);
-      return new Rejection('repeated', 'the same states, and no time');
+      const rejection = new Rejection('repeated', 'the same states, and no time');
+      return promised.length > 0 ? { readings: promised, rejection } : { rejection };
     }
 
     this.clock.note(lagMs, receivedAt);
@@ -87,26 +87,8 @@ export class CrossingWatch {
     const sentAt = spat.at + toOurClock;
     // A stuck clock stays as old as it was, whatever the states do.
     const unmoved = stamped && spat.at === last?.at;
-    this.accept(spat, unmoved ? this.observedAt : Math.max(sentAt, this.observedAt), toOurClock);
-    return null;
-  }
-
-  /** The approach's state at `now`, or null if its group has never been heard of. */
-  state({ approachId, signalGroup }: GroupApproach, now: number): SignalState | null {
-    const held = this.groups.get(signalGroup);
-    if (!held) return null;
-    const fresh = isFresh(held.at, now);
-    const phase = fresh ? held.reading.phase : 'unknown';
-    const timed = phase !== 'unknown' && signalGroup !== ALWAYS_GREEN_GROUP;
-    return {
-      approachId,
-      phase,
-      ...(timed ? this.timing(signalGroup, held.at) : NO_TIMING),
-      observedAt: toInstant(held.at),
-      ...(fresh && held.reading.giveWay && { giveWay: true }),
-      ...(fresh && held.reading.dark && { dark: true }),
-      signalGroup,
-    };
+    const at = unmoved ? this.observedAt : Math.max(sentAt, this.observedAt);
+    return { readings: this.accept(spat, at, toOurClock) };
   }
 
   /** The first moment after `now` at which a group turns unknown for want of news. */
@@ -118,37 +100,31 @@ export class CrossingWatch {
     return expiry;
   }
 
-  private timing(signalGroup: number, at: number): Timing {
-    const timing = this.forecast.timing(signalGroup, at);
-    if (this.last?.condition === 'normal' && !this.clock.doubtful) return timing;
-    const { secondsToChange, nextPhase, confidence, marginSeconds } = timing;
-    return {
-      secondsToChange,
-      nextPhase,
-      confidence: Math.min(confidence, DOUBTED_CONFIDENCE),
-      marginSeconds,
-    };
-  }
-
-  private accept(spat: Spat, at: number, toOurClock: number) {
+  private accept(spat: SpatMessage, at: number, toOurClock: number) {
     const down = spat.condition === 'down';
     const readings = new Map<number, GroupReading>();
-    if (down) for (const group of this.groups.keys()) readings.set(group, blank(group));
+    if (down) for (const group of this.groups.keys()) readings.set(group, unknownReading(group));
     for (const reading of spat.readings) {
       const { signalGroup, giveWay } = reading;
-      readings.set(signalGroup, down ? blank(signalGroup, giveWay) : shifted(reading, toOurClock));
+      readings.set(
+        signalGroup,
+        down ? unknownReading(signalGroup, giveWay) : shifted(reading, toOurClock),
+      );
     }
     readings.delete(UNKNOWN_GROUP);
     readings.delete(ALWAYS_GREEN_GROUP);
 
     this.refreshUnchanged(at);
     for (const [group, reading] of readings) this.groups.set(group, { reading, at });
-    this.groups.set(UNKNOWN_GROUP, { reading: blank(UNKNOWN_GROUP), at });
-    const alwaysGreen = { ...blank(ALWAYS_GREEN_GROUP), ...(!down && { phase: 'green' as const }) };
+    this.groups.set(UNKNOWN_GROUP, { reading: unknownReading(UNKNOWN_GROUP), at });
+    const alwaysGreen = {
+      ...unknownReading(ALWAYS_GREEN_GROUP),
+      ...(!down && { phase: 'green' as const }),
+    };
     this.groups.set(ALWAYS_GREEN_GROUP, { reading: alwaysGreen, at });
     this.last = spat;
     this.observedAt = at;
-    this.forecast.observe(at, [...readings.values()]);
+    return [...readings.values()];
   }
 
   /** Some feeds list only the groups that changed. One that has lapsed may have changed unseen. */
@@ -165,10 +141,10 @@ export class CrossingWatch {
   }
 
   /** A refused message still shows that its groups exist, so they can be called unknown. */
-  private noteGroups({ readings }: Spat, at: number) {
+  private noteGroups({ readings }: SpatMessage, at: number) {
     for (const { signalGroup } of readings) {
       if (!this.groups.has(signalGroup)) {
-        this.groups.set(signalGroup, { reading: blank(signalGroup), at });
+        this.groups.set(signalGroup, { reading: unknownReading(signalGroup), at });
       }
     }
   }

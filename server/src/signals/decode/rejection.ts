@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { describeIssue } from '../input/reading.ts';
+import { describeIssue } from '../../input/reading.ts';
 
 export type RejectionReason =
   | 'tooLarge'
@@ -22,3 +22,5 @@ export class Rejection {
 }
 
 export const malformed = (error: z.ZodError) => new Rejection('malformed', describeIssue(error));
+
+export const failed = (error: unknown) => new Rejection('failed', (error as Error).message);

@@ -1,30 +1,10 @@
 import { z } from 'zod';
-import type { GroupReading } from './forecast/contract.ts';
 import { bitString } from './bitString.ts';
 import type { Entry } from './envelope.ts';
-import { markTime, messageTime, type MessageTime } from './messageTime.ts';
+import type { Arrival, Condition, GroupReading, SpatMessage } from './message.ts';
+import { markTime, messageTime } from './messageTime.ts';
 import { parseIntersection } from './parseIntersection.ts';
 import { malformed, type Rejection } from './rejection.ts';
-
-/** `disturbed`: the colours hold but the timing may not. `down`: neither can be used. */
-export type Condition = 'normal' | 'disturbed' | 'down';
-
-export interface Arrival {
-  /** On the server's clock. */
-  receivedAt: number;
-  /** When a recording received it, which is the clock that its own times are judged by. */
-  recordedAt?: number;
-  /** The broker kept it from some time before we subscribed. */
-  retained?: boolean;
-}
-
-/** One intersection's SPaT, with its times still on the controller's clock. */
-export interface Spat extends MessageTime {
-  /** Some controllers count their messages with it, so it says nothing about the MAP. */
-  revision: unknown;
-  condition: Condition;
-  readings: GroupReading[];
-}
 
 type Aspect = Pick<GroupReading, 'phase' | 'giveWay' | 'dark' | 'preGreen'>;
 
@@ -109,7 +89,7 @@ const intersectionSchema = z.object({
 export function readSpat(
   entry: Entry,
   { receivedAt, recordedAt = receivedAt }: Arrival,
-): Spat | Rejection {
+): SpatMessage | Rejection {
   const { data, error } = parseIntersection(intersectionSchema, entry.intersection);
   if (error) return malformed(error);
   const time = messageTime([data.moy, entry.minuteOfYear], data.timeStamp, recordedAt);
@@ -134,6 +114,8 @@ export function readSpat(
     };
   });
   return {
+    kind: 'spat',
+    crossingId: entry.crossingId,
     ...time,
     at: time.at + playedLaterMs,
     revision: data.revision,

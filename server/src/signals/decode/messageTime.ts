@@ -1,3 +1,5 @@
+import type { MessageTime } from './message.ts';
+
 const MINUTE_MS = 60_000;
 const HOUR_MS = 3_600_000;
 const INVALID_MINUTE = 527_040;
@@ -5,15 +7,6 @@ const INVALID_MINUTE = 527_040;
 const LAST_MILLISECOND = 60_999;
 /** This mark means over an hour away, the next means unknown, and the rest are out of range. */
 const FIRST_UNUSABLE_MARK = 36_000;
-
-export interface MessageTime {
-  /** Epoch milliseconds on the controller's clock, or the arrival where it gives none. */
-  at: number;
-  /** The milliseconds in the minute, without which the message's age cannot be told. */
-  millisecond: number | null;
-  /** Both the minute and the millisecond are given. */
-  dated: boolean;
-}
 
 /** The moment nearest to `near` that lies `offset` into a period. */
 const nearest = (offset: number, period: number, near: number) =>

@@ -1,5 +1,5 @@
 import { bearingOf, gapM, movePoint, planeAt, type Point } from '@tla/core';
-import type { ComputedShape, Lane, MapPart, Shape } from './map.ts';
+import type { ComputedShape, Lane, MapPart, Shape } from '../decode/message.ts';
 
 /** A lane with a shape that has a direction. */
 export interface DrawnLane extends Omit<Lane, 'shape'> {

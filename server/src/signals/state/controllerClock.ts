@@ -1,6 +1,6 @@
 import { LATE_AFTER_MS, UNKNOWN_AFTER_MS } from '@tla/core';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { Rejection } from './rejection.ts';
+import { Rejection } from '../decode/rejection.ts';
 
 const WINDOW_MS = 30_000;
 /** A countdown is right within this much. */

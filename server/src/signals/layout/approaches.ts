@@ -11,7 +11,7 @@ import {
   type Point,
 } from '@tla/core';
 import { drawLanes, type DrawnLane } from './laneShapes.ts';
-import type { Connection, MapPart } from './map.ts';
+import type { Connection, MapPart } from '../decode/message.ts';
 
 export interface GroupApproach {
   approachId: string;

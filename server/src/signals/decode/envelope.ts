@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_INTERSECTIONS_PER_MESSAGE } from '../limits.ts';
+import { MAX_INTERSECTIONS_PER_MESSAGE } from '../../limits.ts';
 import { malformed, Rejection } from './rejection.ts';
 
 /** One intersection of a message, with what it needs from the message round it. */
@@ -60,4 +60,10 @@ export function openMessage(message: unknown): (Entry | Rejection)[] {
       intersection,
     };
   });
+}
+
+/** A MAP entry as a message of its own. */
+export function entryAsJson({ inDegrees, layer, intersection }: Entry) {
+  const body = { map: { layerID: layer, intersections: [intersection] } };
+  return JSON.stringify(inDegrees ? { fields: body } : body);
 }

@@ -2,47 +2,10 @@ import { planeAt, type Movement, type Place, type Point } from '@tla/core';
 import { z } from 'zod';
 import { bitString } from './bitString.ts';
 import type { Entry } from './envelope.ts';
+import type { ComputedShape, Connection, MapPart, Shape } from './message.ts';
 import { parseIntersection } from './parseIntersection.ts';
 import { malformed, Rejection } from './rejection.ts';
 import { signalGroupSchema } from './spat.ts';
-
-/** A lane's nodes in metres from the crossing's centre, from the stop line outwards. */
-export type Shape = Point[];
-
-/** A lane given as another one, moved, turned clockwise and stretched about its first node. */
-export interface ComputedShape {
-  referenceLaneId: number;
-  offset: Point;
-  turnDeg: number;
-  scale: Point;
-}
-
-export interface Connection {
-  /** Null where the lane that it leads to belongs to another crossing. */
-  toLaneId: number | null;
-  signalGroup: number | undefined;
-  movements: Movement[];
-}
-
-export interface Lane {
-  id: number;
-  forVehicles: boolean;
-  /** Kept for buses, taxis or others: its signal is not a car's. */
-  reserved: boolean;
-  shape: Shape | ComputedShape;
-  limitKmh: number | undefined;
-  movements: Movement[];
-  connections: Connection[];
-}
-
-/** One intersection's MAP, or one layer of it. */
-export interface MapPart {
-  name: string | undefined;
-  revision: number;
-  centre: Place;
-  limitKmh: number | undefined;
-  lanes: Lane[];
-}
 
 const UNITS_PER_DEGREE = 1e7;
 const KMH_PER_SPEED_UNIT = 0.02 * 3.6;
