@@ -1,6 +1,7 @@
 import { liveAnswer, standInSignal } from '@tla/sim/stand-in';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { viewSignal } from '../src/index.ts';
+import { ageSignal } from '../src/signals/ageing.ts';
 import { EPOCH, Road, standInCrossing } from './road.ts';
 
 const standing = () => new Road().fix(50, 0);
@@ -64,6 +65,66 @@ test('S3: a rolled-on red does not turn green either', () => {
   const road = standing().signal('amber', 1, { secondsToGreen: 4 });
   expect(road.wait(2000).tick()).toMatchObject({ phase: 'red', countdownS: 2 });
   expect(road.wait(3000).tick()).toMatchObject({ phase: 'red', countdownS: null, arrow: null });
+});
+
+describe('W10: a sure red that ends late', () => {
+  const MARGIN = { marginSeconds: 2 };
+  const NO_TIMING = { confidence: 0 };
+  const redUntil = (road: Road) =>
+    ageSignal(road.state.reception.cache.get('c1-a1'), road.at).redUntilSeconds;
+
+  /** Red is due to end after 3 s, 200 m ahead, and the feed goes on saying red. */
+  function overdue(onceDue) {
+    const road = new Road().place(200, 40);
+    road.feed = (now) => [
+      road.at < 3000
+        ? standInSignal('red', 3 - road.at / 1000, now, MARGIN)
+        : standInSignal('red', 0, now, onceDue),
+    ];
+    return road;
+  }
+
+  test.each([
+    ['zero seconds', MARGIN],
+    ['no timing', NO_TIMING],
+    ['an unsure second', { secondsToChange: 1, confidence: 0.4 }],
+  ])('keeps the card through its margin when the feed then gives %s', (_, onceDue) => {
+    const road = overdue(onceDue).run(4);
+    expect(redUntil(road)).toBeCloseTo(1);
+    for (const tick of road.run(1).ticks) {
+      expect(tick).toMatchObject({ phase: 'red', arrow: 'green', silence: null });
+      expect(tick.countdownS).toBeGreaterThanOrEqual(1);
+    }
+    expect(road.run(0.1).guidance).toMatchObject({ countdownS: null, silence: 'unsure' });
+    expect(redUntil(road.run(5))).toBe(Infinity);
+  });
+
+  test('has not overrun until red is seen after the margin', () => {
+    const road = standing().signal('red', 0.5, MARGIN).wait(2600);
+    expect(road.tick()).toMatchObject({ phase: 'red', countdownS: null, arrow: null });
+    expect(redUntil(road)).toBeLessThan(0);
+  });
+
+  test('takes a later sure end at once', () => {
+    const road = standing().signal('red', 1, MARGIN).wait(1500).signal('red', 2.5, MARGIN);
+    expect(redUntil(road)).toBe(4.5);
+    expect(redUntil(road.wait(2000).signal('red', 0.5, MARGIN))).toBe(2.5);
+  });
+
+  test.each([
+    ['an unsure timing before it is due', 5, { secondsToChange: 4, confidence: 0.5 }],
+    ['no timing long before it is due', 30, NO_TIMING],
+    ['a later window', 1, { ...NO_TIMING, window: { earliestSeconds: 9, confidence: 0.9 } }],
+  ])('gives up its end for %s', (_, seconds, next) => {
+    const road = standing().signal('red', seconds, MARGIN).wait(1000).signal('red', 0, next);
+    expect(road.tick().countdownS).toBeNull();
+    expect(redUntil(road)).toBe(Infinity);
+  });
+
+  test('does not lend that patience to a green', () => {
+    const road = standing().signal('green', 6, MARGIN).wait(1000).signal('green', 0, NO_TIMING);
+    expect(road.tick()).toMatchObject({ countdownS: null, silence: 'unsure' });
+  });
 });
 
 test('S4: flashing amber says give way and nothing else', () => {

@@ -9,7 +9,8 @@ export const LATE_AFTER_MS = 3_000;
 export const UNKNOWN_AFTER_MS = 10_000;
 export const DEFAULT_AMBER_SECONDS = 3;
 
-const seconds = z.number().nonnegative();
+/** The bound keeps arithmetic in milliseconds finite. */
+const seconds = z.number().min(0).max(1e9);
 
 export const phaseSchema = z.enum(['green', 'amber', 'red', 'unknown']);
 

@@ -1,17 +1,21 @@
 import {
   DEFAULT_AMBER_SECONDS,
   LATE_AFTER_MS,
+  SURE_CONFIDENCE,
   UNKNOWN_AFTER_MS,
   type Phase,
+  type SignalState,
 } from '../model/signal.ts';
 import type { SignalEntry } from './cache.ts';
-import type { SignalTiming } from './timing.ts';
+import { hasOverrun, sureWindow, type Countdown } from './countdown.ts';
+import type { EndBounds, SignalTiming } from './timing.ts';
 
 /** What a lamp shows. */
 export interface SignalView {
   phase: Phase;
   /** Whole seconds, or null when hidden. */
   countdownS: number | null;
+  /** The evidence is over 3 s old, with or without a countdown. */
   countdownStale: boolean;
   giveWay: boolean;
 }
@@ -19,6 +23,12 @@ export interface SignalView {
 /** A timing, with what only the lamp and the warning need. */
 export interface AgedSignal extends SignalTiming {
   shownSeconds: number | null;
+  /**
+   * Until when the present or coming red counts as lasting: its sure end plus the margin. Infinity
+   * when that is unsure or has overrun, whatever the window. Negative once it has passed with no
+   * word since, when the light may already be green.
+   */
+  redUntilSeconds: number;
   /** How long the present phase has been watched. */
   phaseSeconds: number;
   /** Known to be unlit, as against not known at all. */
@@ -28,6 +38,7 @@ export interface AgedSignal extends SignalTiming {
 export const NO_SIGNAL: AgedSignal = {
   phase: 'unknown',
   secondsLeft: null,
+  window: null,
   secondsToGreen: null,
   greenSeconds: null,
   amberSeconds: DEFAULT_AMBER_SECONDS,
@@ -39,66 +50,88 @@ export const NO_SIGNAL: AgedSignal = {
   late: false,
   awaitingGreen: false,
   shownSeconds: null,
+  redUntilSeconds: Infinity,
   phaseSeconds: 0,
   dark: false,
 };
 
-/** Less than this is within a feed's rounding to whole seconds. */
-const OVERRUN_MS = 900;
+const ANY_TIME: EndBounds = { earliestSeconds: 0, latestSeconds: Infinity };
 
-/** A sure countdown has run out. Green rolls on to amber and red; red waits for the feed. */
-function rollOn(signal: AgedSignal, overSeconds: number, greenIn: number | null): AgedSignal {
-  const amberLeft = signal.phase === 'green' ? signal.amberSeconds - overSeconds : 0;
-  const redLeft = signal.phase === 'red' ? null : signal.secondsToGreen;
-  const secondsLeft = amberLeft > 0 ? amberLeft : redLeft;
+/** A window lapses with its latest end's margin, and never rolls a colour on. */
+function ageWindow(state: SignalState, ageSeconds: number): EndBounds | null {
+  const window = sureWindow(state);
+  if (!window) return null;
+  const { earliestSeconds, latestSeconds = Infinity } = window;
+  const lapsed = ageSeconds >= latestSeconds + (state.marginSeconds ?? 0);
+  if (lapsed || latestSeconds < earliestSeconds) return null;
   return {
-    ...signal,
-    phase: amberLeft > 0 ? 'amber' : 'red',
-    secondsLeft,
-    shownSeconds: secondsLeft,
-    secondsToGreen: redLeft,
-    heldSeconds: signal.phase === 'green' ? overSeconds : signal.heldSeconds,
-    awaitingGreen:
-      amberLeft <= 0 && redLeft === null && (signal.phase === 'red' || greenIn !== null),
+    earliestSeconds: earliestSeconds - ageSeconds,
+    latestSeconds: latestSeconds - ageSeconds,
   };
 }
 
+/** A phase that only the feed may end. Its countdown holds at zero through the margin. */
+function countDown(signal: AgedSignal, seconds: number, shownSeconds = seconds): AgedSignal {
+  return seconds + signal.marginSeconds > 0
+    ? { ...signal, secondsLeft: Math.max(0, seconds), shownSeconds }
+    : { ...signal, secondsToGreen: null, window: null, awaitingGreen: signal.phase === 'red' };
+}
+
+/** A sure green or amber has run out, and goes on to amber and red without waiting for the feed. */
+function rollOn(signal: AgedSignal, overSeconds: number): AgedSignal {
+  const wasGreen = signal.phase === 'green';
+  const amberLeft = (wasGreen ? signal.amberSeconds : 0) - overSeconds;
+  const heldSeconds = wasGreen ? overSeconds : signal.heldSeconds;
+  const red: AgedSignal = { ...signal, phase: 'red', window: null, heldSeconds };
+  if (amberLeft > 0) {
+    return { ...red, phase: 'amber', secondsLeft: amberLeft, shownSeconds: amberLeft };
+  }
+  if (red.secondsToGreen !== null) return countDown(red, red.secondsToGreen);
+  // The answer that times this red is on its way, and the card keeps its words until then.
+  return amberLeft + red.marginSeconds > 0 ? { ...red, window: ANY_TIME } : red;
+}
+
+const rollsOn = ({ phase, confidence }: SignalState) =>
+  phase !== 'red' && confidence >= SURE_CONFIDENCE;
+
+const standingCountdown = ({ countdown, state, observedAt }: SignalEntry): Countdown | null =>
+  countdown && (rollsOn(state) || !hasOverrun(countdown, observedAt)) ? countdown : null;
+
 export function ageSignal(entry: SignalEntry | undefined, at: number): AgedSignal {
   if (!entry) return NO_SIGNAL;
-  const { state, endsAt, shownEndsAt } = entry;
+  const { state } = entry;
   const ageMs = at - entry.observedAt;
   if (ageMs >= UNKNOWN_AFTER_MS) return { ...NO_SIGNAL, gap: 'stale' };
   const late = ageMs > LATE_AFTER_MS;
   if (state.giveWay) return { ...NO_SIGNAL, late, giveWay: true, gap: null };
   if (state.phase === 'unknown') return { ...NO_SIGNAL, dark: state.dark ?? false };
 
-  const endsInGreen = state.phase === 'red' && state.nextPhase === 'green';
-  const toldToGreen = state.secondsToGreen ?? (endsInGreen ? state.secondsToChange : null);
-  const greenIn = toldToGreen === null ? null : toldToGreen - ageMs / 1000;
-  const skipsAmber = state.phase === 'green' && state.nextPhase === 'red';
+  const countdown = standingCountdown(entry);
+  const timed = countdown?.source ?? state;
+  const skipsAmber = timed.phase === 'green' && timed.nextPhase === 'red';
   const signal: AgedSignal = {
     ...NO_SIGNAL,
     phase: state.phase,
     gap: null,
     late,
-    amberSeconds: state.amberSeconds ?? (skipsAmber ? 0 : DEFAULT_AMBER_SECONDS),
-    marginSeconds: state.marginSeconds ?? 0,
-    greenSeconds: state.greenSeconds ?? null,
-    plannable: state.secondsToGreen !== undefined || state.greenSeconds !== undefined,
+    window: ageWindow(state, ageMs / 1000),
+    amberSeconds: timed.amberSeconds ?? (skipsAmber ? 0 : DEFAULT_AMBER_SECONDS),
+    marginSeconds: timed.marginSeconds ?? 0,
+    greenSeconds: timed.greenSeconds ?? null,
+    plannable: timed.secondsToGreen !== undefined || timed.greenSeconds !== undefined,
     heldSeconds: state.phase === 'green' ? 0 : (at - entry.heldSince) / 1000,
     phaseSeconds: (at - entry.phaseSince) / 1000,
   };
-  // A red still seen at its promised end has overrun, and nobody knows by how much.
-  const overrun =
-    state.phase === 'red' &&
-    (state.secondsToChange === 0 || entry.observedAt - (entry.dueAt ?? Infinity) > OVERRUN_MS);
-  if (endsAt === null || overrun) return signal;
+  if (!countdown) return signal;
 
-  signal.secondsToGreen = greenIn !== null && greenIn > 0 ? greenIn : null;
-  if (at >= endsAt) return rollOn(signal, (at - endsAt) / 1000, greenIn);
-  signal.secondsLeft = (endsAt - at) / 1000;
-  signal.shownSeconds = ((shownEndsAt ?? endsAt) - at) / 1000;
-  return signal;
+  const { endsAt, shownEndsAt, greenAt } = countdown;
+  const secondsTo = (time: number) => (time - at) / 1000;
+  const redEndsAt = greenAt ?? (state.phase === 'red' ? endsAt : Infinity);
+  signal.secondsToGreen = greenAt === null ? null : secondsTo(greenAt);
+  signal.redUntilSeconds = secondsTo(redEndsAt) + signal.marginSeconds;
+  return at >= endsAt && rollsOn(state)
+    ? rollOn(signal, -secondsTo(endsAt))
+    : countDown(signal, secondsTo(endsAt), secondsTo(shownEndsAt));
 }
 
 export function viewOf({ phase, shownSeconds, late, giveWay }: AgedSignal): SignalView {

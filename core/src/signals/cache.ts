@@ -1,6 +1,7 @@
 import type { EventOf } from '../model/events.ts';
 import { isDemoOrigin } from '../model/answer.ts';
-import { SURE_CONFIDENCE, UNKNOWN_AFTER_MS, type SignalState } from '../model/signal.ts';
+import { UNKNOWN_AFTER_MS, type SignalState } from '../model/signal.ts';
+import { updateCountdown, type Countdown } from './countdown.ts';
 
 /** The last word on one approach. Times are on the events' clock, so the phone's date is no matter. */
 export interface SignalEntry {
@@ -10,19 +11,13 @@ export interface SignalEntry {
   serverTime: number;
   observedAt: number;
   /** Null when the timing is unsure. */
-  endsAt: number | null;
-  /** The end that the countdown shows, which small shifts do not move back. */
-  shownEndsAt: number | null;
-  /** The first end promised once it was near. A red seen well after it has overrun. */
-  dueAt: number | null;
+  countdown: Countdown | null;
   phaseSince: number;
   heldSince: number;
 }
 
 export type SignalCache = ReadonlyMap<string, SignalEntry>;
 
-const SMALL_SHIFT_MS = 1_500;
-const NEAR_END_SECONDS = 3;
 const FORGOTTEN_AFTER_MS = 60_000;
 /** An observation dated later than this after the answer itself cannot be aged. */
 const MAX_AHEAD_MS = 2_000;
@@ -30,15 +25,6 @@ const MAX_AHEAD_MS = 2_000;
 function isOlder(entry: SignalEntry, sentAt: number | undefined, serverTime: number) {
   if (sentAt === undefined || entry.sentAt === undefined) return serverTime < entry.serverTime;
   return sentAt < entry.sentAt;
-}
-
-function endTimes(state: SignalState, observedAt: number, samePhase: SignalEntry | undefined) {
-  if (state.confidence < SURE_CONFIDENCE) return { endsAt: null, shownEndsAt: null, dueAt: null };
-  const endsAt = observedAt + state.secondsToChange * 1000;
-  const shown = samePhase?.shownEndsAt ?? endsAt;
-  const holds = endsAt > shown && endsAt - shown < SMALL_SHIFT_MS;
-  const dueAt = state.secondsToChange <= NEAR_END_SECONDS ? (samePhase?.dueAt ?? endsAt) : null;
-  return { endsAt, shownEndsAt: holds ? shown : endsAt, dueAt };
 }
 
 export function addAnswer(
@@ -66,7 +52,7 @@ export function addAnswer(
       sentAt,
       serverTime,
       observedAt,
-      ...endTimes(state, observedAt, samePhase),
+      countdown: updateCountdown(samePhase?.countdown ?? null, state, observedAt),
       phaseSince: samePhase?.phaseSince ?? observedAt,
       heldSince: recent && recent.state.phase !== 'green' ? recent.heldSince : observedAt,
     });

@@ -1,11 +1,19 @@
 import type { Phase } from '../model/signal.ts';
 
+/** A phase ends within these. The latest is Infinity when only the earliest is known. */
+export interface EndBounds {
+  earliestSeconds: number;
+  latestSeconds: number;
+}
+
 /** One signal as it is known at this moment. Seconds count from now. */
 export interface SignalTiming {
   phase: Phase;
-  /** To the end of this phase. Null when the timing is unsure or has run out. */
+  /** To the end of this phase, and 0 through its margin. Null when unsure or past the margin. */
   secondsLeft: number | null;
-  /** To the start of the next green. Null when it is not known. */
+  /** Null unless the feed gave a sure window. */
+  window: EndBounds | null;
+  /** To the start of the next green, and negative while that is overdue. Null when not known. */
   secondsToGreen: number | null;
   /** Length of the next green. */
   greenSeconds: number | null;
@@ -23,3 +31,7 @@ export interface SignalTiming {
   /** A red whose countdown ran out, with no word since. It may already be green. */
   awaitingGreen: boolean;
 }
+
+/** What is sure of the phase's end: its countdown, or else its window. */
+export const endBounds = ({ secondsLeft, window }: SignalTiming): EndBounds | null =>
+  secondsLeft === null ? window : { earliestSeconds: secondsLeft, latestSeconds: secondsLeft };
