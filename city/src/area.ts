@@ -5,9 +5,5 @@ export interface Bounds {
   east: number;
 }
 
-export const CITY_NAME = 'Vigo';
-
-export const TIME_ZONE = 'Europe/Madrid';
-
 /** A box round the municipality, without its islands. */
 export const BOUNDS: Bounds = { south: 42.13, west: -8.83, north: 42.265, east: -8.62 };

@@ -1,17 +1,11 @@
-import type { CarPark, Crossing, LatLon, Place, Zone } from '@tla/core';
+import type { CarPark, Credit, Crossing, LatLon, Place, Zone } from '@tla/core';
 import saved from './snapshot.json' with { type: 'json' };
-
-export interface Credit {
-  name: string;
-  licence: string;
-  /** The newest time in the data that was used, where it gives one. */
-  updatedAt: string | null;
-}
 
 /** Real roads, schools and car parks. Crossings, limits and hours are inferred. */
 export interface Snapshot {
   centre: Place;
-  credits: Credit[];
+  /** `updatedAt` is the newest time in the data that was used, where it gives one. */
+  credits: (Credit & { updatedAt: string | null })[];
   streets: { name: string; path: LatLon[] }[];
   crossings: Crossing[];
   zones: Zone[];

@@ -16,6 +16,7 @@ const zone = (more = {}, from = 280, to = -20): any => ({
   ].map(({ lat, lon }) => [lat, lon]),
   ...more,
 });
+const GALICIA = { timeZone: 'Europe/Madrid', holidays: { country: 'es', region: 'Galicia' } };
 const iso = (ms) => new Date(ms).toISOString();
 const alert = (id, metres, more = {}) => ({
   id,
@@ -72,6 +73,19 @@ describe('zones', () => {
     expect(drive(true)).toMatchObject({ limitKmh: 30, notice: { kind: 'zone' } });
   });
 
+  test('where no holidays are known, `PH off` is ignored and the hours still hold', () => {
+    const school = zone({ activeHours: 'Mo-Fr 08:00-10:00; PH,SH off' });
+    const activeAt = (time) => zoneIsActive(school, Date.parse(time), { timeZone: 'UTC' });
+    expect(['2027-01-06T09:00Z', '2027-01-06T03:00Z'].map(activeAt)).toEqual([true, false]);
+  });
+
+  test("hours go by the device's clock until the server's is known", () => {
+    const road = new Road({ zones: [zone({ activeHours: 'Mo-Fr 08:30-09:30' })] });
+    const atNight = { type: 'clock', time: '2027-01-13T02:00:00Z' };
+    expect(road.send(atNight).fix(250, 25).tick().notice).toBeNull();
+    expect(road.signal('red', 5).send(atNight).tick().notice).toMatchObject({ kind: 'zone' });
+  });
+
   describe.each(['Europe/Madrid', 'Europe/London', 'America/Los_Angeles', 'Asia/Tokyo'])(
     'N4: on a phone set to %s',
     (deviceZone) => {
@@ -87,13 +101,21 @@ describe('zones', () => {
         ['Sep-Jun Mo-Fr 08:00-10:00', '2027-07-14T07:00:00Z', false],
         ['Mo-Fr 08:00-10:00; PH off', '2027-01-06T08:00:00Z', false],
         ['Mo-Fr 08:00-10:00; PH off', '2027-01-07T08:00:00Z', true],
+        ['Mo-Fr 08:00-10:00; PH off', '2027-05-17T07:00:00Z', false],
+        ['Mo-Fr 08:00-10:00; SH off', '2027-01-10T02:00:00Z', false],
+        ['Mo-Fr 08:00-10:00; SH off', '2027-01-13T08:00:00Z', true],
+        ['Mo-Fr 08:00-10:00, sh Mo-Fr closed', '2027-01-13T12:00:00Z', false],
+        ['Mo-Fr 08:00-10:00; PH,SH off', '2027-01-06T08:00:00Z', false],
+        ['Mo-Fr 08:00-10:00; SH, PH off', '2027-01-06T08:00:00Z', false],
+        ['08:00-10:00; Sa,SH,Su off', '2027-01-10T08:00:00Z', false],
+        ['08:00-10:00; Sa,SH,Su off', '2027-01-13T08:00:00Z', true],
         ['L-V 08:00-17:00', '2027-01-13T08:00:00Z', true],
         ['?', '2027-01-13T08:00:00Z', true],
         ['mo-fr 8:00-9:00', '2027-01-13T12:00:00Z', false],
         ['cuando hay clase', '2027-01-16T03:00:00Z', true],
       ])('"%s" at %s is %s', (activeHours, time, active) => {
         vi.stubEnv('TZ', deviceZone);
-        expect(zoneIsActive(zone({ activeHours }), Date.parse(time), 'Europe/Madrid')).toBe(active);
+        expect(zoneIsActive(zone({ activeHours }), Date.parse(time), GALICIA)).toBe(active);
       });
     },
   );
@@ -124,6 +146,32 @@ describe('alerts', () => {
     ];
     const road = tell(new Road(), alerts).place(2000, 30).run(100);
     expect(spoken(tell(road, structuredClone(alerts)).run(120))).toEqual(['b', 'a']);
+  });
+
+  test.each([
+    ['1 km to the side', beforeLine(500, 1000), []],
+    ['round a bend', beforeLine(500, 200), ['a']],
+    ['on the opposite carriageway', { bearingDeg: 180 }, []],
+    ['for traffic going roughly this way', { bearingDeg: 90 }, ['a']],
+    ['a jam going the other way', { kind: 'jam', bearingDeg: 170 }, []],
+    ['a jam on a cross street', { kind: 'jam', bearingDeg: 270 }, []],
+    ['a jam going this way', { kind: 'jam', bearingDeg: 340 }, ['a']],
+  ])('N5: driving north past an alert that is %s', (_, more, said) => {
+    const road = tell(new Road(), [alert('a', 500, more)])
+      .place(2600, 90)
+      .run(90);
+    expect(spoken(road)).toEqual(said);
+    expect(road.ticks.some((tick) => tick.notice)).toBe(said.length > 0);
+  });
+
+  test('a stretch closed both ways is as far as the end that is met first', () => {
+    const closure = alert('a', 500, { kind: 'closure', otherEnd: beforeLine(1300) });
+    const distancesAt = (metres) =>
+      tell(new Road(), [closure])
+        .fix(metres, 40)
+        .tick()
+        .alertsAhead.map(({ distanceM }) => Math.round(distanceM));
+    expect([distancesAt(1500), distancesAt(1000)]).toEqual([[200], []]);
   });
 
   test('a demo alert never reaches a real car', () => {

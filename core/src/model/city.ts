@@ -3,6 +3,7 @@ import { z } from 'zod';
 const id = z.string().min(1);
 const lat = z.number().min(-90).max(90);
 const lon = z.number().min(-180).max(180);
+const bearingDeg = z.number().min(-360).max(360);
 const limitKmh = z.number().min(1).max(600);
 const latLon = z.tuple([lat, lon]);
 
@@ -13,7 +14,7 @@ export const movementSchema = z.enum(['straight', 'left', 'right', 'uTurn']);
 export const approachSchema = z.object({
   id,
   crossingId: id,
-  bearingDeg: z.number().min(-360).max(360),
+  bearingDeg,
   stopLineLat: lat,
   stopLineLon: lon,
   speedLimitKmh: limitKmh,
@@ -39,11 +40,19 @@ export const crossingSchema = z.object({
 
 export const alertKindSchema = z.enum(['jam', 'works', 'accident', 'closure']);
 
+export const alertSourceSchema = z.enum(['incidents', 'traffic']);
+
 export const alertSchema = z.object({
   id,
   kind: alertKindSchema,
+  source: alertSourceSchema.optional(),
+  /** Where it starts. */
   lat,
   lon,
+  /** The direction of the traffic that it affects. Absent when that is both, or is not known. */
+  bearingDeg: bearingDeg.optional(),
+  /** For a stretch that affects both directions: where it starts for the other one. */
+  otherEnd: z.object({ lat, lon }).optional(),
   street: z.string(),
   description: z.string(),
   severity: z.enum(['low', 'med', 'high']),
@@ -58,6 +67,22 @@ export const zoneSchema = z.object({
   limitKmh,
   /** OpenStreetMap's opening_hours syntax, in the city's time zone. */
   activeHours: z.string().nullable(),
+});
+
+function isTimeZone(timeZone: string) {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** What a zone's hours are read by. */
+export const calendarSchema = z.object({
+  timeZone: z.string().refine(isTimeZone, 'not a time zone, such as Europe/Madrid'),
+  /** Whose public holidays `PH` stands for: an ISO country code, and a region's name. */
+  holidays: z.object({ country: z.string(), region: z.string().optional() }).optional(),
 });
 
 export const travelTimeSchema = z.object({
@@ -87,8 +112,10 @@ export type Approach = z.infer<typeof approachSchema>;
 export type ReservedApproach = z.infer<typeof reservedApproachSchema>;
 export type Crossing = z.infer<typeof crossingSchema>;
 export type AlertKind = z.infer<typeof alertKindSchema>;
+export type AlertSource = z.infer<typeof alertSourceSchema>;
 export type Alert = z.infer<typeof alertSchema>;
 export type Zone = z.infer<typeof zoneSchema>;
+export type Calendar = z.infer<typeof calendarSchema>;
 export type TravelTime = z.infer<typeof travelTimeSchema>;
 export type CarPark = z.infer<typeof carParkSchema>;
 

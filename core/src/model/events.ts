@@ -1,22 +1,19 @@
 import { z } from 'zod';
 import { alertsAnswerSchema, originSchema, signalsAnswerSchema } from './answer.ts';
-import { alertKindSchema, crossingSchema, zoneSchema } from './city.ts';
+import {
+  alertKindSchema,
+  calendarSchema,
+  crossingSchema,
+  instantSchema,
+  zoneSchema,
+} from './city.ts';
 import { unitsSchema, vehicleSchema } from './driver.ts';
 import { at, sensingSchemas } from './sensing.ts';
-
-function isTimeZone(timeZone: string) {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 export const driveEventSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('city'),
-    timeZone: z.string().refine(isTimeZone, 'not a time zone, such as Europe/Madrid'),
+    ...calendarSchema.shape,
     crossings: z.array(crossingSchema),
     zones: z.array(zoneSchema).default([]),
     /** Demo zones apply only to a simulated vehicle. Live when absent. */
@@ -33,6 +30,8 @@ export const driveEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('alerts'), at, answer: alertsAnswerSchema }),
   ...sensingSchemas,
   z.object({ type: z.literal('network'), at, online: z.boolean() }),
+  /** The device's own date and time, which serve until an answer gives the server's. */
+  z.object({ type: z.literal('clock'), at, time: instantSchema }),
   z.object({ type: z.literal('tick'), at }),
 ]);
 

@@ -1,10 +1,8 @@
 import OpeningHours from 'opening_hours';
-import type { Zone } from '../model/city.ts';
+import type { Calendar, Zone } from '../model/city.ts';
 
-/** Names the country whose public holidays `PH` stands for. */
-const SPAIN = { address: { country_code: 'es', state: '' } } as ConstructorParameters<
-  typeof OpeningHours
->[1];
+type Whereabouts = ConstructorParameters<typeof OpeningHours>[1];
+
 const DIGITS = {
   day: '2-digit',
   month: '2-digit',
@@ -19,9 +17,23 @@ const remembered = new Map<string, { rule: OpeningHours | null; asked: number; a
 
 const wordsOf = (text: string): string[] => text.toLowerCase().match(/[a-zà-ÿ]+/g) ?? [];
 
-function parse(hours: string) {
+const DAY = '(?:Mo|Tu|We|Th|Fr|Sa|Su|PH|SH)';
+const A_YEAR_LONG_PAST = '1999';
+
+/** Makes a kind of holiday that has no calendar match no day. The library would throw on it. */
+const without = (holiday: 'PH' | 'SH', hours: string) =>
+  hours
+    .replace(new RegExp(`\\b${holiday}\\s*,\\s*(?=${DAY})`, 'gi'), '')
+    .replace(new RegExp(`(${DAY})\\s*,\\s*${holiday}\\b`, 'gi'), '$1')
+    .replace(new RegExp(`\\b${holiday}\\b`, 'gi'), A_YEAR_LONG_PAST);
+
+function parse(written: string, { holidays }: Calendar) {
+  const hours = without('SH', holidays ? written : without('PH', written));
+  const whereabouts = holidays && {
+    address: { country_code: holidays.country.toLowerCase(), state: holidays.region ?? '' },
+  };
   try {
-    const rule = new OpeningHours(hours, SPAIN);
+    const rule = new OpeningHours(hours, whereabouts as Whereabouts);
     // The library guesses at words that it does not know: "L-V", Monday to Friday, becomes "Sa-Su".
     const understood = wordsOf(rule.prettifyValue());
     const guessed = wordsOf(hours).some((word) => !understood.includes(word));
@@ -61,14 +73,15 @@ function isOpen(rule: OpeningHours, epochMs: number, timeZone: string) {
 }
 
 /** Hours that cannot be read count as active, and so do all hours while the time is unknown. */
-export function zoneIsActive({ activeHours }: Zone, epochMs: number | null, timeZone: string) {
+export function zoneIsActive({ activeHours }: Zone, epochMs: number | null, calendar: Calendar) {
   if (!activeHours || epochMs === null) return true;
-  const key = `${timeZone} ${activeHours}`;
+  const { timeZone, holidays } = calendar;
+  const key = `${timeZone} ${holidays?.country} ${holidays?.region} ${activeHours}`;
   const minute = Math.floor(epochMs / 60_000);
   const known = remembered.get(key);
   if (known?.asked === minute) return known.active;
 
-  const rule = known ? known.rule : parse(activeHours);
+  const rule = known ? known.rule : parse(activeHours, calendar);
   const active = rule === null || isOpen(rule, epochMs, timeZone);
   if (remembered.size >= MAX_REMEMBERED) remembered.clear();
   remembered.set(key, { rule, asked: minute, active });

@@ -12,33 +12,38 @@ export interface Surroundings {
   alerts: { items: readonly Alert[]; demo: boolean };
   alertKinds: readonly AlertKind[];
   /** The server's time less the events' clock. Null until an answer has come. */
-  epochOffsetMs: number | null;
+  serverOffsetMs: number | null;
+  /** The same for the device's own time, which may be set wrong. */
+  deviceOffsetMs: number | null;
 }
 
 export const NO_SURROUNDINGS: Surroundings = {
-  zones: indexZones([], 'UTC', false),
+  zones: indexZones([], { timeZone: 'UTC' }, false),
   alerts: { items: [], demo: false },
   alertKinds: alertKindSchema.options,
-  epochOffsetMs: null,
+  serverOffsetMs: null,
+  deviceOffsetMs: null,
 };
 
-const epochOffsetMs = ({ at, answer }: EventOf<'signals' | 'alerts'>) =>
+const serverOffsetMs = ({ at, answer }: EventOf<'signals' | 'alerts'>) =>
   Date.parse(answer.serverTime) - at;
 
 export function feedSurroundings(known: Surroundings, event: DriveEvent): Surroundings {
   switch (event.type) {
     case 'city': {
       const demo = isDemoOrigin(event.zonesOrigin ?? 'live');
-      return { ...known, zones: indexZones(event.zones, event.timeZone, demo) };
+      return { ...known, zones: indexZones(event.zones, event, demo) };
     }
     case 'settings':
       return { ...known, alertKinds: event.alertKinds ?? known.alertKinds };
     case 'signals':
-      return { ...known, epochOffsetMs: epochOffsetMs(event) };
+      return { ...known, serverOffsetMs: serverOffsetMs(event) };
     case 'alerts': {
       const alerts = { items: event.answer.items, demo: isDemoOrigin(event.answer.origin) };
-      return { ...known, alerts, epochOffsetMs: epochOffsetMs(event) };
+      return { ...known, alerts, serverOffsetMs: serverOffsetMs(event) };
     }
+    case 'clock':
+      return { ...known, deviceOffsetMs: Date.parse(event.time) - event.at };
     default:
       return known;
   }
@@ -68,7 +73,8 @@ function alertsAheadOf(
 
 /** The zone that the vehicle is in, the zone limits on its way, and the alerts ahead of it. */
 export function lookAround(known: Surroundings, estimate: Estimate | null, at: number) {
-  const epochMs = known.epochOffsetMs === null ? null : at + known.epochOffsetMs;
+  const offsetMs = known.serverOffsetMs ?? known.deviceOffsetMs;
+  const epochMs = offsetMs === null ? null : at + offsetMs;
   const zonesApply = !known.zones.demo || estimate?.simulated;
   const located = estimate && !estimate.weak;
   const zone = located && zonesApply ? activeZoneAt(known.zones, estimate, epochMs) : null;

@@ -3,12 +3,12 @@ import type { Place } from '../geo/plane.ts';
 import { spatialIndex, type SpatialIndex } from '../geo/spatialIndex.ts';
 import { placeBefore, REACH_M } from '../matching/corridor.ts';
 import type { StopLine } from '../matching/stopLines.ts';
-import type { Zone } from '../model/city.ts';
+import type { Calendar, Zone } from '../model/city.ts';
 import { zoneIsActive } from './hours.ts';
 
 export interface Zones {
   near: SpatialIndex<Zone>;
-  timeZone: string;
+  calendar: Calendar;
   demo: boolean;
   /** Worked out when a line is first met. */
   beforeLines: WeakMap<StopLine, Map<Zone, number>>;
@@ -26,9 +26,9 @@ const SHOWN_MS = 8_000;
 /** Driving along a zone's edge is not entering it again and again. */
 const LEFT_AFTER_MS = 10_000;
 
-export const indexZones = (zones: readonly Zone[], timeZone: string, demo: boolean): Zones => ({
+export const indexZones = (zones: readonly Zone[], calendar: Calendar, demo: boolean): Zones => ({
   near: spatialIndex(zones, (zone) => zone.polygon.map(([lat, lon]) => ({ lat, lon }))),
-  timeZone,
+  calendar,
   demo,
   beforeLines: new WeakMap(),
 });
@@ -41,7 +41,7 @@ const zonesAt = (zones: Zones, place: Place) =>
 
 export function activeZoneAt(zones: Zones, place: Place, epochMs: number | null): Zone | null {
   const active = zonesAt(zones, place).filter((zone) =>
-    zoneIsActive(zone, epochMs, zones.timeZone),
+    zoneIsActive(zone, epochMs, zones.calendar),
   );
   return active.sort(stricterFirst)[0] ?? null;
 }
@@ -67,7 +67,7 @@ export function limitOnTheWayKmh(
 ) {
   let limitKmh = Infinity;
   zonesBefore(zones, line).forEach((reachM, zone) => {
-    const applies = reachM <= distanceM && zoneIsActive(zone, epochMs, zones.timeZone);
+    const applies = reachM <= distanceM && zoneIsActive(zone, epochMs, zones.calendar);
     if (applies) limitKmh = Math.min(limitKmh, zone.limitKmh);
   });
   return limitKmh;

@@ -24,7 +24,7 @@ export function TravelTimeRow({ travelTime }: { travelTime: TravelTime }) {
     <Row
       title={destinationName}
       details={[originName && t('pages.info.from', { name: originName })]}
-      onPress={position ? () => showOnMap(position) : undefined}
+      onPress={position ? () => showOnMap({ ...position, name: destinationName }) : undefined}
       trailing={
         <View style={styles.figure}>
           <Text variant="header">{formatMinutes(minutes)}</Text>

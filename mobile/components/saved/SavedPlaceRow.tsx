@@ -24,7 +24,7 @@ export function SavedPlaceRow({ place, position, onRename }: Props) {
       leading={<IconTile icon={ICONS[place.refType]} />}
       title={name}
       details={[t(`pages.saved.${place.refType}`)]}
-      onPress={position ? () => showOnMap(position) : undefined}
+      onPress={position ? () => showOnMap({ ...position, name }) : undefined}
       actions={
         <>
           <IconButton

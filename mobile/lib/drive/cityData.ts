@@ -1,6 +1,6 @@
 import type { Query } from '@tanstack/react-query';
 import type { Alert, Crossing, Zone } from '@tla/core';
-import { TIME_ZONE } from '@tla/city';
+import { CALENDAR } from '@tla/city';
 import { shallow } from 'zustand/shallow';
 import { now } from '@/lib/device/clock';
 import { isDemo, queryClient, watchResource, type Resource } from '@/lib/queries';
@@ -22,7 +22,7 @@ function feedCity() {
   fedCity = cityKey();
   feedStanding({
     type: 'city',
-    timeZone: TIME_ZONE,
+    ...CALENDAR,
     crossings: crossings.items,
     zones: zones.items,
     zonesOrigin: zones.origin,

@@ -6,7 +6,7 @@ import {
   type Crossing,
   type Zone,
 } from '@tla/core';
-import { TIME_ZONE } from '@tla/city';
+import { CALENDAR } from '@tla/city';
 import { useEffect, useMemo, useState } from 'react';
 import { isDemo, useAlerts, useCarParks, useCrossings, useZones } from '@/lib/queries';
 import { useSettings } from '@/lib/stores';
@@ -65,7 +65,7 @@ export function useMapData(watching: boolean): MapData {
           Date.parse(alert.startsAt) < minute + MINUTE_MS &&
           !alertHasEnded(alert, minute),
       ),
-      zones: zones.items.filter((zone) => zoneIsActive(zone, minute, TIME_ZONE)),
+      zones: zones.items.filter((zone) => zoneIsActive(zone, minute, CALENDAR)),
       carParks: carParks.items,
       demo,
       vouched,

@@ -1,3 +1,5 @@
+import { MOTORWAYS, SPELLINGS } from '@tla/city';
+
 /** What the council's name for a stretch says: "STREET desde A [a NEXT STREET] hasta B". */
 export interface StretchName {
   street: string;
@@ -6,17 +8,6 @@ export interface StretchName {
   from: string | null;
   to: string | null;
 }
-
-/** The council spells some places in more than one way. */
-const SPELLINGS: [RegExp, string][] = [
-  [/^(Calle|Av\.) (?=Coruña|Gran Vía|Buenos)/, ''],
-  [/^Av\. de Madrid/, 'Av. Madrid'],
-  [/^Pl\.? /, 'Praza '],
-  [/Buenos aires/, 'Buenos Aires'],
-  [/Estación Autobuses/, 'Estación de Autobuses'],
-  [/^Via /, 'Vía '],
-  [/Urzaiz/, 'Urzáiz'],
-];
 
 const respell = (name: string | undefined) =>
   name ? SPELLINGS.reduce((text, [odd, usual]) => text.replace(odd, usual), name) : null;
@@ -37,5 +28,5 @@ export function parseStretchName(name: string): StretchName {
 }
 
 export const isTunnel = (name: string) => /túnel/i.test(name);
-export const isMotorway = (name: string) => /\b(AP-9|VG-20)\b/.test(name);
+export const isMotorway = (name: string) => MOTORWAYS.test(name);
 export const hasUnderpass = (name: string) => /paso inferior/i.test(name);

@@ -1,3 +1,4 @@
+import { TRUE_BEARINGS } from '@tla/city';
 import { bearingDeg, turnDeg } from '@tla/core';
 import { z } from 'zod';
 import { positionSchema, readFeatures } from '../../input/geoJson.ts';
@@ -17,14 +18,6 @@ export interface Stretch {
 const MAX_STRETCHES = 2000;
 /** A row this far behind the newest has stopped reporting. */
 const ROW_OUTDATED_MS = 15 * 60_000;
-
-/** Stretches seen drawn against their name's direction, with the bearing that traffic takes. */
-const TRUE_BEARINGS = new Map([
-  ['Túnel de Orillamar desde Berbés hasta Areal', 75],
-  ['Camilo Veiga a Beiramar hasta Calle Coruña', 70],
-  ['Gregorio Espino desde Merlo hasta Av. Madrid - Estación', 195],
-  ['Av. Clara Campoamor desde Hospital A. Cunqueiro hacia centro', 0],
-]);
 
 const word = z.string().trim().toLowerCase().catch('');
 
