@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FreshnessPill } from '@/components/ui/FreshnessPill';
+import { FreshnessPills } from '@/components/ui/FreshnessPill';
 import { IconButton } from '@/components/ui/IconButton';
 import { sheetOptions } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
@@ -25,13 +25,14 @@ interface Props {
   source: Resource<unknown>;
   /** Where it differs from the source's. Null shows none. */
   freshness?: Freshness | null;
+  /** Said under the content. */
+  caption?: string | null;
   children: ReactNode;
 }
 
-export function Sheet({ title, source, freshness = source.freshness, children }: Props) {
+export function Sheet({ title, source, freshness = source.freshness, caption, children }: Props) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const pill = isDemo(source) ? 'demo' : freshness;
   const missing = source.freshness === 'loading' ? '' : t('drive.detail.gone');
 
   const content = (
@@ -43,10 +44,15 @@ export function Sheet({ title, source, freshness = source.freshness, children }:
         <Text variant="header" role="heading" style={styles.title}>
           {title ?? missing}
         </Text>
-        {pill && <FreshnessPill freshness={pill} />}
+        <FreshnessPills freshness={freshness} demo={isDemo(source)} />
         <IconButton icon="close" label={t('drive.detail.close')} onPress={close} />
       </View>
       {children}
+      {caption && (
+        <Text variant="caption" color={colors.soft} style={styles.caption}>
+          {caption}
+        </Text>
+      )}
     </ScrollView>
   );
   if (!drawnHere) return content;
@@ -84,4 +90,5 @@ const styles = StyleSheet.create({
   content: { padding: spacing.edge, gap: spacing.between },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.hair },
   title: { flex: 1 },
+  caption: { fontVariant: ['tabular-nums'] },
 });

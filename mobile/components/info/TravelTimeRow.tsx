@@ -36,7 +36,7 @@ export function TravelTimeRow({ travelTime }: { travelTime: TravelTime }) {
           </View>
         </View>
       }
-      actions={<StarButton refType="travelPoint" refId={id} name={destinationName} />}
+      actions={<StarButton refType="travelPoint" refId={id} name={destinationName} {...position} />}
     />
   );
 }

@@ -11,25 +11,26 @@ import { formatMoment } from '@/lib/format';
 import { showOnMap } from '@/lib/map/focus';
 import { useSettings } from '@/lib/stores';
 import { distanceWords } from '@/lib/wording/measures';
+import { spacesWords } from '@/lib/wording/places';
 import { isRecent } from './isRecent';
 import { openInMaps } from './openInMaps';
 
-function Spaces({ carPark: { freeSpaces, updatedAt }, now }: { carPark: CarPark; now: number }) {
+function Spaces({ carPark, now }: { carPark: CarPark; now: number }) {
   const { t } = useTranslation();
+  const { freeSpaces, updatedAt } = carPark;
   if (freeSpaces === null) {
     return (
       <Text variant="header" color={colors.soft}>
-        {t('pages.parking.noData')}
+        {spacesWords(carPark)}
       </Text>
     );
   }
-  const old = !isRecent({ updatedAt }, now);
-  const full = freeSpaces === 0;
-  const currentColor = full ? colors.error : colors.live;
+  const old = !isRecent(carPark, now);
+  const currentColor = freeSpaces === 0 ? colors.error : colors.live;
   return (
     <>
       <Text variant="header" color={old ? colors.muted : currentColor}>
-        {full ? t('pages.parking.full') : t('pages.parking.free', { count: freeSpaces })}
+        {spacesWords(carPark)}
       </Text>
       {updatedAt && (
         <Text variant="caption" color={old ? colors.muted : colors.text}>
@@ -49,14 +50,14 @@ interface Props {
 export function CarParkRow({ carPark, distanceM, now }: Props) {
   const { t } = useTranslation();
   const units = useSettings((settings) => settings.units);
-  const { id, name } = carPark;
+  const { id, name, lat, lon } = carPark;
   return (
     <View testID={`car-park-${id}`}>
       <Row
         title={name}
         details={[distanceWords(distanceM, units)]}
         onPress={() => showOnMap(carPark)}
-        actions={<StarButton refType="carPark" refId={id} name={name} />}
+        actions={<StarButton refType="carPark" refId={id} {...{ name, lat, lon }} />}
       />
       <View style={styles.footer}>
         <View style={styles.spaces}>

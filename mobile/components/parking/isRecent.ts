@@ -1,6 +1,4 @@
-import type { CarPark } from '@tla/core';
-
-const OLD_AFTER_MS = 15 * 60_000;
+import { isCurrent, type CarPark } from '@tla/core';
 
 export const isRecent = ({ updatedAt }: Pick<CarPark, 'updatedAt'>, now: number) =>
-  updatedAt !== null && now - Date.parse(updatedAt) <= OLD_AFTER_MS;
+  updatedAt !== null && isCurrent(Date.parse(updatedAt), now);

@@ -1,3 +1,4 @@
+import type { Place } from '@tla/core';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/theme';
@@ -11,7 +12,7 @@ import {
 } from '@/lib/stores/savedPlaces';
 import { askToDeletePlace } from './askToDeletePlace';
 
-export function StarButton({ name, ...ref }: PlaceRef & { name: string }) {
+export function StarButton({ name, ...ref }: PlaceRef & Partial<Place> & { name: string }) {
   const { t } = useTranslation();
   const saved = useSavedPlaces(({ places }) => findPlace(places, ref));
   const toggle = () => {

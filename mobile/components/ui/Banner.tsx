@@ -10,14 +10,22 @@ import { TextButton } from './TextButton';
 interface Props {
   icon: IconName;
   words: string;
+  detail?: string | null;
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ icon, words, action }: Props) {
+export function Banner({ icon, words, detail, action }: Props) {
   return (
     <View role="alert" style={styles.banner}>
       <Icon name={icon} color={colors.stale} />
-      <Text style={styles.words}>{words}</Text>
+      <View style={styles.words}>
+        <Text>{words}</Text>
+        {detail && (
+          <Text variant="caption" color={colors.soft}>
+            {detail}
+          </Text>
+        )}
+      </View>
       {action && <TextButton {...action} />}
     </View>
   );

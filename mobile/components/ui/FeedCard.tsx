@@ -1,26 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
-import { formatMoment } from '@/lib/format';
-import { isDemo, type Resource } from '@/lib/queries';
+import { isDemo, missingFrom, type Resource } from '@/lib/queries';
+import { freshnessSentences } from '@/lib/wording/freshness';
 import { CardHeader, CardSlice } from './Card';
-import { FreshnessPill } from './FreshnessPill';
+import { FreshnessPills } from './FreshnessPill';
 import type { IconName } from './Icon';
 import { ListPage } from './Page';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
-
-/** Demo data is never called live. */
-export function FeedPills({ feed }: { feed: Resource<unknown> }) {
-  const demo = isDemo(feed) && feed.freshness !== 'loading';
-  return (
-    <View style={styles.pills}>
-      {demo && <FreshnessPill freshness="demo" />}
-      {!(demo && feed.freshness === 'fresh') && <FreshnessPill freshness={feed.freshness} />}
-    </View>
-  );
-}
 
 interface FeedCard {
   icon: IconName;
@@ -34,32 +22,29 @@ interface FeedCard {
   caption?: string;
 }
 
-function useNote({ feed, rows, empty, caption }: FeedCard) {
-  const { t } = useTranslation();
-  const { freshness, updatedAt } = feed;
-  const listed = rows.length > 0;
-  if (freshness === 'fresh') return listed ? caption : empty;
-  if (freshness === 'off') return t('pages.feed.off');
-  const trouble =
-    freshness === 'stale' && updatedAt
-      ? t(listed ? 'pages.feed.stale' : 'pages.feed.staleEmpty', { time: formatMoment(updatedAt) })
-      : t('pages.feed.failed');
-  return listed && caption ? `${trouble} ${caption}` : trouble;
-}
-
 function CardTop(card: FeedCard) {
-  const { icon, title, feed } = card;
-  const note = useNote(card);
+  const { icon, title, feed, rows, empty, caption } = card;
+  const listed = rows.length > 0;
+  const note = [
+    ...freshnessSentences(feed, listed),
+    listed ? caption : feed.freshness === 'fresh' && empty,
+  ]
+    .filter(Boolean)
+    .join(' ');
   const loading = feed.freshness === 'loading';
   return (
     <>
-      <CardHeader icon={icon} title={title} status={<FeedPills feed={feed} />} />
+      <CardHeader
+        icon={icon}
+        title={title}
+        status={<FreshnessPills freshness={feed.freshness} demo={isDemo(feed)} />}
+      />
       {(loading || note) && (
         <View style={styles.note}>
           {loading ? (
             <Skeleton />
           ) : (
-            <Text variant={card.rows.length > 0 ? 'caption' : 'body'} color={colors.soft}>
+            <Text variant={listed ? 'caption' : 'body'} color={colors.soft}>
               {note}
             </Text>
           )}
@@ -82,7 +67,7 @@ export function FeedCards({ cards }: { cards: FeedCard[] }) {
   });
   return (
     <ListPage
-      offline={cards.some((card) => card.feed.unreachable)}
+      missing={missingFrom(cards.map(({ feed }) => feed))}
       data={slices}
       keyExtractor={(slice) => slice.key}
       getItemType={(slice) => (slice.first ? 'top' : 'row')}
@@ -98,7 +83,6 @@ export function FeedCards({ cards }: { cards: FeedCard[] }) {
 }
 
 const styles = StyleSheet.create({
-  pills: { alignItems: 'flex-end', gap: spacing.hair },
   note: { paddingHorizontal: spacing.edge, paddingBottom: spacing.between },
   cardEnd: { paddingBottom: spacing.between },
 });

@@ -1,22 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, rounded, spacing } from '@/constants/theme';
+import type { Freshness } from '@/lib/queries';
 import { Text } from './Text';
 
 const DOTS = {
   loading: colors.muted,
   fresh: colors.live,
+  partial: colors.muted,
   stale: colors.stale,
   failed: colors.error,
   off: colors.muted,
   demo: colors.information,
 };
 
-interface Props {
-  freshness: keyof typeof DOTS;
-}
-
-export function FreshnessPill({ freshness }: Props) {
+export function FreshnessPill({ freshness }: { freshness: keyof typeof DOTS }) {
   const { t } = useTranslation();
   return (
     <View style={styles.pill}>
@@ -28,7 +26,24 @@ export function FreshnessPill({ freshness }: Props) {
   );
 }
 
+/** Demo data is never called live. */
+export function FreshnessPills({
+  freshness,
+  demo,
+}: {
+  freshness: Freshness | null;
+  demo: boolean;
+}) {
+  return (
+    <View style={styles.pills}>
+      {demo && freshness !== 'loading' && <FreshnessPill freshness="demo" />}
+      {freshness && !(demo && freshness === 'fresh') && <FreshnessPill freshness={freshness} />}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  pills: { alignItems: 'flex-end', gap: spacing.hair },
   pill: {
     ...rounded('chip'),
     flexDirection: 'row',

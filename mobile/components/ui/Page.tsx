@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/theme';
+import type { MissingData } from '@/lib/queries';
+import { missingDataWords } from '@/lib/wording/freshness';
 import { Banner, StorageBanner } from './Banner';
 
 const MAX_WIDTH = 640;
@@ -17,28 +18,30 @@ function useGutter() {
 }
 
 interface FrameProps {
-  /** The page's feeds cannot be reached. */
-  offline?: boolean;
+  /** Those of the page's feeds that are down. */
+  missing?: MissingData[];
   children: ReactNode;
 }
 
-function Frame({ offline, children }: FrameProps) {
-  const { t } = useTranslation();
+function Frame({ missing = [], children }: FrameProps) {
+  const unavailable = missingDataWords(missing);
   // Other tabs stay mounted, and their banners must not be announced too.
   const hidden = !useIsFocused();
   return (
     <View testID="page" aria-hidden={hidden} style={styles.fill}>
       <StorageBanner />
-      {offline && <Banner icon="cloud-off-outline" words={t('drive.liveDataUnavailable')} />}
+      {unavailable && (
+        <Banner icon="cloud-off-outline" words={unavailable.title} detail={unavailable.detail} />
+      )}
       {children}
     </View>
   );
 }
 
-export function Page({ children, offline }: FrameProps) {
+export function Page({ children, missing }: FrameProps) {
   const paddingHorizontal = useGutter();
   return (
-    <Frame offline={offline}>
+    <Frame missing={missing}>
       <ScrollView
         contentInsetAdjustmentBehavior="automatic"
         contentContainerStyle={[styles.groups, { paddingHorizontal }]}
@@ -49,10 +52,13 @@ export function Page({ children, offline }: FrameProps) {
   );
 }
 
-export function ListPage<Item>({ offline, ...list }: FlashListProps<Item> & { offline?: boolean }) {
+export function ListPage<Item>({
+  missing,
+  ...list
+}: FlashListProps<Item> & Pick<FrameProps, 'missing'>) {
   const paddingHorizontal = useGutter();
   return (
-    <Frame offline={offline}>
+    <Frame missing={missing}>
       <FlashList
         contentInsetAdjustmentBehavior="automatic"
         contentContainerStyle={{ paddingHorizontal, paddingVertical: spacing.edge }}

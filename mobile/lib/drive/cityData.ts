@@ -4,7 +4,7 @@ import { CALENDAR } from '@tla/city';
 import { shallow } from 'zustand/shallow';
 import { now } from '@/lib/device/clock';
 import { isDemo, queryClient, watchResource, type Resource } from '@/lib/queries';
-import { hasFailed } from '@/lib/queries/resource';
+import { hasFailed } from '@/lib/queries/freshness';
 import { resourceQuery } from '@/lib/queries/resources';
 import { useSettings } from '@/lib/stores';
 import { feedStanding } from './drives';
@@ -76,6 +76,9 @@ const failedQueries = {
 } as const;
 
 export const cityUnreachable = () => queryClient.getQueryCache().findAll(failedQueries).length > 0;
+
+/** For when the network comes or goes, so that no list stays "Live" until its next poll. */
+export const recheckCity = () => void queryClient.invalidateQueries();
 
 export const retryCity = () =>
   void queryClient.refetchQueries(failedQueries, { cancelRefetch: false });

@@ -1,7 +1,9 @@
 import { useResource } from './resource';
 
 export { queryClient } from './client';
-export { isDemo, watchResource, type Freshness, type Resource } from './resource';
+export type { Freshness } from './freshness';
+export { missingData, type MissingData } from './missingData';
+export { isDemo, missingFrom, watchResource, type Resource } from './resource';
 
 export const useCrossings = (watching?: boolean) => useResource('crossings', watching);
 export const useAlerts = (watching?: boolean) => useResource('alerts', watching);

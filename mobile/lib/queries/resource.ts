@@ -1,14 +1,10 @@
-import {
-  QueryObserver,
-  useQuery,
-  type QueryObserverResult,
-  type QueryState,
-} from '@tanstack/react-query';
+import { QueryObserver, useQuery } from '@tanstack/react-query';
 import { isDemoOrigin, type Answer, type Origin } from '@tla/core';
 import { shallow, useShallow } from 'zustand/shallow';
 import { queryClient } from './client';
+import { hasFailed, judge, type Freshness, type Polling } from './freshness';
+import { missingParts } from './missingData';
 import {
-  isWaiting,
   resourceQuery,
   RESOURCES,
   useRealBackend,
@@ -16,60 +12,47 @@ import {
   type ResourceName,
 } from './resources';
 
-/** Only `fresh` vouches for an empty list. `failed` means that there is no good copy at all. */
-export type Freshness = 'loading' | 'fresh' | 'stale' | 'failed' | 'off';
-
 export interface Resource<Item> {
+  name: ResourceName;
   /** The same array until its content changes. */
   items: Item[];
   origin: Origin;
   updatedAt: string | null;
   freshness: Freshness;
-  /** The last request failed, or the device is offline. */
+  /** The backend or a source behind the list is down. */
+  failing: boolean;
+  /** The last request failed. */
   unreachable: boolean;
   /** The backend's last answer, if there has been one. */
   answer: Answer<Item> | undefined;
 }
 
-type Result<Item> = QueryObserverResult<Answer<Item>>;
-
 const NO_ITEMS: never[] = [];
-/** A copy that has missed this many polls, as when the app was not looked at, is stale. */
-const MISSED_POLLS = 2;
-
-/** With no data, a query clears its error while it tries again. */
-export const hasFailed = (query: Pick<QueryState, 'data' | 'status' | 'errorUpdateCount'>) =>
-  query.data ? query.status === 'error' : query.errorUpdateCount > 0;
-
-function freshnessOf(result: Result<unknown>, unreachable: boolean, periodMs: number): Freshness {
-  const { data, dataUpdatedAt } = result;
-  if (!data) return unreachable ? 'failed' : 'loading';
-  if (data.origin === 'none') return 'off';
-  if (isWaiting(data)) return 'failed';
-  const overdue = Date.now() - dataUpdatedAt > MISSED_POLLS * periodMs;
-  return data.stale || unreachable || overdue ? 'stale' : 'fresh';
-}
 
 function resourceFrom<Name extends ResourceName>(
   name: Name,
-  result: Result<ItemOf[Name]>,
+  result: Polling<ItemOf[Name]>,
   realBackend: boolean,
 ): Resource<ItemOf[Name]> {
   const { bundled, periodMs } = RESOURCES[name];
-  const unreachable = hasFailed(result) || result.isPaused;
   const answer = result.data;
   const fallback = realBackend ? undefined : bundled;
   return {
+    name,
     items: answer?.items ?? fallback ?? NO_ITEMS,
     origin: answer?.origin ?? (fallback ? 'simulated' : 'none'),
     updatedAt: answer?.updatedAt ?? null,
-    freshness: freshnessOf(result, unreachable, periodMs),
-    unreachable,
+    ...judge(result, periodMs),
+    unreachable: hasFailed(result),
     answer,
   };
 }
 
 export const isDemo = ({ origin }: Resource<unknown>) => isDemoOrigin(origin);
+
+/** For the banner of a page that shows these. */
+export const missingFrom = (resources: Resource<unknown>[]) =>
+  resources.flatMap(({ name, failing, answer }) => (failing ? missingParts(name, answer) : []));
 
 /** Polls while mounted, unless `watching` is false. */
 export function useResource<Name extends ResourceName>(name: Name, watching = true) {

@@ -1,4 +1,4 @@
-import { instantSchema } from '@tla/core';
+import { instantSchema, type Place } from '@tla/core';
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { v7 as timeOrderedUuid } from 'uuid';
 import { z } from 'zod';
@@ -24,6 +24,9 @@ const savedPlaceSchema = z.object({
   refId: z.string().min(1),
   label: labelSchema,
   createdAt: instantSchema,
+  /** Absent until a feed has given them, as for a place saved by an earlier release. */
+  lat: z.number().optional(),
+  lon: z.number().optional(),
 });
 
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
@@ -45,7 +48,7 @@ export function labelFrom(name: string) {
 }
 
 /** A place that is saved already is left as it is. */
-export function savePlace(ref: PlaceRef, name: string) {
+export function savePlace(ref: PlaceRef & Partial<Place>, name: string) {
   const { places } = useSavedPlaces.getState();
   if (findPlace(places, ref)) return;
   const place: SavedPlace = {
@@ -58,14 +61,31 @@ export function savePlace(ref: PlaceRef, name: string) {
   putRecord('place', place.id, place);
 }
 
+function changePlace(id: string, change: Partial<SavedPlace>) {
+  const places = useSavedPlaces
+    .getState()
+    .places.map((place) => (place.id === id ? { ...place, ...change } : place));
+  const changed = places.find((place) => place.id === id);
+  useSavedPlaces.setState({ places });
+  if (changed) putRecord('place', id, changed);
+}
+
+/** Stores where a feed says that its saved places are, so that they can be found without it. */
+export function locatePlaces(
+  refType: PlaceRef['refType'],
+  listed: ({ id: string } & Partial<Place>)[],
+) {
+  for (const { id: refId, lat, lon } of listed) {
+    const saved = findPlace(useSavedPlaces.getState().places, { refType, refId });
+    if (!saved || lat === undefined || lon === undefined) continue;
+    if (saved.lat !== lat || saved.lon !== lon) changePlace(saved.id, { lat, lon });
+  }
+}
+
 export function renamePlace(place: SavedPlace, typed: string): LabelProblem | null {
   const label = labelSchema.safeParse(typed);
   if (!label.success) return label.error.issues[0]?.message as LabelProblem;
-  const renamed = { ...place, label: label.data };
-  useSavedPlaces.setState(({ places }) => ({
-    places: places.map((other) => (other.id === place.id ? renamed : other)),
-  }));
-  putRecord('place', place.id, renamed);
+  changePlace(place.id, { label: label.data });
   return null;
 }
 

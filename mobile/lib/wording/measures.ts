@@ -17,6 +17,7 @@ export function distanceWords(metres: number, units: Units) {
   const near = units === 'mph' ? metres / METRES_PER_YARD : metres;
   const step = near < 300 ? 10 : 50;
   const rounded = Math.round(near / step) * step;
+  if (rounded <= 0) return `< ${step} ${short}`;
   if (rounded < 1000) return `${rounded} ${short}`;
   const far = metres / (units === 'mph' ? METRES_PER_MILE : 1000);
   return `${far.toLocaleString(i18n.language, { maximumFractionDigits: 1 })} ${long}`;

@@ -8,6 +8,9 @@ export interface NoticeWords {
   detail: string | null;
 }
 
+/** Nearer than this, an alert is simply here. */
+const HERE_M = 15;
+
 export function noticeWords(notice: Notice, units: Units): NoticeWords {
   switch (notice.kind) {
     case 'warning':
@@ -20,7 +23,7 @@ export function noticeWords(notice: Notice, units: Units): NoticeWords {
       const kind = i18n.t(`drive.alert.${notice.alert.kind}`);
       const distance = distanceWords(notice.distanceM, units);
       return {
-        title: i18n.t('drive.alertAhead', { kind, distance }),
+        title: notice.distanceM < HERE_M ? kind : i18n.t('drive.alertAhead', { kind, distance }),
         detail: notice.alert.street || null,
       };
     }

@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { positionOf } from '@/components/info/positionOf';
 import { RenameDialog } from '@/components/saved/RenameDialog';
 import { SavedPlaceRow } from '@/components/saved/SavedPlaceRow';
 import { CardSlice } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListPage } from '@/components/ui/Page';
+import { useClock } from '@/components/ui/useClock';
 import { useCarParks, useTravelTimes } from '@/lib/queries';
 import { useSavedPlaces, type SavedPlace } from '@/lib/stores/savedPlaces';
 
@@ -15,7 +15,8 @@ export default function SavedPlacesScreen() {
   const { places } = useSavedPlaces();
   const [renaming, setRenaming] = useState<SavedPlace | null>(null);
   const focused = useIsFocused();
-  const known = { carPark: useCarParks(focused).items, travelPoint: useTravelTimes(focused).items };
+  const feeds = { carPark: useCarParks(focused), travelPoint: useTravelTimes(focused) };
+  const now = useClock();
 
   return (
     <>
@@ -27,7 +28,9 @@ export default function SavedPlacesScreen() {
           <CardSlice first={index === 0} last={index === places.length - 1}>
             <SavedPlaceRow
               place={place}
-              position={positionOf(known[place.refType].find(({ id }) => id === place.refId))}
+              listed={feeds[place.refType].items.find(({ id }) => id === place.refId)}
+              live={feeds[place.refType].freshness === 'fresh'}
+              now={now}
               onRename={() => setRenaming(place)}
             />
           </CardSlice>

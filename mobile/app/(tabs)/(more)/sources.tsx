@@ -2,7 +2,9 @@ import { snapshot } from '@tla/city/snapshot';
 import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup } from '@/components/settings/Menu';
-import { FeedPills } from '@/components/ui/FeedCard';
+import { FreshnessPills } from '@/components/ui/FreshnessPill';
+import { Icon } from '@/components/ui/Icon';
+import { openOutside } from '@/components/ui/openOutside';
 import { Page } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +12,7 @@ import { colors } from '@/constants/theme';
 import { formatMoment } from '@/lib/format';
 import {
   isDemo,
+  missingFrom,
   useAlerts,
   useCarParks,
   useCrossings,
@@ -17,57 +20,72 @@ import {
   useZones,
   type Resource,
 } from '@/lib/queries';
+import { absentSourceSentences } from '@/lib/wording/freshness';
 
-/** Live incidents are not part of the bundled city, so its credits leave their publisher out. */
-const INCIDENTS_CREDIT = {
-  name: 'Dirección General de Tráfico',
-  licence: 'CC BY',
-  updatedAt: null,
+/** The licence asks that users are told of the library, its terms and where to get it. */
+const OPENING_HOURS = {
+  name: 'opening_hours.js',
+  licence: 'GNU LGPL 3.0',
+  url: 'https://github.com/opening-hours/opening_hours.js',
 };
 
 export default function DataSourcesScreen() {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const feeds = [
-    ['crossings', useCrossings(focused)],
-    ['travelTimes', useTravelTimes(focused)],
-    ['alerts', useAlerts(focused)],
-    ['carParks', useCarParks(focused)],
-    ['zones', useZones(focused)],
-  ] as const;
-  const liveIncidents = feeds.some(([name, feed]) => name === 'alerts' && feed.origin === 'live');
-  const credits = liveIncidents ? [...snapshot.credits, INCIDENTS_CREDIT] : snapshot.credits;
+    useCrossings(focused),
+    useTravelTimes(focused),
+    useAlerts(focused),
+    useCarParks(focused),
+    useZones(focused),
+  ];
+  const liveCredits = feeds
+    .flatMap(({ answer }) => answer?.sources ?? [])
+    .flatMap(({ credit }) => (credit ? { ...credit, updatedAt: null } : []));
 
-  const lastUpdate = ({ updatedAt, items }: Resource<unknown>) =>
-    updatedAt
-      ? t('pages.updated', { time: formatMoment(updatedAt) })
-      : t(items.length > 0 ? 'pages.sources.bundled' : 'pages.sources.never');
+  function lastUpdate({ freshness, updatedAt, answer, items }: Resource<unknown>) {
+    if (freshness === 'off') return t('pages.sources.off');
+    if (updatedAt) return t('pages.updated', { time: formatMoment(updatedAt) });
+    if (freshness === 'stale') return t('pages.feed.undated');
+    return t(!answer && items.length > 0 ? 'pages.sources.bundled' : 'pages.sources.never');
+  }
 
   return (
-    <Page offline={feeds.some(([, feed]) => feed.unreachable)}>
+    <Page missing={missingFrom(feeds)}>
       <MenuGroup title={t('pages.sources.updates')}>
-        {feeds.map(([name, feed]) => (
+        {feeds.map((feed) => (
           <Row
-            key={name}
-            title={t(`pages.resources.${name}`)}
-            details={[lastUpdate(feed)]}
-            trailing={<FeedPills feed={feed} />}
+            key={feed.name}
+            title={t(`pages.resources.${feed.name}`)}
+            details={[lastUpdate(feed), ...absentSourceSentences(feed)]}
+            trailing={<FreshnessPills freshness={feed.freshness} demo={isDemo(feed)} />}
           />
         ))}
       </MenuGroup>
       <MenuGroup title={t('pages.sources.credits')}>
-        {credits.map(({ name, licence, updatedAt }) => (
+        {[...snapshot.credits, ...liveCredits].map(({ name, licence, updatedAt }, index) => (
           <Row
-            key={name}
+            key={index}
             title={name}
             details={[
-              t('pages.sources.licence', { licence }),
+              licence && t('pages.sources.licence', { licence }),
               updatedAt && t('pages.sources.bundledAt', { time: formatMoment(updatedAt) }),
             ]}
           />
         ))}
+        <Row
+          title={OPENING_HOURS.name}
+          details={[t('pages.sources.licence', OPENING_HOURS), t('pages.sources.openingHours')]}
+          trailing={<Icon name="open-in-new" size={18} color={colors.soft} />}
+          onPress={() =>
+            void openOutside(OPENING_HOURS.url, {
+              title: OPENING_HOURS.name,
+              body: OPENING_HOURS.url,
+            })
+          }
+        />
       </MenuGroup>
-      {feeds.some(([, feed]) => isDemo(feed)) && (
+      {feeds.some(isDemo) && (
         <Text variant="caption" color={colors.muted}>
           {t('pages.sources.demo')}
         </Text>

@@ -18,6 +18,7 @@ export const pagesEs = {
   freshness: {
     loading: 'Cargando',
     fresh: 'En directo',
+    partial: 'Parcial',
     stale: 'Antiguo',
     failed: 'No disponible',
     off: 'Sin servicio',
@@ -35,6 +36,14 @@ export const pagesEs = {
     staleEmpty: 'Última actualización: {{time}}. No se sabe qué ha pasado desde entonces.',
     failed: 'No se han podido cargar los datos actuales. La aplicación lo sigue intentando.',
     off: 'Este servicio no está conectado, así que no hay información.',
+    undated: 'Los datos pueden estar incompletos o ser antiguos.',
+    nothingElse: 'No hay otros avisos.',
+    source: {
+      incidents: 'Cortes, obras y accidentes',
+      traffic: 'Atascos',
+      off: '{{name}}: servicio no conectado.',
+      waiting: '{{name}}: sin datos actuales.',
+    },
   },
   storage: {
     unavailable:
@@ -68,6 +77,8 @@ export const pagesEs = {
     empty: 'Marca con la estrella un aparcamiento o un punto clave para tenerlo aquí',
     carPark: 'Aparcamiento',
     travelPoint: 'Punto clave',
+    timeFrom: '{{time}} desde {{name}}',
+    unplaced: 'Su posición llegará con los próximos datos en directo.',
     star: 'Guardar {{name}}',
     unstar: 'Quitar {{name}} de guardados',
     rename: 'Cambiar el nombre de {{name}}',
@@ -92,10 +103,13 @@ export const pagesEs = {
   sources: {
     updates: 'Últimas actualizaciones',
     credits: 'Créditos',
+    off: 'No conectado',
     never: 'Sin actualizaciones',
     bundled: 'Incluido en la aplicación',
     bundledAt: 'Datos del mapa del {{time}}',
     licence: 'Licencia: {{licence}}',
+    openingHours:
+      'Esta biblioteca lee los horarios de las zonas. Es © de sus autores, y puedes copiarla, modificarla y sustituirla según esa licencia. Toca para ver su código y el texto de la licencia.',
     demo: 'La demo sitúa semáforos, límites, horarios e incidencias inventados en calles reales.',
   },
 };

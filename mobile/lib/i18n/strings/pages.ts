@@ -22,6 +22,7 @@ export const pages = translated(
     freshness: {
       loading: 'Loading',
       fresh: 'Live',
+      partial: 'Partial',
       stale: 'Stale',
       failed: 'Unavailable',
       off: 'Off',
@@ -39,6 +40,14 @@ export const pages = translated(
       staleEmpty: 'Last updated {{time}}. What has happened since is not known.',
       failed: 'Current data could not be loaded. The app keeps trying.',
       off: 'This service is not connected, so nothing is known.',
+      undated: 'This may be incomplete or out of date.',
+      nothingElse: 'Nothing else is reported.',
+      source: {
+        incidents: 'Closures, works and accidents',
+        traffic: 'Traffic jams',
+        off: '{{name}}: not connected.',
+        waiting: '{{name}}: no current data.',
+      },
     },
     storage: {
       unavailable:
@@ -72,6 +81,8 @@ export const pages = translated(
       empty: 'Star a car park or key point to keep it here',
       carPark: 'Car park',
       travelPoint: 'Key point',
+      timeFrom: '{{time}} from {{name}}',
+      unplaced: 'Its position will load with the next live data.',
       star: 'Star {{name}}',
       unstar: 'Unstar {{name}}',
       rename: 'Rename {{name}}',
@@ -96,10 +107,13 @@ export const pages = translated(
     sources: {
       updates: 'Last updates',
       credits: 'Credits',
+      off: 'Not connected',
       never: 'No update received',
       bundled: 'Included with the app',
       bundledAt: 'Map data from {{time}}',
       licence: 'Licence: {{licence}}',
+      openingHours:
+        'This library reads the zones’ hours. It is © its contributors, and you may copy, change and replace it under that licence. Tap for its source and the licence’s text.',
       demo: 'Demo data places invented lights, limits, hours and incidents on real streets.',
     },
   },

@@ -1,0 +1,63 @@
+import type { QueryState } from '@tanstack/react-query';
+import type { Answer } from '@tla/core';
+
+/**
+ * `fresh`, shown as "Live": every source behind the list is on, readable and recent. Only it
+ * vouches for an empty list. `partial`: a source is off, and the others are fresh. `stale`: the
+ * last good copy. `failed`: there is no copy at all.
+ */
+export type Freshness = 'loading' | 'fresh' | 'partial' | 'stale' | 'failed' | 'off';
+
+export type Polling<Item = unknown> = Pick<
+  QueryState<Answer<Item>>,
+  'data' | 'dataUpdatedAt' | 'status' | 'errorUpdateCount'
+>;
+
+/** A copy that has missed this many polls, as when the app was not looked at, is stale. */
+const MISSED_POLLS = 2;
+
+/** With no data, a query clears its error while it tries again. */
+export const hasFailed = (query: Pick<QueryState, 'data' | 'status' | 'errorUpdateCount'>) =>
+  query.data ? query.status === 'error' : query.errorUpdateCount > 0;
+
+/** The backend is up, but no source has given it anything yet. */
+export const isWaiting = ({ origin, updatedAt, items, sources }: Answer<unknown>) =>
+  origin !== 'none' &&
+  updatedAt === null &&
+  items.length === 0 &&
+  !sources?.some(({ state }) => state === 'ok' || state === 'stale');
+
+/** The one judgement behind every pill and banner. `failing` raises the banner. */
+export function judge(
+  polling: Polling,
+  periodMs: number,
+): { freshness: Freshness; failing: boolean } {
+  const { data, dataUpdatedAt } = polling;
+  const unreachable = hasFailed(polling);
+  if (!data) return { freshness: unreachable ? 'failed' : 'loading', failing: unreachable };
+  if (data.origin === 'none') return { freshness: 'off', failing: false };
+
+  // An overdue copy says nothing of how its source is doing now.
+  const overdue = Date.now() - dataUpdatedAt > MISSED_POLLS * periodMs;
+  const failing = unreachable || (data.stale && !overdue);
+  if (isWaiting(data)) return { freshness: 'failed', failing };
+  if (failing || overdue) return { freshness: 'stale', failing };
+  const partial = data.sources?.some(({ state }) => state === 'off');
+  return { freshness: partial ? 'partial' : 'fresh', failing };
+}
+
+/** A restarted backend has nothing from a source that is down, so what the app had from it stays. */
+export function withKeptItems<Item extends { id: string; source?: string }>(
+  answer: Answer<Item>,
+  last: Answer<Item> | undefined,
+): Answer<Item> {
+  const waiting = answer.sources?.filter(({ state }) => state === 'waiting');
+  const incomplete = answer.stale && (waiting ? waiting.length > 0 : answer.updatedAt === null);
+  if (!incomplete || last?.origin !== answer.origin) return answer;
+
+  const given = new Set(answer.items.map(({ id }) => id));
+  const kept = last.items.filter(
+    ({ id, source }) => !given.has(id) && (waiting?.some(({ name }) => name === source) ?? true),
+  );
+  return { ...answer, updatedAt: last.updatedAt, items: [...answer.items, ...kept] };
+}
