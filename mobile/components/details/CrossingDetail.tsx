@@ -1,4 +1,11 @@
-import { normalBearing, type Approach, type Crossing } from '@tla/core';
+import {
+  approachesFor,
+  isReserved,
+  LATE_AFTER_MS,
+  normalBearing,
+  type Approach,
+  type Crossing,
+} from '@tla/core';
 import { format } from 'date-fns/format';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,12 +45,18 @@ function ApproachRow({ approach }: { approach: Approach }) {
       title={t(`drive.detail.heading.${point}`)}
       details={[
         approach.movements && movementWords(approach.movements),
+        isReserved(approach)
+          ? approach.vehicles.map((vehicle) => t(`drive.detail.reservedFor.${vehicle}`)).join(' · ')
+          : null,
         t('drive.spoken.limit', { speed: limit }),
       ]}
       trailing={
         <>
           <View style={styles.state}>
-            <Text variant="header" color={signalColors[giveWay ? 'amber' : phase]}>
+            <Text
+              variant="header"
+              color={countdownStale ? colors.muted : signalColors[giveWay ? 'amber' : phase]}
+            >
               {giveWay ? t('drive.silence.giveWay.words') : t(`drive.phase.${phase}`)}
             </Text>
             {countdownS !== null && (
@@ -63,22 +76,26 @@ function ApproachRow({ approach }: { approach: Approach }) {
   );
 }
 
-/** When the newest of a crossing's signals was observed, and whether any is still known. */
-function heardFrom(crossing: Crossing | undefined) {
-  const signals = crossing?.approaches.map((approach) => signalView([approach])) ?? [];
+/** When the newest of these signals was observed, and whether all that show a colour are on time. */
+function heardFrom(approaches: Approach[]) {
+  const signals = approaches.map((approach) => signalView([approach]));
   const ageMs = Math.min(...signals.map((signal) => signal.ageMs ?? Infinity));
+  const lit = signals.filter((signal) => signal.phase !== 'unknown' || signal.giveWay);
   return {
     time: ageMs === Infinity ? null : format(Date.now() - ageMs, 'HH:mm:ss'),
-    known: signals.some((signal) => signal.phase !== 'unknown' || signal.giveWay),
+    live: lit.length > 0 && lit.every((signal) => (signal.ageMs ?? Infinity) <= LATE_AFTER_MS),
   };
 }
 
 export function CrossingDetail({ id }: { id: string }) {
   const { t } = useTranslation();
   const crossings = useCrossings();
+  const vehicle = useSettings((settings) => settings.vehicle);
   const crossing = crossings.items.find((one) => one.id === id);
   const covered = crossing?.centralized ? crossing : undefined;
-  const { time, known } = useDrive(useShallow(() => heardFrom(covered)));
+  const approaches = covered ? approachesFor(covered, vehicle) : [];
+  const { time, live } = useDrive(useShallow(() => heardFrom(approaches)));
+  const whyNoData = crossings.unreachable ? 'offline' : 'noData';
 
   useEffect(() => {
     if (!covered) return;
@@ -90,30 +107,28 @@ export function CrossingDetail({ id }: { id: string }) {
     <Sheet
       title={crossing && crossingName(crossing)}
       source={crossings}
-      freshness={time === null ? null : known ? 'fresh' : 'stale'}
+      freshness={time === null ? null : live ? 'fresh' : 'stale'}
+      caption={time && t('drive.detail.updated', { time })}
     >
       {crossing && time === null && (
         <CardSlice first last>
           <Row
             leading={<SignalHead phase="unknown" giveWay={false} lampSize={11} />}
             title={t('drive.detail.notAvailable')}
-            details={[t(covered ? 'drive.silence.noData.words' : 'drive.detail.uncoveredWhy')]}
+            details={[
+              t(covered ? `drive.silence.${whyNoData}.words` : 'drive.detail.uncoveredWhy'),
+            ]}
           />
         </CardSlice>
       )}
-      {covered && time !== null && (
-        <>
-          <View>
-            {covered.approaches.map((approach, index, all) => (
-              <CardSlice key={approach.id} first={index === 0} last={index === all.length - 1}>
-                <ApproachRow approach={approach} />
-              </CardSlice>
-            ))}
-          </View>
-          <Text variant="caption" color={colors.soft} style={styles.figure}>
-            {t('drive.detail.updated', { time })}
-          </Text>
-        </>
+      {time !== null && (
+        <View>
+          {approaches.map((approach, index) => (
+            <CardSlice key={approach.id} first={index === 0} last={index === approaches.length - 1}>
+              <ApproachRow approach={approach} />
+            </CardSlice>
+          ))}
+        </View>
       )}
     </Sheet>
   );

@@ -1,23 +1,36 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { colors, rounded, spacing } from '@/constants/theme';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
+import { CardScale, CardText } from './card/CardText';
 
 interface ChipProps {
   icon: IconName;
   label: string;
+  detail?: string | null;
   color: string;
 }
 
-function StatusChip({ icon, label, color }: ChipProps) {
+function StatusChip({ icon, label, detail, color }: ChipProps) {
+  const scale = useContext(CardScale);
+  const room = {
+    gap: 6 * scale,
+    paddingHorizontal: spacing.between * scale,
+    paddingVertical: 7 * scale,
+  };
   return (
-    <View role="status" style={[styles.chip, { borderColor: color }]}>
-      <Icon name={icon} size={18} color={color} />
-      <Text variant="title" maxFontSizeMultiplier={1.4} style={styles.label}>
-        {label}
-      </Text>
+    <View role="status" style={[styles.chip, room, { borderColor: color }]}>
+      <Icon name={icon} size={18 * scale} color={color} />
+      <View style={styles.words}>
+        <CardText variant="title">{label}</CardText>
+        {detail && (
+          <CardText variant="title" size={12} color={colors.soft}>
+            {detail}
+          </CardText>
+        )}
+      </View>
     </View>
   );
 }
@@ -54,12 +67,9 @@ const styles = StyleSheet.create({
     ...rounded('chip'),
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
     maxWidth: '100%',
-    paddingHorizontal: spacing.between,
-    paddingVertical: 7,
     borderWidth: 1,
     backgroundColor: colors.card,
   },
-  label: { flexShrink: 1 },
+  words: { flexShrink: 1 },
 });

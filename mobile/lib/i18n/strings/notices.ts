@@ -25,6 +25,7 @@ export const notices = translated(
       gone: 'This is no longer on the map',
       notAvailable: 'Not available for this crossing',
       uncoveredWhy: 'Only centrally controlled lights report their phase.',
+      reservedFor: { bus: 'Bus lane', taxi: 'Taxi lane' },
       updated: 'Last update {{time}}',
       heading: {
         n: 'Northbound',
@@ -62,6 +63,7 @@ export const notices = translated(
       gone: 'Esto ya no está en el mapa',
       notAvailable: 'No disponible para este cruce',
       uncoveredWhy: 'Solo los semáforos centralizados informan de su fase.',
+      reservedFor: { bus: 'Carril bus', taxi: 'Carril taxi' },
       updated: 'Actualizado a las {{time}}',
       heading: {
         n: 'Hacia el norte',
