@@ -1,5 +1,14 @@
 import { beforeLine } from '@tla/sim/stand-in';
-import { backend, driveTo, launchLoop, speaker, wait } from './support/phone';
+import {
+  backend,
+  driveTo,
+  launchLoop,
+  launchWithBackground,
+  reopen,
+  speaker,
+  swipeAway,
+  wait,
+} from './support/phone';
 
 const accident = (more) => ({
   id: 'a1',
@@ -63,6 +72,23 @@ describe('the voice', () => {
     await driveTo(400, 40, 17);
     expect(speaker.said).toEqual([expect.stringMatching(/^Accident.*1\.2 km.*Gran Vía$/)]);
     expect([speaker.musicLowered, speaker.tones]).toEqual([false, 0]);
+  });
+
+  it('speaks Spanish in a Spanish voice', async () => {
+    backend.alerts = [accident()];
+    await launchLoop();
+    await require('@/lib/i18n').i18n.changeLanguage('es');
+    await driveTo(600, 40, 1);
+    expect([speaker.said, speaker.language]).toEqual([[expect.stringMatching(/^Accidente/)], 'es']);
+  });
+
+  it('still speaks after the app has been closed and reopened', async () => {
+    backend.alerts = [accident()];
+    await launchWithBackground();
+    await swipeAway();
+    await reopen();
+    await driveTo(600, 40, 1);
+    expect(speaker.said).toHaveLength(1);
   });
 
   it.each([{ muted: true }, { voice: false }, { alertKinds: ['jam'] }])(

@@ -82,7 +82,9 @@ export function onBackgroundLocation(hear: Location.LocationCallback) {
   return () => void (listener = null);
 }
 
-export function noticeGuidanceOff(reason: 'parked' | 'location' | 'closed') {
+export type EndReason = 'parked' | 'location' | 'closed';
+
+export function noticeGuidanceOff(reason: EndReason) {
   const title = i18n.t('device.guidanceOff.title');
   showNotice('guidanceOff', title, i18n.t(`device.guidanceOff.${reason}`));
 }

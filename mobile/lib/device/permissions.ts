@@ -40,7 +40,21 @@ async function publishStatus(permission: Promise<Location.LocationPermissionResp
 
 export const checkLocation = () => publishStatus(Location.getForegroundPermissionsAsync());
 
-export const askForLocation = () => publishStatus(Location.requestForegroundPermissionsAsync());
+interface GuardedMotion {
+  requestPermission?(): Promise<PermissionState>;
+}
+
+/** Safari puts its question only during a tap. At other times it gives an earlier answer, or fails. */
+export async function askForSensor() {
+  const motion = globalThis.DeviceMotionEvent as GuardedMotion | undefined;
+  const sensorPermission = await motion?.requestPermission?.().catch(() => 'prompt' as const);
+  if (sensorPermission) publish({ sensorPermission });
+}
+
+export function askForLocation() {
+  void askForSensor();
+  return publishStatus(Location.requestForegroundPermissionsAsync());
+}
 
 /** Asks for background location and for notices, and sets background guidance by the answer. */
 export async function askForBackground() {

@@ -7,6 +7,8 @@ const isOnScreen = (state: AppStateStatus) => state !== 'background';
 export const usePresence = create(() => ({
   onScreen: isOnScreen(AppState.currentState),
   carConnected: false,
+  /** Swiped away on Android, which leaves the app's code running. */
+  closed: false,
 }));
 
 /** The driver can see guidance, on the phone or on the car's display. */

@@ -17,6 +17,9 @@ const RELEASE_RETRIES = 10;
 const PLAYER_OPTIONS = { keepAudioSessionActive: true };
 const VOICES: Record<string, string> = { en: 'en-GB', es: 'es-ES' };
 
+/** On Android, expo-speech takes a tag with a region for an unknown language. */
+const voiceLanguage = () => (Platform.OS === 'android' ? i18n.language : VOICES[i18n.language]);
+
 interface Sound {
   kind: keyof typeof LONGEST_MS;
   startedAt: number;
@@ -86,7 +89,7 @@ export function playTone() {
 export const say = (text: string) =>
   void begin('speech', (done) =>
     Speech.speak(text, {
-      language: VOICES[i18n.language],
+      language: voiceLanguage(),
       onDone: done,
       onStopped: done,
       onError: done,

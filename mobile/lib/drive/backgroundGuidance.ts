@@ -1,7 +1,7 @@
 import type { Guidance } from '@tla/core';
-import { noticeGuidanceOff, setBackgroundPace } from '@/lib/device/backgroundTask';
+import { noticeGuidanceOff, setBackgroundPace, type EndReason } from '@/lib/device/backgroundTask';
 import { dismissNotice } from '@/lib/device/notices';
-import { inSight } from '@/lib/device/presence';
+import { inSight, usePresence } from '@/lib/device/presence';
 import { useSettings } from '@/lib/stores';
 import { useDrive } from './driveStore';
 
@@ -11,7 +11,7 @@ const LONGEST_PARKED_MS = 2 * 60 * 60 * 1000;
 let ended = false;
 let restingSince = Infinity;
 
-function end(reason?: 'parked' | 'location') {
+function end(reason?: EndReason) {
   ended = true;
   setBackgroundPace('off');
   if (reason) noticeGuidanceOff(reason);
@@ -36,6 +36,8 @@ export function steerBackground({ at, parked }: Guidance) {
   else if (inSight()) setBackgroundPace(possible ? 'full' : 'off');
   // Android does not start its service from the background.
   else if (!backgroundRunning) return;
+  // The service has stopped, and without it Android gives a few fixes an hour.
+  else if (usePresence.getState().closed) end('closed');
   else if (!possible) end('location');
   else if (at - restingSince >= LONGEST_PARKED_MS) end('parked');
   else setBackgroundPace(resting ? 'resting' : 'full');

@@ -20,6 +20,8 @@ export interface DriveSnapshot {
   /** The demo's while one runs. */
   guidance: Guidance;
   location: LocationStatus;
+  /** Only a browser may ask before it gives the accelerometer's readings. */
+  sensorPermission: PermissionState;
   demoRunning: boolean;
   /** The backend's signals are simulated or replayed, and the real vehicle is standing. */
   demoAvailable: boolean;
@@ -33,6 +35,7 @@ export interface DriveSnapshot {
 export const useDrive = create<DriveSnapshot>(() => ({
   guidance: initialDrive.guidance,
   location: 'checking',
+  sensorPermission: 'granted',
   demoRunning: false,
   demoAvailable: false,
   backgroundAllowed: false,

@@ -1,5 +1,15 @@
-import { initialDrive, step, type Alert, type DriveEvent, type EventOf } from '@tla/core';
-import { recordTrip } from '@/lib/stores';
+import {
+  initialDrive,
+  step,
+  type Alert,
+  type DriveEvent,
+  type EventOf,
+  type Mount,
+} from '@tla/core';
+import { now } from '@/lib/device/clock';
+import { deleteSharedFile } from '@/lib/device/shareFile';
+import { loadMount, recordTrip, savedMount, saveMount } from '@/lib/stores';
+import { driveLog, isDriving, type DriveLog } from './driveLog';
 import type { PositionSource } from './positionSource';
 
 type StandingEvent = EventOf<'city' | 'settings' | 'alerts' | 'network'>;
@@ -7,9 +17,17 @@ type StandingEvent = EventOf<'city' | 'settings' | 'alerts' | 'network'>;
 /** The latest of each event that holds until replaced. A new drive starts from these. */
 const standing = new Map<StandingEvent['type'], StandingEvent>();
 
-const freshState = () => [...standing.values()].reduce(step, initialDrive);
+const mountEvents = (mount: Mount | null): DriveEvent[] =>
+  mount ? [{ type: 'mount', at: now(), ...mount }] : [];
 
-/** One vehicle: its state in the core, and where its fixes come from. */
+const inForce = (mount: Mount | null) => [...standing.values(), ...mountEvents(mount)];
+
+const freshState = () => inForce(savedMount()).reduce(step, initialDrive);
+
+/** It outlasts its drive, so that a driver can park, leave the app and still report. */
+let lastDriven: DriveLog | null = null;
+
+/** One vehicle: its state in the core, what that was fed, and where its fixes come from. */
 function newDrive() {
   const pushed: Alert[] = [];
   const withPushed = (event: DriveEvent): DriveEvent =>
@@ -17,11 +35,21 @@ function newDrive() {
       ? { ...event, answer: { ...event.answer, items: [...event.answer.items, ...pushed] } }
       : event;
 
+  const newLog = (): DriveLog => driveLog(() => inForce(drive.state.guidance.mount));
+
   const drive = {
     state: freshState(),
+    log: newLog(),
     positions: null as PositionSource | null,
     feed(event: DriveEvent) {
-      drive.state = step(drive.state, withPushed(event));
+      const fed = withPushed(event);
+      drive.state = step(drive.state, fed);
+      drive.log.add(fed, drive.state.guidance);
+      if (isDriving(drive.state.guidance)) lastDriven = drive.log;
+    },
+    restart() {
+      drive.state = freshState();
+      drive.log = newLog();
     },
     addAlert(alert: Alert) {
       pushed.push(alert);
@@ -38,6 +66,24 @@ export type Drive = ReturnType<typeof newDrive>;
 export const drives: { real: Drive; demo: Drive | null } = { real: newDrive(), demo: null };
 
 export const shownDrive = () => drives.demo ?? drives.real;
+
+export async function restoreMount() {
+  await loadMount();
+  mountEvents(savedMount()).forEach(drives.real.feed);
+}
+
+export function keepMount() {
+  const { mount } = drives.real.state.guidance;
+  if (mount) saveMount(mount);
+}
+
+export const latestDriveLog = () => lastDriven ?? shownDrive().log;
+
+export function forgetDriveLogs() {
+  lastDriven = null;
+  drives.real.log.clear();
+  deleteSharedFile().catch(console.warn);
+}
 
 export function feedAll(event: DriveEvent) {
   drives.real.feed(event);
@@ -56,7 +102,7 @@ function closeTrip(drive: Drive | null) {
 
 export function restartRealDrive() {
   closeTrip(drives.real);
-  drives.real.state = freshState();
+  drives.real.restart();
 }
 
 export function openDemo() {

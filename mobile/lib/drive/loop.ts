@@ -3,10 +3,12 @@ import { initialDrive, viewSignal, type Approach, type Effect } from '@tla/core'
 import { endDemoDrive } from '@/lib/demo';
 import { watchAcceleration } from '@/lib/device/acceleration';
 import { now } from '@/lib/device/clock';
+import { watchClosing } from '@/lib/device/closing';
 import { keepScreenAwake } from '@/lib/device/keepAwake';
 import { checkLocation } from '@/lib/device/permissions';
 import { devicePositions } from '@/lib/device/positions';
 import { inSight, usePresence, watchPresence } from '@/lib/device/presence';
+import { deleteSharedFile } from '@/lib/device/shareFile';
 import { preloadSounds } from '@/lib/device/sound';
 import { queryClient } from '@/lib/queries';
 import { recordTrip, storesReady, useSettings } from '@/lib/stores';
@@ -15,7 +17,8 @@ import { allowBackgroundGuidance, steerBackground } from './backgroundGuidance';
 import { every, switched } from './cadence';
 import * as city from './cityData';
 import { checkConnection, watchConnection } from './connection';
-import { drives, feedAll, restartRealDrive, shownDrive } from './drives';
+import { watchSettings } from './driverSettings';
+import { drives, feedAll, keepMount, restartRealDrive, restoreMount, shownDrive } from './drives';
 import { publish, useDrive } from './driveStore';
 import type { Fix } from './positionSource';
 import { signalPolling, type Watched } from './signalPolling';
@@ -25,6 +28,8 @@ export { stopBackgroundGuidance } from './backgroundGuidance';
 
 const TICK_MS = 100;
 const LONG_ABSENCE_MS = 5 * 60_000;
+/** An accuracy that places the vehicle nowhere. A drive log cannot hold Infinity. */
+const UNPLACED_M = 10_000;
 
 const watched = new Map<string, Watched>();
 
@@ -45,6 +50,7 @@ const retryCity = every(5_000, city.retryCity);
 const refreshCity = every(15_000, city.refreshCity);
 // Switching location off from the quick settings raises no event.
 const recheckLocation = every(3_000, checkLocation);
+const keepMountNowAndThen = every(15_000, keepMount);
 const sendUsageNowAndThen = every(10 * 60_000, sendUsage);
 
 const running = {
@@ -55,6 +61,7 @@ const running = {
       stopAnnouncing();
       // Nothing renews it from here on, and a frozen green must not be seen.
       publish({ guidance: initialDrive.guidance });
+      keepMount();
       void sendUsage();
     };
   }),
@@ -71,10 +78,17 @@ const running = {
       real.positions?.stop?.();
       real.positions = null;
       // The core takes a standing vehicle's silence for stillness, but now it can leave unseen.
-      if (last) real.feed({ ...last, at: now(), accuracyM: Infinity });
+      if (last) real.feed({ ...last, at: now(), accuracyM: UNPLACED_M });
     };
   }),
-  acceleration: switched(() => watchAcceleration(drives.real.feed)),
+  acceleration: switched(() =>
+    watchAcceleration((sample) => {
+      drives.real.feed(sample);
+      // On a locked phone, where timers stop, the samples keep the ticks coming.
+      const overdue = sample.at - drives.real.state.guidance.at > TICK_MS;
+      if (overdue && !usePresence.getState().onScreen) pulse();
+    }),
+  ),
   city: switched(city.watchCity),
   screenAwake: switched(keepScreenAwake),
 };
@@ -84,10 +98,11 @@ function runWhatIsNeeded() {
   const { guidance } = drives.real.state;
   const guiding = isGuiding();
   const located = guiding && useDrive.getState().location === 'granted';
-  running.city(guiding && (inSight() || !guidance.parked));
+  const resting = guidance.parked && !inSight();
+  running.city(guiding && !resting);
   running.ticks(guiding);
   running.positions(located);
-  running.acceleration(located && !guidance.parked);
+  running.acceleration(located && !resting);
   running.screenAwake(usePresence.getState().onScreen && useSettings.getState().keepAwake);
   steerBackground(guidance);
 }
@@ -101,7 +116,7 @@ function record(effect: Effect) {
   }
 }
 
-/** One turn of the loop: by the timer, on a fix, on an answer, or by the car display's beat. */
+/** One turn of the loop: by the timer, a fix, a sample, an answer or the car display's beat. */
 export function pulse() {
   if (!inSight()) endDemoDrive();
   if (!isGuiding()) return runWhatIsNeeded();
@@ -131,6 +146,7 @@ export function pulse() {
   signals.poll(guidance, inSight() ? [...watched.values()] : []);
   if (!usePresence.getState().onScreen && (inSight() || !real.parked)) refreshCity(at);
   recheckLocation(at);
+  keepMountNowAndThen(at);
   sendUsageNowAndThen(at);
   runWhatIsNeeded();
 }
@@ -142,10 +158,13 @@ function onOpened() {
 
 async function start() {
   await storesReady();
+  void restoreMount();
+  deleteSharedFile().catch(console.warn);
   preloadSounds();
   queryClient.mount();
-  city.watchSettings();
+  watchSettings();
   watchPresence();
+  watchClosing();
   watchConnection(pulse);
   usePresence.subscribe((presence, before) => {
     focusManager.setFocused(presence.onScreen);

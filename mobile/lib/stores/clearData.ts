@@ -1,3 +1,4 @@
+import { forgetDriveLogs } from '@/lib/drive/drives';
 import { forgetResources } from '@/lib/queries/resources';
 import { eraseRecords } from '@/lib/storage/records';
 import { renewDeviceId } from './deviceId';
@@ -9,6 +10,7 @@ import { clearTrips } from './trips';
 export async function clearData() {
   await eraseRecords();
   clearTrips();
+  forgetDriveLogs();
   renewDeviceId();
   forgetResources();
   useSavedPlaces.setState(useSavedPlaces.getInitialState());

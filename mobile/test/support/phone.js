@@ -3,19 +3,22 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { beforeLine } from '@tla/sim/stand-in';
+import { Platform } from 'react-native';
 import { backend } from './backend';
+import { accelerometer } from './doubles/accelerometer';
 import { appState } from './doubles/appState';
 import { speaker } from './doubles/audio';
 import { device } from './doubles/device';
+import { files } from './doubles/files';
 import { gps } from './doubles/location';
 import { disk } from './doubles/sqlite';
 
-export { appState, backend, device, disk, gps, speaker };
+export { accelerometer, appState, backend, device, disk, files, gps, speaker };
 
 /** A Wednesday, 09:00 in Spain. */
 export const MORNING = Date.parse('2027-01-13T08:00:00Z');
 
-const parts = [appState, device, gps, speaker];
+const parts = [accelerometer, appState, device, gps, speaker];
 
 /** Kills the app. Its files stay, and so does the phone's own state. */
 export function killApp() {
@@ -29,11 +32,25 @@ export function killApp() {
   jest.resetModules();
 }
 
+/** The driver closes the app. Android ends its service, and may leave its process running. */
+export const swipeAway = () =>
+  happen(() => {
+    gps.serviceRunning = false;
+    if (Platform.OS === 'android') return appState.destroyActivity();
+    appState.set('background');
+    killApp();
+  });
+
+export const leave = () => happen(() => appState.set('background'));
+export const comeBack = () => happen(() => appState.set('active'));
+
+globalThis.expo.reloadAppAsync = () => Promise.resolve().then(killApp);
+
 beforeAll(() => disk.engine);
 
 beforeEach(() => {
   jest.useFakeTimers({ now: MORNING });
-  [...parts, backend].forEach((part) => part.reset());
+  [...parts, backend, files].forEach((part) => part.reset?.());
   disk.files.clear();
 });
 
@@ -68,6 +85,17 @@ export async function launchLoop(settings = {}) {
     useDrive,
     shown: () => useDrive.getState().guidance,
   };
+}
+
+export function launchWithBackground(settings) {
+  gps.background = 'granted';
+  return launchLoop({ backgroundGuidance: true, ...settings });
+}
+
+/** Opens the app again, in its old process if that is still running. */
+export async function reopen() {
+  await comeBack();
+  return launchLoop(null);
 }
 
 /** Starts the whole app at a route. */

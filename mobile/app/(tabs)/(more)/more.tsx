@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuLink } from '@/components/settings/Menu';
+import { ReportRow } from '@/components/settings/ReportRow';
 import { Page } from '@/components/ui/Page';
 
 const GROUPS = {
@@ -30,6 +31,9 @@ export default function MoreScreen() {
           ))}
         </MenuGroup>
       ))}
+      <MenuGroup>
+        <ReportRow />
+      </MenuGroup>
     </Page>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ALERT_ICONS } from '@/constants/markers';
 import { askToClearData, setBackgroundGuidance } from '@/components/settings/actions';
 import { MenuChoice, MenuGroup, MenuLink, MenuSwitch } from '@/components/settings/Menu';
+import { SensorRow } from '@/components/settings/SensorRow';
 import { SpokenAdviceChoice } from '@/components/settings/SpokenAdviceChoice';
 import { Page } from '@/components/ui/Page';
 import { colors } from '@/constants/theme';
@@ -60,6 +61,7 @@ export default function SettingsScreen() {
           />
         )}
         <SpokenAdviceChoice />
+        <SensorRow />
       </MenuGroup>
       <MenuGroup title={t('pages.settings.groups.alerts')}>
         {alertKindSchema.options.map((kind) => (

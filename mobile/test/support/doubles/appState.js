@@ -1,6 +1,8 @@
 const { AppState } = require('react-native');
+const { listening } = require('./listening');
 
 const listeners = new Set();
+const destroyListeners = new Set();
 
 Object.assign(AppState, {
   currentState: 'active',
@@ -18,8 +20,22 @@ const appState = {
     AppState.currentState = state;
     [...listeners].forEach((listener) => listener(state));
   },
-  endProcess: () => listeners.clear(),
+  /** Android, when the app is swiped away while its service keeps the process alive. */
+  destroyActivity() {
+    appState.set('background');
+    appState.activityDestroyed = true;
+    destroyListeners.forEach((listener) => listener());
+  },
+  endProcess() {
+    listeners.clear();
+    destroyListeners.clear();
+    appState.activityDestroyed = false;
+  },
   reset: () => appState.set('active'),
 };
 
-module.exports = { appState };
+const activityLifecycle = {
+  addListener: (_event, listener) => listening(destroyListeners)(listener),
+};
+
+module.exports = { appState, activityLifecycle };

@@ -1,5 +1,6 @@
 // expo-audio and expo-speech, with the audio focus that decides whether music is lowered.
 const { Platform } = require('react-native');
+const { appState } = require('./appState');
 
 const TONE_MS = 1_440;
 const SPEECH_MS = 4_000;
@@ -11,6 +12,8 @@ const speaker = {
       toneVolume: null,
       said: [],
       speaking: null,
+      /** The language of the voice that spoke last. */
+      language: null,
       musicLowered: false,
       mode: {},
       /** 'throws' is a session that iOS refuses; 'hangs' is a sound that never reports its end. */
@@ -77,6 +80,11 @@ function endSpeech(callback) {
 
 const expoSpeech = {
   speak(text, options) {
+    const android = Platform.OS === 'android';
+    // Android's engine is shut down with the activity, and reports nothing from then on.
+    if (android && appState.activityDestroyed) return;
+    const [language, region] = options.language.split('-');
+    speaker.language = android && region ? 'the system default' : language;
     speaker.said.push(text);
     const timer = speaker.fault === 'hangs' ? null : setTimeout(endSpeech, SPEECH_MS, 'onDone');
     speaker.speaking = { text, options, timer };

@@ -1,14 +1,7 @@
-// expo-network, expo-sensors, expo-keep-awake and expo-notifications.
-const { Platform } = require('react-native');
-const { appState } = require('./appState');
+// expo-network, expo-keep-awake and expo-notifications.
+const { listening } = require('./listening');
 
 const networkListeners = new Set();
-const sensorListeners = new Set();
-
-const listening = (listeners) => (listener) => {
-  listeners.add(listener);
-  return { remove: () => listeners.delete(listener) };
-};
 
 const networkState = () => ({
   type: device.online ? 'CELLULAR' : 'NONE',
@@ -21,22 +14,11 @@ const device = {
   reset: () => Object.assign(device, { online: true, notices: [], tray: new Map() }),
   endProcess() {
     networkListeners.clear();
-    sensorListeners.clear();
     device.wakeLocks = new Set();
   },
   setOnline(online) {
     device.online = online;
     networkListeners.forEach((listener) => listener(networkState()));
-  },
-  get sensing() {
-    return sensorListeners.size > 0;
-  },
-  /** In g. Android pauses its sensors off screen. */
-  accelerate(sample) {
-    if (Platform.OS === 'android' && !appState.onScreen) return;
-    sensorListeners.forEach((listener) =>
-      listener({ ...sample, timestamp: performance.now() / 1000 }),
-    );
   },
 };
 device.reset();
@@ -47,9 +29,6 @@ module.exports = {
   expoNetwork: {
     getNetworkStateAsync: async () => networkState(),
     addNetworkStateListener: listening(networkListeners),
-  },
-  expoSensors: {
-    Accelerometer: { setUpdateInterval() {}, addListener: listening(sensorListeners) },
   },
   expoKeepAwake: {
     activateKeepAwakeAsync: async (tag) => void device.wakeLocks.add(tag),

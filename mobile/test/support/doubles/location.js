@@ -4,6 +4,8 @@ const types = require('expo-location/build/Location.types');
 const { appState } = require('./appState');
 
 const android = Platform.OS === 'android';
+/** Android's rate for an app that is off screen with no foreground service. */
+const THROTTLED_MS = 20 * 60_000;
 const executors = new Map();
 
 /** The phone's side. `permission` and `background` are 'undetermined', 'granted' or 'denied'. */
@@ -40,7 +42,9 @@ const gps = {
     const location = { coords, timestamp };
     if (appState.onScreen) [...gps.watches].forEach((watch) => watch(location));
 
-    const tooSoon = android && timestamp - gps.taskFedAt < gps.task?.options.timeInterval;
+    const throttled = !appState.onScreen && !gps.serviceRunning;
+    const intervalMs = throttled ? THROTTLED_MS : gps.task?.options.timeInterval;
+    const tooSoon = android && timestamp - gps.taskFedAt < intervalMs;
     if (!gps.task || tooSoon) return;
     gps.taskFedAt = timestamp;
     void executors.get(gps.task.name)?.({ data: { locations: [location] }, error: null });
