@@ -110,7 +110,8 @@ export function tick(state: DriveState, at: number): DriveState {
       mount: mountToSave(state.tracking),
       units,
       warnings: warnings.count,
-      liveDataUnavailable: isCutOff(reception, at) || card.silence === 'stale',
+      liveDataUnavailable:
+        isCutOff(reception, at) || card.countdownStale || card.silence === 'stale',
       demo: reception.demo,
       wantedCrossingIds: wanted,
       notice,
