@@ -33,24 +33,3 @@ export const fixedFeed = <Item>(items: Item[], health: FeedHealth) =>
   );
 
 export const offFeed = <Item>() => fixedFeed<Item>([], soundHealth('none', null));
-
-/** One list from several feeds. It is stale when any is, and as old as the oldest. */
-export function mergeFeeds<Item>(feeds: Record<string, Feed<Item> | undefined>): Feed<Item> {
-  const parts = Object.entries(feeds).flatMap(([name, feed]) => (feed ? { name, feed } : []));
-  if (parts.length === 0) return offFeed();
-
-  function health(): FeedHealth {
-    const all = parts.map(({ name, feed }) => ({ name, ...feed.health() }));
-    const [oldest = null] = all.flatMap(({ updatedAt }) => updatedAt ?? []).sort();
-    const errors = all.flatMap(({ name, lastError }) => (lastError ? `${name}: ${lastError}` : []));
-    const sound = all.every(({ state }) => state === 'ok');
-    return {
-      origin: 'live',
-      state: oldest === null ? 'waiting' : sound ? 'ok' : 'stale',
-      updatedAt: oldest,
-      rejected: all.reduce((sum, { rejected }) => sum + rejected, 0),
-      lastError: errors.join('; ') || null,
-    };
-  }
-  return feedOf(() => parts.flatMap(({ feed }) => feed.read().items), health);
-}

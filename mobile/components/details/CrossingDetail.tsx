@@ -1,11 +1,4 @@
-import {
-  approachesFor,
-  isReserved,
-  LATE_AFTER_MS,
-  normalBearing,
-  type Approach,
-  type Crossing,
-} from '@tla/core';
+import { approachesFor, isReserved, LATE_AFTER_MS, normalBearing, type Approach } from '@tla/core';
 import { format } from 'date-fns/format';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,10 +1,11 @@
+import { BOUNDS } from '@tla/city';
 import { text } from 'node:stream/consumers';
 import type { CityFeeds } from '../backend.ts';
 import type { Log } from '../log.ts';
-import { readIncidents } from './datex/incidents.ts';
-import { mergeFeeds, offFeed } from '../feedHealth.ts';
+import { mergeAlerts } from './alerts.ts';
+import { readIncidents, type Incidents } from './datex/incidents.ts';
+import { offFeed } from '../feedHealth.ts';
 import { poll, type Source } from './polledFeed.ts';
-import { BOUNDS } from '@tla/city';
 import { readCarParks } from './vigo/carParks.ts';
 import { followJams } from './vigo/jams.ts';
 import { readTraffic } from './vigo/traffic.ts';
@@ -45,16 +46,19 @@ export async function liveCityFeeds(settings: CitySettings, log: Log): Promise<C
     everyMs: 60_000,
     timeoutMs: 30_000,
     maxBytes: 32e6,
-    read: (body, now) => readIncidents(body, BOUNDS, now),
+    read: (body, now, last?: Incidents) => readIncidents(body, BOUNDS, now, last?.alerts),
   });
 
   return {
     zones: zones ?? offFeed(),
     carParks: carParks?.feed((items) => items) ?? offFeed(),
     travelTimes: traffic?.feed(followTravelTimes()) ?? offFeed(),
-    alerts: mergeFeeds({
-      incidents: incidents?.feed((items) => items),
-      traffic: traffic?.feed(followJams()),
+    alerts: mergeAlerts({
+      incidents: {
+        ...(incidents?.feed(({ alerts }) => alerts) ?? offFeed()),
+        credit: () => incidents?.content()?.credit,
+      },
+      traffic: traffic?.feed(followJams()) ?? offFeed(),
     }),
     async close() {
       await Promise.all([carParks, traffic, incidents].map((poller) => poller?.close()));

@@ -1,3 +1,4 @@
+import { isCurrent, isInFuture } from '@tla/core';
 import type { Feed, FeedHealth } from '../backend.ts';
 import type { Log } from '../log.ts';
 import { download, type Body, type Limits } from './download.ts';
@@ -8,17 +9,17 @@ export interface Source<Content> extends Limits {
   name: string;
   url: string;
   everyMs: number;
-  read(body: Body, now: number): Promise<Reading<Content>>;
+  /** `last` is the copy that is being served. */
+  read(body: Body, now: number, last: Content | undefined): Promise<Reading<Content>>;
 }
 
 interface Poller<Content> {
-  /** A feed of what `select` makes of each good copy. */
+  /** A feed of what `select` makes of each copy. One with no time is given the time that it came. */
   feed<Item>(select: (content: Content, updatedAt: number) => Item[]): Feed<Item>;
+  content(): Content | undefined;
   close(): Promise<void>;
 }
 
-/** A source that still answers, but with a copy this old, has frozen. */
-const FROZEN_AFTER_MS = 15 * 60_000;
 const RETRY_MS = 15_000;
 const MAX_ERROR_CHARACTERS = 300;
 
@@ -30,9 +31,20 @@ function describe(error: unknown, url: string) {
   return text.replaceAll(url, '(hidden)').slice(0, MAX_ERROR_CHARACTERS);
 }
 
-/** Fetches a source now and then on a timer. A failure keeps the last good copy, marked stale. */
+function clockFault(time: number | null, now: number) {
+  if (time === null) return 'the source gives no time';
+  return isInFuture(time, now) ? `it is dated ${toInstant(time)}, in the future` : null;
+}
+
+/**
+ * Fetches a source now and then on a timer, and judges it: `ok` needs an answer that is whole, and
+ * recent by its own clock. Anything less keeps the last good copy, or serves until there is one.
+ */
 export function poll<Content>(source: Source<Content>, log: Log): Poller<Content> {
   const listeners: ((content: Content, updatedAt: number) => void)[] = [];
+  let content: Content | undefined;
+  let hasWholeCopy = false;
+  /** The time of the last copy that was whole and dated. */
   let updatedAt: number | null = null;
   let failure: string | null = null;
   let rejected = 0;
@@ -40,22 +52,36 @@ export function poll<Content>(source: Source<Content>, log: Log): Poller<Content
   let timer: ReturnType<typeof setTimeout> | undefined;
   let request: AbortController;
 
+  function count({ length, 0: first }: string[]) {
+    rejected += length;
+    if (length > 0) log.warn({ feed: source.name, count: length, first }, 'skipped bad rows');
+  }
+
+  function serve(copy: Content, time: number) {
+    for (const listener of listeners) listener(copy, time);
+    content = copy;
+  }
+
+  /** Gives what is wrong with the reading, or null. */
   function accept(reading: Reading<Content>, lastModified: number | null) {
-    const time = Math.min(Date.now(), reading.updatedAt ?? lastModified ?? Infinity);
-    for (const listener of listeners) listener(reading.content, time);
-    updatedAt = time;
-    rejected += reading.skipped.length;
-    if (reading.skipped.length > 0) {
-      const { length: count, 0: first } = reading.skipped;
-      log.warn({ feed: source.name, count, first }, 'skipped bad rows');
+    const now = Date.now();
+    count(reading.skipped);
+    if (reading.fault) {
+      if (reading.patched || !hasWholeCopy) serve(reading.content, now);
+      return reading.fault;
     }
-    return reading.outage ?? null;
+    const time = reading.updatedAt ?? lastModified;
+    const fault = clockFault(time, now);
+    if (!fault) updatedAt = Math.min(now, time!);
+    if (!fault || updatedAt === null) serve(reading.content, updatedAt ?? now);
+    hasWholeCopy = true;
+    return fault;
   }
 
   async function refresh() {
     request = new AbortController();
     const outcome = await download(source.url, source, request, async (body, lastModified) =>
-      accept(await source.read(body, Date.now()), lastModified),
+      accept(await source.read(body, Date.now(), content), lastModified),
     ).catch((error: unknown) => describe(error, source.url));
     if (closed) return;
     if (outcome === null && failure !== null) log.info({ feed: source.name }, 'feed is back');
@@ -69,11 +95,11 @@ export function poll<Content>(source: Source<Content>, log: Log): Poller<Content
   let running = refresh();
 
   function health(): FeedHealth {
-    const frozen = updatedAt !== null && Date.now() - updatedAt > FROZEN_AFTER_MS;
+    const frozen = updatedAt !== null && !isCurrent(updatedAt, Date.now());
     const lastError = failure ?? (frozen ? 'the source has stopped renewing its data' : null);
     return {
       origin: 'live',
-      state: updatedAt === null ? 'waiting' : lastError === null ? 'ok' : 'stale',
+      state: !hasWholeCopy ? 'waiting' : lastError === null ? 'ok' : 'stale',
       updatedAt: updatedAt === null ? null : toInstant(updatedAt),
       rejected,
       lastError,
@@ -83,9 +109,10 @@ export function poll<Content>(source: Source<Content>, log: Log): Poller<Content
   return {
     feed<Item>(select: (content: Content, updatedAt: number) => Item[]) {
       let items: Item[] = [];
-      listeners.push((content, time) => (items = select(content, time)));
+      listeners.push((copy, time) => (items = select(copy, time)));
       return feedOf(() => items, health);
     },
+    content: () => content,
     async close() {
       closed = true;
       clearTimeout(timer);

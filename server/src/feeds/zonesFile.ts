@@ -1,10 +1,15 @@
-import type { LatLon, Zone } from '@tla/core';
+import { zoneSchema, type LatLon, type Zone } from '@tla/core';
 import { readFile, stat } from 'node:fs/promises';
 import { z } from 'zod';
 import type { Log } from '../log.ts';
 import { fixedFeed, soundHealth } from '../feedHealth.ts';
-import { positionSchema, readFeatures } from '../input/geoJson.ts';
-import { figure, readRows, toInstant } from '../input/reading.ts';
+import {
+  positionSchema,
+  propertiesSchema,
+  readFeatures,
+  speedLimitSchema,
+} from '../input/geoJson.ts';
+import { readRows, toInstant } from '../input/reading.ts';
 
 const MAX_BYTES = 16e6;
 const DEFAULT_LIMIT_KMH = 30;
@@ -18,40 +23,27 @@ const outlineSchema = z
   .transform(([outline]) => outline)
   .refine((outline) => outline.length >= 3, 'a zone needs at least three corners');
 
-/** Map tools write an attribute that was left blank as null or as no text. */
-const optional = <Schema extends z.ZodType>(schema: Schema) =>
-  z.preprocess(
-    (value) => (typeof value === 'string' ? value.trim() || null : value),
-    schema.nullish(),
-  );
-
-const idSchema = optional(z.union([z.string(), z.number()]));
+const text = z.string().trim();
+const idSchema = z.union([text, z.number()]);
 
 const featureSchema = z.object({
-  id: idSchema,
-  properties: z
-    .object({
-      id: idSchema,
-      kind: optional(
-        z
-          .string()
-          .toLowerCase()
-          .pipe(z.enum(['school', 'limit30'])),
-      ),
-      limitKmh: optional(figure(z.number().positive())),
-      maxspeed: optional(figure(z.number().positive())),
-      activeHours: optional(z.string()),
-      opening_hours: optional(z.string()),
-    })
-    .nullish(),
+  id: idSchema.nullish().transform((id) => (id === '' ? null : id)),
+  properties: propertiesSchema({
+    id: idSchema.optional(),
+    kind: text.toLowerCase().pipe(zoneSchema.shape.kind).optional(),
+    limitkmh: speedLimitSchema.optional(),
+    maxspeed: speedLimitSchema.optional(),
+    activehours: text.optional(),
+    opening_hours: text.optional(),
+  }),
   geometry: z.discriminatedUnion('type', [
     z.object({ type: z.literal('Polygon'), coordinates: outlineSchema.transform((one) => [one]) }),
     z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(outlineSchema).min(1) }),
   ]),
 });
 
-function readZones(text: string) {
-  const { rows, skipped } = readRows(readFeatures(text), featureSchema, 'feature');
+function readZones(geoJson: string) {
+  const { rows, skipped } = readRows(readFeatures(geoJson), featureSchema, 'feature');
   const taken = new Set<string>();
   const uniqueId = (wanted: string) => {
     let id = wanted;
@@ -61,11 +53,11 @@ function readZones(text: string) {
   };
   const zones = rows.flatMap(({ id, properties, geometry }, index) =>
     geometry.coordinates.map((polygon): Zone => ({
-      id: uniqueId(String(properties?.id ?? id ?? `zone-${index + 1}`)),
-      kind: properties?.kind ?? 'limit30',
+      id: uniqueId(String(properties.id ?? id ?? `zone-${index + 1}`)),
+      kind: properties.kind ?? 'limit30',
       polygon,
-      limitKmh: properties?.limitKmh ?? properties?.maxspeed ?? DEFAULT_LIMIT_KMH,
-      activeHours: properties?.activeHours ?? properties?.opening_hours ?? null,
+      limitKmh: properties.limitkmh ?? properties.maxspeed ?? DEFAULT_LIMIT_KMH,
+      activeHours: properties.activehours ?? properties.opening_hours ?? null,
     })),
   );
   return { zones, skipped };

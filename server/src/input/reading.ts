@@ -7,8 +7,10 @@ export interface Reading<Content> {
   updatedAt: number | null;
   /** Why each bad row was left out. */
   skipped: string[];
-  /** Set when the answer is readable but says that the source itself is down. */
-  outage?: string;
+  /** Why it is not a whole copy. It then replaces none that is. */
+  fault?: string;
+  /** What the fault cost has been filled in from the last copy, so this one can replace it. */
+  patched?: boolean;
 }
 
 const toNumber = (value: unknown) =>
@@ -54,15 +56,15 @@ export function readRows<Row>(given: readonly unknown[], schema: z.ZodType<Row>,
   return { rows, skipped: reader.finish() };
 }
 
-/** The latest of the rows' times, but never a time that has not come yet. */
-export function newestTime(times: readonly (number | null)[], now: number) {
+/** A few bad rows are skipped. When most are bad, the rest must not pass for the whole list. */
+export const faultIfMost = (bad: readonly string[], rowCount: number) =>
+  bad.length > rowCount / 2
+    ? `${bad.length} of ${rowCount} rows cannot be used (${bad[0]})`
+    : undefined;
+
+export function newestTime(times: readonly (number | null)[]) {
   const known = times.filter((time) => time !== null);
-  return known.length > 0
-    ? Math.min(
-        now,
-        known.reduce((a, b) => Math.max(a, b)),
-      )
-    : null;
+  return known.length > 0 ? known.reduce((a, b) => Math.max(a, b)) : null;
 }
 
 export const toInstant = (epochMs: number) => new Date(epochMs).toISOString();

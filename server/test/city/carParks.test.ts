@@ -51,11 +51,30 @@ test('bad rows are skipped, each with its cause', () => {
 });
 
 test.each([
+  [{ plazaslibres: '#ERR' }, /plazaslibres/],
+  [{ plazaslibres: undefined }, /plazaslibres/],
+  [{ lat: 'norte' }, /lat/],
+  [{ fechahora: '6 ene 2027' }, /not a time/],
+  [{ fechahora: '2027-01-06 17:00:00' }, /in the future/],
+])('%j is counted in one row of three, and is a fault in two', (damage, cause) => {
+  const withBad = (count: number) =>
+    read(...[0, 1, 2].map((id) => carParkRow({ id_parking: id, ...(id < count && damage) })));
+  expect(withBad(1)).toMatchObject({ fault: undefined, skipped: [expect.stringMatching(cause)] });
+  expect(withBad(2).fault).toMatch(cause);
+});
+
+test('a row dated in the future loses its figure, and does not date the others', () => {
+  const ahead = carParkRow({ id_parking: 1, fechahora: '2027-01-06 17:00:00' });
+  const { content, updatedAt } = read(ahead, carParkRow({ fechahora: '2027-01-06 09:00:00' }));
+  expect(content[0]).toMatchObject({ id: '1', freeSpaces: null, updatedAt: null });
+  expect(updatedAt).toBe(Date.parse('2027-01-06T08:00:00Z'));
+});
+
+test.each([
   [' \n', /empty/],
   ['[]', /not a list of car parks/],
   ['{"error":"down"}', /not a list of car parks/],
   ['[{"name":"renamed"}]', /no row can be read/],
-  [JSON.stringify([carParkRow({ fechahora: '6 ene 2027' })]), /fechahora: not a time/],
   ['<html>', /JSON/],
 ])('%j is refused', (text, cause) => {
   expect(() => readCarParks(text, NOW)).toThrow(cause);

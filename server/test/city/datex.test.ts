@@ -3,33 +3,37 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { readIncidents } from '../../src/feeds/datex/incidents.ts';
 import { BOUNDS } from '@tla/city';
-import { NOW, publication, record, situation } from './fixtures.ts';
+import { NOW, publication, record, situation, tag } from './fixtures.ts';
 
 async function* pieces(text: string, size: number) {
   for (let start = 0; start < text.length; start += size) yield text.slice(start, start + size);
 }
 const read = (xml: string, size = 1e9) => readIncidents(pieces(xml, size), BOUNDS, NOW);
 const alertsOf = async (fields: object, ofSituation = {}) =>
-  (await read(publication(situation('s1', record('r1', fields), ofSituation)))).content;
+  (await read(publication(situation('s1', record('r1', fields), ofSituation)))).content.alerts;
 
 test('a record becomes an alert at its `from`, though `to` comes first', async () => {
   const fields = { to: [42.22, -8.7, 2], end: '2027-01-07T18:00:00+01:00', road: 'A-55 &amp; N' };
   expect(await read(publication(situation('s1', record('r1', fields))))).toEqual({
     updatedAt: Date.parse('2027-01-06T10:59:00Z'),
     skipped: [],
-    content: [
-      {
-        id: 'datex-r1',
-        kind: 'works',
-        lat: 42.21,
-        lon: -8.69,
-        street: 'A-55 & N',
-        description: 'km 3.5, Vigo',
-        severity: 'low',
-        startsAt: '2027-01-06T07:00:00.000Z',
-        endsAt: '2027-01-07T17:00:00.000Z',
-      },
-    ],
+    content: {
+      alerts: [
+        {
+          id: 'datex-r1',
+          kind: 'works',
+          source: 'incidents',
+          otherEnd: { lat: 42.22, lon: -8.7 },
+          lat: 42.21,
+          lon: -8.69,
+          street: 'A-55 & N',
+          description: 'km 3.5, Vigo',
+          severity: 'low',
+          startsAt: '2027-01-06T07:00:00.000Z',
+          endsAt: '2027-01-07T17:00:00.000Z',
+        },
+      ],
+    },
   });
 });
 
@@ -46,17 +50,63 @@ test.each([
   [{ cause: 'publicEvent', measure: 'carriagewayClosures' }, 'closure', 'high'],
   [{ cause: 'obstruction', measure: 'laneClosures' }, 'closure', 'med'],
   [{ cause: 'accident', severity: 'low' }, 'accident', 'low'],
+  [{ cause: null, type: 'MaintenanceWorks' }, 'works', 'low'],
+  [{ cause: null, type: 'ConstructionWorks' }, 'works', 'low'],
+  [{ cause: null, type: 'AbnormalTraffic' }, 'jam', 'med'],
+  [{ type: 'Accident' }, 'accident', 'high'],
   [{ severity: 'highest' }, 'works', 'high'],
   [{ severity: 'constructor' }, 'works', 'low'],
 ])('%j is %s, %s', async (fields, kind, severity) => {
   expect(await alertsOf(fields)).toMatchObject([{ kind, severity }]);
 });
 
+test.each([
+  ['', '42.2 -8.7 42.21 -8.71 42.22 -8.72'],
+  ['srsDimension="3"', '42.2 -8.7 80 42.22 -8.72 95'],
+  ['srsName="urn:ogc:def:crs:OGC:1.3:CRS84"', '-8.7 42.2\n-8.72 42.22'],
+])('a GML line with %j gives its two ends', async (attributes, list) => {
+  const location = `<l:gmlLineString ${attributes}>${tag('l:posList', list)}</l:gmlLineString>`;
+  expect(await alertsOf({ from: null, location })).toMatchObject([
+    { lat: 42.2, lon: -8.7, otherEnd: { lat: 42.22, lon: -8.72 } },
+  ]);
+});
+
+test('text that may be translated gives the street and the description', async () => {
+  const translated = (text: string) => tag('c:values', tag('c:value', text));
+  const more = tag('s:generalPublicComment', tag('s:comment', translated('Asfaltado')));
+  expect(await alertsOf({ road: translated('Rúa Nova'), more })).toMatchObject([
+    { street: 'Rúa Nova', description: 'Asfaltado' },
+  ]);
+});
+
+const DUE_NORTH = [42.22, -8.69];
+
+test.each([
+  ['southBound', 'positive', null, 180],
+  ['northEastBound', 'positive', DUE_NORTH, 0],
+  ['unknown', 'negative', DUE_NORTH, 0],
+  ['southBound', 'positive', DUE_NORTH, undefined],
+  ['northBound', 'both', DUE_NORTH, undefined],
+  [null, null, DUE_NORTH, undefined],
+])('%s, %s, ending at %j has bearing %s', async (compass, road, to, bearing) => {
+  const location = tag('l:tpegDirection', compass) + tag('e:tpegDirectionRoad', road);
+  expect((await alertsOf({ to, location }))[0].bearingDeg).toBe(bearing);
+});
+
+test.each([
+  ['DGT', { name: 'Dirección General de Tráfico', licence: 'CC BY' }],
+  ['Deputación', { name: 'Deputación' }],
+  [null, undefined],
+])('a publication by %s is credited to %j', async (identifier, credit) => {
+  const creator = tag('c:publicationCreator', tag('c:nationalIdentifier', identifier));
+  expect((await read(publication(creator))).content.credit).toEqual(credit);
+});
+
 test("a situation's severity serves its own records only", async () => {
   const xml = publication(
     situation('s1', record('r1'), { severity: 'medium' }) + situation('s2', record('r2')),
   );
-  expect((await read(xml)).content.map(({ severity }) => severity)).toEqual(['med', 'low']);
+  expect((await read(xml)).content.alerts.map(({ severity }) => severity)).toEqual(['med', 'low']);
 });
 
 test.each([
@@ -72,7 +122,7 @@ test.each([
 
 test('records of one situation at one place are one alert, the worst', async () => {
   const records = record('r1') + record('r2', { severity: 'high' });
-  expect((await read(publication(situation('s1', records)))).content).toMatchObject([
+  expect((await read(publication(situation('s1', records)))).content.alerts).toMatchObject([
     { id: 'datex-r2' },
   ]);
 });
@@ -85,13 +135,39 @@ test('bad records are skipped and counted', async () => {
     record('r4'),
   ];
   const { content, skipped } = await read(publication(situation('s1', records.join(''))));
-  expect(content).toMatchObject([{ id: 'datex-r4' }]);
+  expect(content.alerts).toMatchObject([{ id: 'datex-r4' }]);
   expect(skipped).toHaveLength(3);
   expect(skipped[0]).toBe('record 1: points: no coordinates');
 });
 
+describe('beside a sound record elsewhere, an unreadable one', () => {
+  const beside = (records: string) =>
+    publication(situation('s1', record('far', { from: [40.4, -3.7] }) + records));
+
+  test.each([
+    ['in the city', { start: 'hoy' }, true],
+    ['with half a position in the city', { from: ['#ERR', -8.7] }, true],
+    ['with no position', { from: null }, true],
+    ['elsewhere', { start: 'hoy', from: [41.4, 2.2] }, false],
+    ['with half a position elsewhere', { from: ['#ERR', 2.2] }, false],
+  ])('%s: %j is a fault: %s', async (_, damage, isFault) => {
+    expect('fault' in (await read(beside(record('r1', damage))))).toBe(isFault);
+  });
+
+  test('keeps its last alert, while the other records are renewed', async () => {
+    const closed = record('closed', { measure: 'roadClosed' });
+    const last = (await read(beside(closed + record('lifted')))).content.alerts;
+    const xml = beside(record('closed', { from: null }) + record('new', { cause: 'accident' }));
+    expect(await readIncidents(pieces(xml, 1e9), BOUNDS, NOW, last)).toMatchObject({
+      content: { alerts: [{ id: 'datex-new' }, { id: 'datex-closed' }] },
+      fault: expect.stringMatching(/record 2: points/),
+      patched: true,
+    });
+  });
+});
+
 test('a publication with no situations truly means no incidents', async () => {
-  expect((await read(publication())).content).toEqual([]);
+  expect((await read(publication())).content.alerts).toEqual([]);
 });
 
 const GOOD = publication(
@@ -160,7 +236,7 @@ describe('fuzzing', () => {
         // A TypeError or a RangeError would be the reader's own fault.
         if (outcome instanceof Error) return outcome.name === 'Error';
         readable += 1;
-        for (const alert of outcome.content) {
+        for (const alert of outcome.content.alerts) {
           expect(alertSchema.parse(alert).lat).toBeGreaterThanOrEqual(BOUNDS.south);
           expect(alert.lat).toBeLessThanOrEqual(BOUNDS.north);
         }

@@ -33,7 +33,8 @@ export const stretch = (nombre_tramo: string, more = {}, coordinates: unknown = 
 export const collection = (...features: unknown[]) =>
   JSON.stringify({ type: 'FeatureCollection', features });
 
-const tag = (name: string, text: unknown) => (text == null ? '' : `<${name}>${text}</${name}>`);
+export const tag = (name: string, text: unknown) =>
+  text == null ? '' : `<${name}>${text}</${name}>`;
 
 const point = (role: string, [lat, lon, km]: any[]) =>
   `<l:${role}><l:pointCoordinates>${tag('l:latitude', lat)}${tag('l:longitude', lon)}` +
@@ -47,7 +48,7 @@ export function record(id: string, fields: Record<string, any> = {}) {
     from = [42.21, -8.69, 3.5],
     road = 'A-55',
   } = fields;
-  return `<s:situationRecord xsi:type="s:GenericSituationRecord" id="${id}">
+  return `<s:situationRecord xsi:type="s:${fields.type ?? 'GenericSituationRecord'}" id="${id}">
     ${tag('s:severity', fields.severity)}
     <s:validity>${tag('c:validityStatus', fields.status ?? 'active')}
       <c:validityTimeSpecification>
@@ -56,7 +57,7 @@ export function record(id: string, fields: Record<string, any> = {}) {
     </s:validity>
     <s:cause>${tag('s:causeType', cause)}</s:cause>
     <s:locationReference>${tag('l:roadName', road)}
-      ${fields.to ? point('to', fields.to) : ''}${from ? point('from', from) : ''}
+      ${fields.to ? point('to', fields.to) : ''}${from ? point('from', from) : ''}${fields.location ?? ''}
     </s:locationReference>
     ${tag('s:roadOrCarriagewayOrLaneManagementType', fields.measure)}${fields.more ?? ''}
   </s:situationRecord>`;

@@ -1,10 +1,12 @@
 import { text } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
-import { mergeFeeds } from '../../src/feedHealth.ts';
+import { offFeed } from '../../src/feedHealth.ts';
+import { mergeAlerts } from '../../src/feeds/alerts.ts';
 import { poll } from '../../src/feeds/polledFeed.ts';
 import { localSource, quietLog, until } from './fixtures.ts';
 
+const HOUR = 3_600_000;
 const RECENT = Date.now() - 60_000;
 const copy = (content: string[], more = {}) =>
   JSON.stringify({ content, updatedAt: RECENT, skipped: [], ...more });
@@ -39,6 +41,9 @@ test.each([
       response.setHeader('content-encoding', 'gzip').end(gzipSync(' '.repeat(1e5))),
     /over the limit/,
   ],
+  ['an answer that is mostly bad', copy([], { fault: 'bad rows' }), /bad rows/],
+  ['an answer with no time', copy([], { updatedAt: null }), /no time/],
+  ['an answer from the future', copy([], { updatedAt: RECENT + 5 * HOUR }), /in the future/],
   ['a dropped connection', (response: any) => response.destroy(), /fetch failed/],
 ])('%s keeps the last good copy, stale, until the source is back', async (_, fault, cause) => {
   const { url, answers } = await localSource({ feed: copy(['a']) });
@@ -67,14 +72,25 @@ test.each([
 });
 
 test.each([
-  ['an old time', { updatedAt: RECENT - 3_600_000 }, /stopped renewing/],
-  ['word of its own outage', { outage: 'no data' }, /no data/],
-])('an answer with %s is served, but stale', async (_, more, cause) => {
+  ['an old time', { updatedAt: RECENT - HOUR }, /stopped renewing/],
+  ['no time', { updatedAt: null }, /no time/],
+  ['mostly bad rows', { fault: 'bad rows' }, /bad rows/],
+])('a first answer with %s is served, but stale', async (_, more, cause) => {
   const { url } = await localSource({ feed: copy(['a'], more) });
   const feed = follow(`${url}/feed`);
   await until(() => feed.health().lastError);
   expect(feed.read()).toMatchObject({ stale: true, items: ['a'] });
   expect(feed.health().lastError).toMatch(cause);
+});
+
+test('a patched answer replaces the last good copy, but not its time', async () => {
+  const { url, answers } = await localSource({ feed: copy(['a']) });
+  const feed = follow(`${url}/feed`);
+  await reaches(feed, 'ok');
+  const good = feed.read();
+  answers.feed = copy(['a', 'b'], { updatedAt: RECENT + 1000, fault: 'bad', patched: true });
+  await reaches(feed, 'stale');
+  expect(feed.read()).toEqual({ ...good, stale: true, items: ['a', 'b'] });
 });
 
 test('an answer with no time of its own is dated by Last-Modified', async () => {
@@ -108,20 +124,38 @@ test('an outage is logged once, and a key in the URL is never shown', async () =
   expect(JSON.stringify([feed.health(), log.warn.mock.calls])).not.toContain('secret');
 });
 
-test('a merged feed is stale while either part is down, and as old as the older', async () => {
+test('alerts are stale while either source is down, and as old as the older', async () => {
   const { url, answers } = await localSource({ one: copy(['a']), two: 500 });
   const [one, two] = [follow(`${url}/one`), follow(`${url}/two`)];
-  const merged = mergeFeeds({ one, two, off: undefined });
+  const merged = mergeAlerts({ incidents: one, traffic: two });
   await until(() => one.health().state === 'ok' && two.health().lastError);
-  expect(merged.read()).toMatchObject({ stale: true, items: ['a'] });
-  expect(merged.health().lastError).toBe('two: the source answered 500');
+  expect(merged.read()).toMatchObject({
+    stale: true,
+    updatedAt: null,
+    items: ['a'],
+    sources: [{ state: 'ok' }, { state: 'waiting' }],
+  });
+  expect(merged.health().lastError).toBe('traffic: the source answered 500');
 
   answers.two = copy(['b'], { updatedAt: RECENT - 1000 });
   await reaches(merged, 'ok');
   const updatedAt = new Date(RECENT - 1000).toISOString();
-  expect(merged.read()).toEqual({ origin: 'live', stale: false, updatedAt, items: ['a', 'b'] });
+  expect(merged.read()).toMatchObject({ stale: false, updatedAt, items: ['a', 'b'] });
 
   answers.one = 500;
   await reaches(merged, 'stale');
   expect(merged.read()).toMatchObject({ stale: true, items: ['a', 'b'] });
+});
+
+test('an alert source that is off is named, and makes nothing stale', async () => {
+  const { url } = await localSource({ feed: copy([]) });
+  const merged = mergeAlerts({ incidents: offFeed(), traffic: follow(`${url}/feed`) });
+  await reaches(merged, 'ok');
+  expect(merged.read()).toMatchObject({
+    stale: false,
+    sources: [
+      { name: 'incidents', state: 'off', credit: undefined },
+      { name: 'traffic', state: 'ok' },
+    ],
+  });
 });

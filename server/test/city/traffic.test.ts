@@ -63,7 +63,7 @@ describe('travel times', () => {
   test('a row dated in the future does not make the others old', () => {
     const wild = stretch('Otra', { actualizacion: '01/01/2099 0:00:00' });
     const { content, updatedAt } = read(stretch(first, full), stretch(second, full), wild);
-    expect(updatedAt).toBe(NOW);
+    expect(updatedAt).toBe(NOW - MINUTE);
     expect(followTravelTimes()(content, NOW)).toHaveLength(1);
   });
 
@@ -97,15 +97,15 @@ describe('jams', () => {
     expect(jamsOf(stretch('Rúa desde A hasta B', state))[0]?.severity).toBe(severity);
   });
 
-  test('overlapping stretches are one jam, and the other direction is another', () => {
+  test('overlapping stretches are one jam at its start, and the other direction is another', () => {
     const jams = jamsOf(
       stretch('Rúa desde A hasta B', { estado: 'Denso' }, north(42.22, 42.222)),
       stretch('Rúa desde A hasta C', { estado: 'Muy denso' }, north(42.22, 42.224)),
       stretch('Rúa desde C hasta A', { estado: 'Denso' }, north(42.224, 42.22)),
     );
     expect(jams).toMatchObject([
-      { street: 'Rúa', description: 'Rúa desde A hasta C', lat: expect.closeTo(42.222, 5) },
-      { description: 'Rúa desde C hasta A' },
+      { street: 'Rúa', description: 'Rúa desde A hasta C', lat: 42.22, bearingDeg: 0 },
+      { description: 'Rúa desde C hasta A', lat: 42.224, bearingDeg: 180 },
     ]);
   });
 
@@ -132,8 +132,10 @@ test('bad rows are skipped; an answer with nothing to go on is refused or flagge
   expect(() => read()).toThrow('no stretch');
   expect(() => read({ properties: {} })).toThrow('no row can be read');
   expect(() => read(...Array(2001).fill(stretch('A')))).toThrow('over 2000');
-  expect(read(stretch('A', { estado: 'Sin datos' })).outage).toBe('no stretch has data');
-  expect(read(stretch('A', { actualizacion: '1799233140' })).outage).toBe('no stretch has data');
+  expect(read(stretch('A', { estado: 'Sin datos' })).fault).toBe('no stretch has data');
+  expect(read(stretch('A', { actualizacion: '1799233140' })).fault).toMatch('not a time');
+  const garbled = ['A', 'B'].map((name) => stretch(name, { estado: 'Denso', segundos: '#ERR' }));
+  expect(read(...garbled, stretch('C')).fault).toMatch(/^2 of 3 rows.*segundos/);
 });
 
 test.each([

@@ -1,18 +1,29 @@
-import { instantSchema, type Alert, type AlertKind, type Place } from '@tla/core';
-import type { Bounds } from '@tla/city';
+import { INCIDENT_PUBLISHERS, type Bounds } from '@tla/city';
+import { instantSchema, type Alert, type AlertKind, type Credit } from '@tla/core';
 import { z } from 'zod';
+import { firstOfEach, rowReader, toInstant, type Reading } from '../../input/reading.ts';
 import type { Body } from '../download.ts';
-import { latitudeSchema, longitudeSchema } from '../../input/geoJson.ts';
-import { figure, firstOfEach, rowReader, toInstant, type Reading } from '../../input/reading.ts';
+import { label, locationSchema, mayBeInside, placeInside } from './location.ts';
 import { scanPublication, type SituationRecord } from './publication.ts';
 
 type Severity = Alert['severity'];
 
-const KINDS = new Map<string | undefined, AlertKind>([
+export interface Incidents {
+  alerts: Alert[];
+  /** Absent when the publication does not say whose it is. */
+  credit?: Credit;
+}
+
+const KIND_BY_CAUSE = new Map<string | undefined, AlertKind>([
   ['roadMaintenance', 'works'],
   ['constructionWork', 'works'],
   ['accident', 'accident'],
   ['abnormalTraffic', 'jam'],
+]);
+const KIND_BY_TYPE = new Map<string | undefined, AlertKind>([
+  ['MaintenanceWorks', 'works'],
+  ['ConstructionWorks', 'works'],
+  ['Accident', 'accident'],
 ]);
 const CLOSURES = ['roadClosed', 'carriagewayClosures'];
 const LANE_CLOSURES = ['laneClosures', 'doNotUseSpecifiedLanesOrCarriageways'];
@@ -34,13 +45,10 @@ const USUAL_SEVERITY: Record<AlertKind, Severity> = {
 const WORST_FIRST: Severity[] = ['high', 'med', 'low'];
 
 const timeSchema = instantSchema.transform(Date.parse);
-const label = z
-  .string()
-  .transform((text) => text.slice(0, 200))
-  .optional();
 
-const recordSchema = z.object({
+const recordSchema = locationSchema.extend({
   id: z.string().min(1).max(200),
+  type: label,
   situationId: label,
   informationStatus: label,
   overallSeverity: label,
@@ -54,39 +62,30 @@ const recordSchema = z.object({
   vehicleObstructionType: label,
   roadName: label,
   roadNumber: label,
-  points: z
-    .array(
-      z.object({
-        role: label,
-        latitude: figure(latitudeSchema),
-        longitude: figure(longitudeSchema),
-        kilometerPoint: label,
-        municipality: label,
-      }),
-    )
-    .min(1, 'no coordinates'),
+  comment: label,
 });
 
 type Incident = z.infer<typeof recordSchema>;
 
-const flatten = ({ fields, situation, points, ...ids }: SituationRecord) => ({
+const flatten = ({ fields, situation, ...rest }: SituationRecord) => ({
   ...Object.fromEntries(situation),
   ...Object.fromEntries(fields),
-  ...ids,
-  points: points.map(({ role, fields: point }) => ({ ...Object.fromEntries(point), role })),
+  ...rest,
 });
+
+const alertId = ({ id }: { id?: string }) => `datex-${id}`;
 
 const takesMeasure = (incident: Incident, measures: string[]) =>
   measures.includes(incident.roadOrCarriagewayOrLaneManagementType ?? '');
 
-/** The record's own type says what was done about it. What happened is in its cause. */
+/** Most publishers say what happened in the record's type, and Spain's DGT in its cause. */
 function kindOf(incident: Incident): AlertKind | undefined {
   if (takesMeasure(incident, CLOSURES)) return 'closure';
-  const kind = KINDS.get(incident.causeType);
+  const kind = KIND_BY_TYPE.get(incident.type) ?? KIND_BY_CAUSE.get(incident.causeType);
   if (kind) return kind;
   if (incident.vehicleObstructionType === 'vehicleOnFire') return 'accident';
   if (takesMeasure(incident, LANE_CLOSURES)) return 'closure';
-  return incident.abnormalTrafficType ? 'jam' : undefined;
+  return incident.type === 'AbnormalTraffic' || incident.abnormalTrafficType ? 'jam' : undefined;
 }
 
 const isInForce = (incident: Incident, now: number) =>
@@ -95,27 +94,18 @@ const isInForce = (incident: Incident, now: number) =>
   incident.overallStartTime <= now &&
   (incident.overallEndTime ?? Infinity) > now;
 
-const isInside = ({ lat, lon }: Place, { south, west, north, east }: Bounds) =>
-  lat >= south && lat <= north && lon >= west && lon <= east;
-
 function toAlert(incident: Incident, bounds: Bounds): Alert | undefined {
-  // Traffic meets a stretch at `from`, which the file gives last.
-  const point = incident.points
-    .toSorted((a, b) => Number(b.role === 'from') - Number(a.role === 'from'))
-    .find(({ latitude, longitude }) => isInside({ lat: latitude, lon: longitude }, bounds));
+  const placing = placeInside(incident, bounds);
   const kind = kindOf(incident);
-  if (!point || !kind) return undefined;
-  const { latitude, longitude, kilometerPoint, municipality } = point;
+  if (!placing || !kind) return undefined;
   const { overallEndTime } = incident;
   return {
-    id: `datex-${incident.id}`,
+    id: alertId(incident),
     kind,
-    lat: latitude,
-    lon: longitude,
+    source: 'incidents',
+    ...placing,
     street: incident.roadName ?? incident.roadNumber ?? '',
-    description: [kilometerPoint && `km ${kilometerPoint}`, municipality]
-      .filter(Boolean)
-      .join(', '),
+    description: incident.comment ?? placing.description,
     severity:
       SEVERITIES.get(incident.severity) ??
       SEVERITIES.get(incident.overallSeverity) ??
@@ -125,30 +115,67 @@ function toAlert(incident: Incident, bounds: Bounds): Alert | undefined {
   };
 }
 
-/** Reads the incidents in force inside `bounds` from DATEX II version 3. */
+/** One roadworks is often several records at one place: a lane, a speed limit, a width. */
+function worstOfEach(found: { situationId?: string; alert: Alert }[]) {
+  const rank = ({ alert }: { alert: Alert }) => WORST_FIRST.indexOf(alert.severity);
+  return firstOfEach(
+    found.toSorted((a, b) => rank(a) - rank(b)),
+    ({ situationId, alert }) => [situationId ?? alert.id, alert.kind, alert.lat, alert.lon].join(),
+  ).map(({ alert }) => alert);
+}
+
+function creditFor(identifier: string | undefined) {
+  const name = label.parse(identifier);
+  return name === undefined ? undefined : (INCIDENT_PUBLISHERS.get(name) ?? { name });
+}
+
+/**
+ * Reads the incidents in force inside `bounds` from DATEX II version 3. One unreadable record
+ * there may be a closed road, so it is a fault, and its alert from the `last` copy stays.
+ */
 export async function readIncidents(
   body: Body,
   bounds: Bounds,
   now: number,
-): Promise<Reading<Alert[]>> {
+  last: readonly Alert[] = [],
+): Promise<Reading<Incidents>> {
   const records = rowReader(recordSchema, 'record');
-  const found: { key: string; alert: Alert }[] = [];
-  const publicationTime = await scanPublication(body, (record) => {
+  const found: Parameters<typeof worstOfEach>[0] = [];
+  const unreadable: SituationRecord[] = [];
+  let firstSource: string | undefined;
+  const header = await scanPublication(body, (record) => {
+    firstSource ??= record.fields.get('sourceIdentification');
     const incident = records.read(flatten(record));
-    const alert = incident && isInForce(incident, now) && toAlert(incident, bounds);
-    if (!alert) return;
-    // One roadworks is often several records at one place: a lane, a speed limit, a width.
-    const key = [incident.situationId ?? alert.id, alert.kind, alert.lat, alert.lon].join();
-    found.push({ key, alert });
+    if (!incident) return void unreadable.push(record);
+    const alert = isInForce(incident, now) && toAlert(incident, bounds);
+    if (alert) found.push({ situationId: incident.situationId, alert });
   });
-  const updatedAt = timeSchema.safeParse(publicationTime).data;
+  const updatedAt = timeSchema.safeParse(header.get('publicationTime')).data;
   if (updatedAt === undefined) {
     throw new Error('it is not DATEX II version 3: no payload with a publicationTime');
   }
-  const rank = ({ alert }: { alert: Alert }) => WORST_FIRST.indexOf(alert.severity);
-  const alerts = firstOfEach(
-    found.sort((a, b) => rank(a) - rank(b)),
-    ({ key }) => key,
-  ).map(({ alert }) => alert);
-  return { content: firstOfEach(alerts, ({ id }) => id), updatedAt, skipped: records.finish() };
+
+  const skipped = records.finish();
+  const lastAlertOf = (record: SituationRecord) => last.find(({ id }) => id === alertId(record));
+  // A record with no place is probably elsewhere, but not surely enough to say "no incidents".
+  const doubtful = unreadable.findIndex(
+    (record) =>
+      lastAlertOf(record) ??
+      (record.points.length === 0
+        ? found.length === 0
+        : record.points.some((point) => mayBeInside(point, bounds))),
+  );
+  const alerts = [...worstOfEach(found), ...unreadable.flatMap((each) => lastAlertOf(each) ?? [])];
+  return {
+    content: {
+      alerts: firstOfEach(alerts, ({ id }) => id),
+      credit: creditFor(header.get('nationalIdentifier') ?? firstSource),
+    },
+    updatedAt,
+    skipped,
+    ...(doubtful >= 0 && {
+      fault: `a record that may be in the city cannot be read (${skipped[doubtful]})`,
+      patched: unreadable.every(({ id }) => id),
+    }),
+  };
 }

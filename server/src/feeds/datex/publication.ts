@@ -7,44 +7,76 @@ type Fields = Map<string, string>;
 
 export interface SituationRecord {
   id: string | undefined;
+  type: string | undefined;
   fields: Fields;
   situationId: string | undefined;
   situation: Fields;
-  /** In the order of the file, with the role that each plays: `from`, `to` or another. */
-  points: { role: string | undefined; fields: Fields }[];
+  /** In the order of the file, each with the `role` that it plays: `from`, `to`, `display` or another. */
+  points: Record<string, string | undefined>[];
 }
 
 /** Small enough to parse in about a millisecond, so that requests are served in between. */
 const SLICE_CHARACTERS = 16_384;
 const MAX_DEPTH = 64;
+const SITUATIONS = 'SituationPublication';
+const POINTS = new Set(['pointCoordinates', 'coordinatesForDisplay', 'openlrCoordinates']);
 const POINT_FIELDS = new Set(['latitude', 'longitude', 'kilometerPoint', 'municipality']);
 
 /** Prefixes differ between publishers and versions, and so do the namespaces behind them. */
 const localName = (name: string) => name.slice(name.indexOf(':') + 1);
 
-/** Streams a DATEX II version 3 situation publication, and gives its publication time. */
+function typeOf(attributes: Record<string, string>) {
+  const type = Object.entries(attributes).find(([key]) => localName(key) === 'type')?.[1];
+  return type && localName(type);
+}
+
+/** A GML line is one list of numbers: latitude first, unless it names the system that swaps them. */
+function linePoints(posList: string, { srsDimension, srsName }: Record<string, string>) {
+  const numbers = posList.split(/\s+/);
+  const size = srsDimension === '3' ? 3 : 2;
+  const [latAt, lonAt] = srsName?.endsWith('CRS84') ? [1, 0] : [0, 1];
+  return Array.from({ length: Math.ceil(numbers.length / size) }, (_, index) => ({
+    latitude: numbers[index * size + latAt],
+    longitude: numbers[index * size + lonAt],
+  }));
+}
+
+/** Streams a DATEX II version 3 situation publication, and gives the fields of its header. */
 export async function scanPublication(body: Body, onRecord: (record: SituationRecord) => void) {
   const parser = new SaxesParser();
   const open: string[] = [];
+  const header: Fields = new Map();
   let text = '';
-  let publicationTime: string | undefined;
+  let lineAttributes: Record<string, string> = {};
   let situation: Pick<SituationRecord, 'situationId' | 'situation'> | null = null;
   let record: SituationRecord | null = null;
+
+  function keep(name: string, value: string) {
+    const point = record?.points.at(-1);
+    if (record && name === 'posList') {
+      record.points = record.points.concat(linePoints(value, lineAttributes));
+    } else if (point && POINT_FIELDS.has(name)) {
+      point[name] ??= value;
+    } else if (situation || open.includes('payload')) {
+      const fields = record?.fields ?? situation?.situation ?? header;
+      if (!fields.has(name)) fields.set(name, value);
+    }
+  }
 
   parser.on('opentag', ({ name: qualified, attributes }) => {
     const name = localName(qualified);
     if (open.length >= MAX_DEPTH) throw new Error('the XML is nested too deeply');
-    if (name === 'payload') {
-      const type = Object.entries(attributes).find(([key]) => localName(key) === 'type')?.[1];
-      if (type && localName(type) !== 'SituationPublication') {
-        throw new Error('it is another kind of DATEX II publication than situations');
-      }
+    if (name === 'payload' && (typeOf(attributes) || SITUATIONS) !== SITUATIONS) {
+      throw new Error('it is another kind of DATEX II publication than situations');
     } else if (name === 'situation') {
       situation = { situationId: attributes.id, situation: new Map() };
     } else if (name === 'situationRecord' && situation) {
-      record = { ...situation, id: attributes.id, fields: new Map(), points: [] };
-    } else if (name === 'pointCoordinates' || name === 'coordinatesForDisplay') {
-      record?.points.push({ role: open.at(-1), fields: new Map() });
+      const type = typeOf(attributes);
+      record = { ...situation, id: attributes.id, type, fields: new Map(), points: [] };
+    } else if (name === 'gmlLineString') {
+      lineAttributes = attributes;
+    } else if (POINTS.has(name)) {
+      record?.points.push({ role: name === 'coordinatesForDisplay' ? 'display' : open.at(-1) });
     }
     open.push(name);
     text = '';
@@ -58,13 +90,9 @@ export async function scanPublication(body: Body, onRecord: (record: SituationRe
     if (name === 'situationRecord' && record) {
       onRecord(record);
       record = null;
-    } else if (name === 'publicationTime' && open.at(-1) === 'payload') {
-      publicationTime = value;
     } else if (value !== '') {
-      const fields = POINT_FIELDS.has(name)
-        ? record?.points.at(-1)?.fields
-        : (record?.fields ?? situation?.situation);
-      if (!fields?.has(name)) fields?.set(name, value);
+      // Text that may be translated is wrapped: <roadName><values><value>.
+      keep(name === 'value' ? (open.at(-2) ?? name) : name, value);
     }
   });
 
@@ -79,5 +107,5 @@ export async function scanPublication(body: Body, onRecord: (record: SituationRe
     }
   }
   parser.close();
-  return publicationTime;
+  return header;
 }

@@ -2,6 +2,7 @@ import type { CarPark } from '@tla/core';
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../../input/geoJson.ts';
 import {
+  faultIfMost,
   figure,
   firstOfEach,
   newestTime,
@@ -10,44 +11,52 @@ import {
   toInstant,
   type Reading,
 } from '../../input/reading.ts';
-import { nameSchema, readLocalTime } from './councilRows.ts';
+import { nameSchema, orNone, rowTimeSchema, withMeasures } from './councilRows.ts';
 
-const rowSchema = z.object({
+const rowSchema = z.looseObject({
   // The row's `id` is not stable.
   id_parking: figure(z.number().int()),
   nombre: nameSchema,
   lat: figure(latitudeSchema),
   lon: figure(longitudeSchema),
   totalplazas: figure(z.number().int().positive()).nullable().catch(null),
-  plazaslibres: figure(z.number().int()).nullable().catch(null),
-  // Without this check, a figure of any age would pass for one that has no time.
-  fechahora: z
-    .string()
-    .refine((text) => !text || readLocalTime(text, Infinity) !== null, 'not a time')
-    .nullish(),
 });
+
+const occupancySchema = (now: number) =>
+  z.object({
+    // A full car park counts on below zero.
+    plazaslibres: orNone(figure(z.number().int()).transform((free) => Math.max(0, free))),
+    fechahora: rowTimeSchema(now),
+  });
 
 /** Reads the council's car park occupancy. */
 export function readCarParks(text: string, now: number): Reading<CarPark[]> {
   const given = parseJson(text, z.array(z.unknown()).min(1), 'a list of car parks');
-  const { rows, skipped } = readRows(given, rowSchema);
+  const { rows, skipped } = withMeasures(
+    readRows(given, rowSchema),
+    occupancySchema(now),
+    (row) => row.nombre,
+  );
   const timed = rows
-    .map((row) => ({ ...row, time: readLocalTime(row.fechahora ?? '', now) }))
-    .sort((a, b) => a.id_parking - b.id_parking || (b.time ?? 0) - (a.time ?? 0));
-  const carParks = timed.map((row) => ({
+    .map(({ row, measures }) => ({
+      row,
+      free: measures?.plazaslibres ?? null,
+      time: measures?.fechahora ?? null,
+    }))
+    .sort((a, b) => a.row.id_parking - b.row.id_parking || (b.time ?? 0) - (a.time ?? 0));
+  const carParks = timed.map(({ row, free, time }) => ({
     id: String(row.id_parking),
     name: row.nombre,
     lat: row.lat,
     lon: row.lon,
     capacity: row.totalplazas,
-    // A full car park counts on below zero.
-    freeSpaces: row.plazaslibres === null ? null : Math.max(0, row.plazaslibres),
-    updatedAt: row.time === null ? null : toInstant(row.time),
+    freeSpaces: free,
+    updatedAt: time === null ? null : toInstant(time),
   }));
-  const times = timed.map(({ time }) => time);
   return {
     content: firstOfEach(carParks, ({ id }) => id),
-    updatedAt: newestTime(times, now),
+    updatedAt: newestTime(timed.map(({ time }) => time)),
     skipped,
+    fault: faultIfMost(skipped, given.length),
   };
 }

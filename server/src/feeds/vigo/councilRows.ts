@@ -1,11 +1,11 @@
 import { tzOffset } from '@date-fns/tz';
-import { z } from 'zod';
 import { TIME_ZONE } from '@tla/city';
+import { isInFuture } from '@tla/core';
+import { z } from 'zod';
+import { describeIssue } from '../../input/reading.ts';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-/** How far the council's clock may run ahead of ours. */
-const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
 /** Stretches are found by name, so spacing and the form of an accent must not tell two apart. */
 export const nameSchema = z
@@ -39,5 +39,34 @@ export function readLocalTime(text: string, now: number): number | null {
   const readings = [wallClock - DAY_MS, wallClock + DAY_MS]
     .map((nearby) => wallClock - offsetAt(nearby))
     .filter((epochMs) => epochMs + offsetAt(epochMs) === wallClock);
-  return readings.findLast((epochMs) => epochMs <= now + CLOCK_SLACK_MS) ?? readings[0] ?? null;
+  return readings.findLast((epochMs) => !isInFuture(epochMs, now)) ?? readings[0] ?? null;
+}
+
+/** The council leaves a value null or empty when it has none. */
+export const orNone = <Schema extends z.ZodType>(schema: Schema) =>
+  z.preprocess((value) => (value === '' ? null : value), schema.nullable());
+
+/** A row's own time in epoch milliseconds, or null when it gives none. */
+export const rowTimeSchema = (now: number) =>
+  orNone(
+    z
+      .string()
+      .transform((text) => readLocalTime(text, now))
+      .pipe(z.number('not a time').refine((time) => !isInFuture(time, now), 'in the future')),
+  ).default(null);
+
+/** Reads what each row measures. A row where that is unreadable stays, with none, and is counted. */
+export function withMeasures<Row, Measures>(
+  { rows, skipped }: { rows: Row[]; skipped: string[] },
+  schema: z.ZodType<Measures>,
+  nameOf: (row: Row) => string,
+) {
+  const results = rows.map((row) => ({ row, result: schema.safeParse(row) }));
+  const unreadable = results.flatMap(({ row, result: { error } }) =>
+    error ? `${nameOf(row)}: ${describeIssue(error)}` : [],
+  );
+  return {
+    rows: results.map(({ row, result }) => ({ row, measures: result.data })),
+    skipped: [...skipped, ...unreadable],
+  };
 }

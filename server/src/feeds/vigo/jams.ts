@@ -1,10 +1,12 @@
-import { distanceM, turnDeg, type Alert, type Place } from '@tla/core';
+import { bearingDeg, distanceM, turnDeg, type Alert, type Place } from '@tla/core';
 import { toInstant } from '../../input/reading.ts';
 import { parseStretchName } from './stretchNames.ts';
 import type { Stretch } from './traffic.ts';
 
 const SAME_CARRIAGEWAY_M = 10;
 const SAME_DIRECTION_DEG = 30;
+/** A stretch often starts with the curve out of a junction. */
+const BEARING_OVER_M = 150;
 
 interface Jam extends Stretch {
   middle: Place;
@@ -30,12 +32,14 @@ export function followJams() {
       const jam = { ...stretch, middle: stretch.line.at(stretch.line.lengthM / 2) };
       if (!jammed.some((other) => liesOn(jam, other))) jammed.push(jam);
     }
-    previous = jammed.map(({ name, middle, jam }) => {
+    previous = jammed.map(({ name, line, jam }) => {
       const id = `jam-${name}`;
       return {
         id,
         kind: 'jam',
-        ...middle,
+        source: 'traffic',
+        ...line.at(0),
+        bearingDeg: Math.round(bearingDeg(line.at(0), line.at(BEARING_OVER_M))),
         street: parseStretchName(name).street,
         description: name,
         severity: jam!,

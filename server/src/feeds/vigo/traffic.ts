@@ -1,10 +1,17 @@
 import { TRUE_BEARINGS } from '@tla/city';
-import { bearingDeg, turnDeg } from '@tla/core';
+import { bearingDeg, isCurrent, turnDeg } from '@tla/core';
 import { z } from 'zod';
 import { positionSchema, readFeatures } from '../../input/geoJson.ts';
 import { lineOf, placeOf, type Line } from '../lines.ts';
-import { figure, firstOfEach, newestTime, readRows, type Reading } from '../../input/reading.ts';
-import { nameSchema, readLocalTime } from './councilRows.ts';
+import {
+  faultIfMost,
+  figure,
+  firstOfEach,
+  newestTime,
+  readRows,
+  type Reading,
+} from '../../input/reading.ts';
+import { nameSchema, orNone, rowTimeSchema, withMeasures } from './councilRows.ts';
 
 /** One directed stretch of road. `seconds` and `jam` are null when it has no data. */
 export interface Stretch {
@@ -16,59 +23,64 @@ export interface Stretch {
 }
 
 const MAX_STRETCHES = 2000;
-/** A row this far behind the newest has stopped reporting. */
-const ROW_OUTDATED_MS = 15 * 60_000;
 
-const word = z.string().trim().toLowerCase().catch('');
+const rowSchema = z
+  .object({
+    properties: z.looseObject({ nombre_tramo: nameSchema }),
+    geometry: z.object({ coordinates: z.array(positionSchema).min(2) }),
+  })
+  .transform(({ properties, geometry }) => ({ ...properties, ...geometry }));
 
-const rowSchema = z.object({
-  properties: z.object({
-    nombre_tramo: nameSchema,
-    segundos: figure(z.number().positive()).nullable().catch(null),
-    estado: word,
-    style: word,
-    actualizacion: z.string().nullish(),
-  }),
-  geometry: z.object({ coordinates: z.array(positionSchema).min(2) }),
-});
+const word = z.string().trim().toLowerCase();
 
-type Row = z.infer<typeof rowSchema>;
+const flowSchema = (now: number) =>
+  z.object({
+    segundos: orNone(figure().transform((seconds) => (seconds > 0 ? seconds : null))),
+    estado: orNone(word.regex(/^[\p{L} ]*$/u, 'not a state')),
+    style: word.catch(''),
+    actualizacion: rowTimeSchema(now),
+  });
 
-function drivenLine({ properties, geometry: { coordinates } }: Row) {
-  const trueBearing = TRUE_BEARINGS.get(properties.nombre_tramo);
+type Flow = z.infer<ReturnType<typeof flowSchema>>;
+
+function drivenLine({ nombre_tramo, coordinates }: z.infer<typeof rowSchema>) {
+  const trueBearing = TRUE_BEARINGS.get(nombre_tramo);
   const drawn = bearingDeg(placeOf(coordinates[0]!), placeOf(coordinates.at(-1)!));
   const reversed = trueBearing !== undefined && Math.abs(turnDeg(drawn, trueBearing)) > 90;
   return lineOf(reversed ? coordinates.toReversed() : coordinates);
 }
 
-function jamOf({ estado, style }: Row['properties']): Stretch['jam'] {
+function jamOf({ estado, style }: Flow): Stretch['jam'] {
   if (estado === 'muy denso') return 'high';
   return estado === 'denso' || style === '#congestion' ? 'med' : null;
 }
 
-const saysNoData = ({ estado, style }: Row['properties']) =>
-  estado === '' || estado === 'sin datos' || style === '#sindatos';
+const saysNoData = ({ estado, style }: Flow) =>
+  !estado || estado === 'sin datos' || style === '#sindatos';
+
+const hasStoppedReporting = ({ actualizacion }: Flow, newest: number | null) =>
+  newest !== null && (actualizacion === null || !isCurrent(actualizacion, newest));
 
 /** Reads the council's traffic state, with all its fields or only name, state and seconds. */
 export function readTraffic(text: string, now: number): Reading<Stretch[]> {
   const features = readFeatures(text);
   if (features.length === 0) throw new Error('it lists no stretch');
   if (features.length > MAX_STRETCHES) throw new Error(`it lists over ${MAX_STRETCHES} stretches`);
-  const { rows, skipped } = readRows(features, rowSchema);
-  const dated = rows.some(({ properties }) => properties.actualizacion);
-  const times = rows.map(({ properties }) => readLocalTime(properties.actualizacion ?? '', now));
-  const updatedAt = newestTime(times, now);
+  const { rows, skipped } = withMeasures(
+    readRows(features, rowSchema),
+    flowSchema(now),
+    (row) => row.nombre_tramo,
+  );
+  const updatedAt = newestTime(rows.map(({ measures }) => measures?.actualizacion ?? null));
 
-  const stretches = rows.map((row, index): Stretch => {
-    const time = times[index] ?? null;
-    const outdated = dated && (time === null || updatedAt! - time > ROW_OUTDATED_MS);
-    const known = !outdated && !saysNoData(row.properties);
+  const stretches = rows.map(({ row, measures: flow }): Stretch => {
+    const known = flow && !saysNoData(flow) && !hasStoppedReporting(flow, updatedAt);
     return {
-      name: row.properties.nombre_tramo,
+      name: row.nombre_tramo,
       line: drivenLine(row),
-      seconds: known ? row.properties.segundos : null,
-      jam: known ? jamOf(row.properties) : null,
-      updatedAt: time,
+      seconds: known ? flow.segundos : null,
+      jam: known ? jamOf(flow) : null,
+      updatedAt: flow?.actualizacion ?? null,
     };
   });
   const hasData = ({ seconds, jam }: Stretch) => seconds !== null || jam !== null;
@@ -77,6 +89,8 @@ export function readTraffic(text: string, now: number): Reading<Stretch[]> {
     content: firstOfEach(dataFirst, ({ name }) => name),
     updatedAt,
     skipped,
-    outage: stretches.some(hasData) ? undefined : 'no stretch has data',
+    fault:
+      faultIfMost(skipped, features.length) ??
+      (stretches.some(hasData) ? undefined : 'no stretch has data'),
   };
 }
