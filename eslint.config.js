@@ -47,8 +47,10 @@ export default defineConfig(
   mayImport('core', [], PLATFORM),
   mayImport('city', ['core'], PLATFORM),
   mayImport('sim', ['core', 'city'], PLATFORM),
-  mayImport('server', ['core', 'city', 'sim']),
-  mayImport('mobile', ['core', 'city', 'sim']),
+  mayImport('server', ['core', 'city']),
+  { ...mayImport('server', ['core', 'city', 'sim']), files: ['server/src/demo/**'] },
+  mayImport('mobile', ['core', 'city']),
+  { ...mayImport('mobile', ['core', 'city', 'sim']), files: ['mobile/lib/demo/**'] },
   mayImport('cli', ['core', 'city', 'sim', 'server']),
   {
     files: ['{core,city,sim}/src/**'],
