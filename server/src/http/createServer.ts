@@ -1,17 +1,27 @@
 import fastifyCompress from '@fastify/compress';
+import fastifyCors from '@fastify/cors';
 import Fastify, { type FastifyError } from 'fastify';
 import { Registry } from 'prom-client';
 import type { Backend } from '../backend.ts';
 import type { Log } from '../log.ts';
-import { allowAnyOrigin } from './anyOrigin.ts';
-import { serverWithDriversLane } from './driversLane.ts';
-import { refuse } from './refusal.ts';
+import { boundedServer } from './boundedServer.ts';
+import { withFastPath } from './fastPath.ts';
+import { notFound, refuse } from './refusal.ts';
 import { eventsRoute } from './routes/events.ts';
 import { metricsRoute } from './routes/metrics.ts';
 import { signalsRoute } from './routes/signals.ts';
 import { slowFeedRoute } from './routes/slowFeed.ts';
 import { statusRoute } from './routes/status.ts';
 import { webAppRoutes } from './routes/webApp.ts';
+
+/** The API is public and takes no cookies, so a page on any origin may use it. */
+const CORS = {
+  origin: '*',
+  allowedHeaders: ['content-type', 'if-none-match'],
+  exposedHeaders: ['etag', 'x-server-time'],
+  maxAge: 86_400,
+  strictPreflight: false,
+};
 
 export interface ServerOptions {
   /** The exported web app's folder. */
@@ -25,7 +35,7 @@ export function createServer(backend: Backend, { webRoot, log }: ServerOptions =
   const app = Fastify({
     logger: false,
     forceCloseConnections: true,
-    serverFactory: (routes) => serverWithDriversLane(signals, routes),
+    serverFactory: (routes) => boundedServer(withFastPath(signals, routes)),
   });
 
   app.setErrorHandler((error: FastifyError, _request, reply) => {
@@ -35,24 +45,21 @@ export function createServer(backend: Backend, { webRoot, log }: ServerOptions =
     return refuse(reply, status, 'The server failed.');
   });
 
-  signalsRoute(app, signals);
-
-  // In a context of their own, so that /signals is compressed only in its own way.
-  app.register(async (others) => {
-    allowAnyOrigin(others);
-    await others.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
-    slowFeedRoute(others, '/crossings', signals.crossings);
-    slowFeedRoute(others, '/alerts', city.alerts);
-    slowFeedRoute(others, '/zones', city.zones);
-    slowFeedRoute(others, '/travel-times', city.travelTimes);
-    slowFeedRoute(others, '/car-parks', city.carParks);
+  app.register(fastifyCors, CORS);
+  app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  app.register(async (routes) => {
+    signalsRoute(routes, signals);
+    slowFeedRoute(routes, '/crossings', signals.crossings);
+    slowFeedRoute(routes, '/alerts', city.alerts);
+    slowFeedRoute(routes, '/zones', city.zones);
+    slowFeedRoute(routes, '/travel-times', city.travelTimes);
+    slowFeedRoute(routes, '/car-parks', city.carParks);
     const usage = new Registry();
-    eventsRoute(others, signals.crossings, usage);
-    statusRoute(others, backend);
-    metricsRoute(others, backend, usage);
-    if (webRoot) await webAppRoutes(others, webRoot);
-    else
-      others.setNotFoundHandler((_request, reply) => refuse(reply, 404, 'There is nothing here.'));
+    await eventsRoute(routes, signals.crossings, usage);
+    statusRoute(routes, backend);
+    metricsRoute(routes, backend, usage);
+    if (webRoot) await webAppRoutes(routes, webRoot);
+    else routes.setNotFoundHandler((_request, reply) => notFound(reply));
   });
   return app;
 }

@@ -46,7 +46,8 @@ function measure(backend: Backend) {
 }
 
 export function metricsRoute(app: FastifyInstance, backend: Backend, usage: Registry) {
-  app.get('/metrics', (_request, reply) => {
+  // With CORS, any page that an operator opens could read it from inside their network.
+  app.get('/metrics', { config: { cors: false } }, (_request, reply) => {
     reply.header('cache-control', 'no-store').type(usage.contentType);
     return Registry.merge([measure(backend), usage]).metrics();
   });

@@ -5,12 +5,10 @@ import type { SignalSource } from '../../backend.ts';
 import { inTurns } from '../../inTurns.ts';
 import { MAX_IDS_PER_REQUEST } from '../../limits.ts';
 import { JSON_TYPE } from '../answerText.ts';
-import { ANY_ORIGIN } from '../anyOrigin.ts';
 import { refuse } from '../refusal.ts';
 import { signalsText } from '../signalsText.ts';
 
 export const SIGNALS_HEADERS = {
-  ...ANY_ORIGIN,
   'cache-control': 'no-store',
   'content-type': JSON_TYPE,
 };

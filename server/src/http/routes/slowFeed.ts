@@ -22,7 +22,6 @@ export function slowFeedRoute(app: FastifyInstance, path: string, feed: Feed<unk
       // A cache in between would pass off an old `serverTime` as new, so only the app keeps a copy.
       'cache-control': 'no-store',
       'x-server-time': serverTime(now),
-      'access-control-expose-headers': 'etag, x-server-time',
     });
     if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send();
     return reply.type(JSON_TYPE).send(answerText(now, answerTail(copy, items.json)));

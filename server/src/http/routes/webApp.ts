@@ -1,7 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import path from 'node:path';
-import { refuse } from '../refusal.ts';
+import { notFound } from '../refusal.ts';
 
 /** The export names these files after their content. */
 const HASHED_FILE = /[-.][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
@@ -29,8 +29,6 @@ export async function webAppRoutes(app: FastifyInstance, webRoot: string) {
   });
 
   app.setNotFoundHandler((request, reply) => {
-    return wantsPage(request)
-      ? reply.sendFile('index.html')
-      : refuse(reply, 404, 'There is nothing here.');
+    return wantsPage(request) ? reply.sendFile('index.html') : notFound(reply);
   });
 }

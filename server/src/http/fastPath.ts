@@ -1,19 +1,20 @@
-import { createServer, type RequestListener } from 'node:http';
+import type { RequestListener } from 'node:http';
 import type { SignalSource } from '../backend.ts';
 import { MAX_IDS_PER_REQUEST } from '../limits.ts';
 import { SIGNALS_HEADERS } from './routes/signals.ts';
 import { signalsText } from './signalsText.ts';
 
 const PLAIN_REQUEST = /^\/signals\?crossingId=([\w,.-]+)$/;
-const HEADER_LIST = Object.entries(SIGNALS_HEADERS).flat();
-/** Above the 60 s for which nginx keeps an idle connection to us. */
-const KEEP_ALIVE_MS = 72_000;
+const HEADER_LIST = Object.entries({
+  'access-control-allow-origin': '*',
+  ...SIGNALS_HEADERS,
+}).flat();
 
 /**
- * An HTTP server that answers a driver's once-a-second request itself, which saves a good part of
- * its cost. Anything unusual, a failure too, goes on to the routes in `others`.
+ * Answers a driver's once-a-second request ahead of Fastify, which saves a good part of its cost.
+ * Anything unusual, a failure too, goes on to `routes`.
  */
-export function serverWithDriversLane(source: SignalSource, others: RequestListener) {
+export function withFastPath(source: SignalSource, routes: RequestListener): RequestListener {
   function answer(url = '') {
     const ids = PLAIN_REQUEST.exec(url)?.[1]?.split(',');
     if (!ids || ids.length > MAX_IDS_PER_REQUEST) return null;
@@ -24,10 +25,9 @@ export function serverWithDriversLane(source: SignalSource, others: RequestListe
     }
   }
 
-  const timeouts = { requestTimeout: 10_000, keepAliveTimeout: KEEP_ALIVE_MS };
-  return createServer(timeouts, (request, response) => {
+  return (request, response) => {
     const text = request.method === 'GET' ? answer(request.url) : null;
-    if (text === null) return others(request, response);
+    if (text === null) return routes(request, response);
     response.writeHead(200, [...HEADER_LIST, 'content-length', text.length]).end(text, 'latin1');
-  });
+  };
 }
