@@ -27,3 +27,5 @@ export const chromiumPath = () =>
 export const mosquittoPath = () => needed('Mosquitto (on PATH)', onPath('mosquitto'));
 
 export const nginxPath = () => needed('nginx (on PATH)', onPath('nginx'));
+
+export const tsharkPath = () => needed('tshark (on PATH)', onPath('tshark'));
