@@ -4,6 +4,7 @@ import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createServer } from '../../src/http/createServer.ts';
+import { MAX_BATCHES_PER_SECOND } from '../../src/http/routes/events.ts';
 import { MAX_IDS_PER_REQUEST } from '../../src/limits.ts';
 import { liveCityFeeds } from '../../src/feeds/city.ts';
 import { feedWith, T0 } from '../support/feed.ts';
@@ -93,7 +94,7 @@ describe('/signals', () => {
     ).toBeUndefined();
   });
 
-  test('over a socket, where drivers have a lane of their own, the answers are the same', async () => {
+  test('over a socket, where drivers take the fast path, the answers are the same', async () => {
     const { app, get, source } = await start();
     const origin = await app.listen({ host: '127.0.0.1', port: 0 });
     async function expectSame(query: string, status: number) {
@@ -227,6 +228,27 @@ describe('/events', () => {
     );
   });
 
+  test('refuses batches past the rate limit, whoever sends them, until the next second', async () => {
+    const { app, get, post, log } = await start();
+    const payload = { deviceId: 'd', events: [{ kind: 'appOpened' }] };
+    for (let sent = 0; sent < MAX_BATCHES_PER_SECOND; sent += 1) await post(payload);
+    const refusal = await app.inject({
+      method: 'POST',
+      url: '/events',
+      payload,
+      remoteAddress: '127.0.0.2',
+    });
+    expect(refusal).toMatchObject({
+      statusCode: 429,
+      headers: { 'retry-after': '1', 'access-control-allow-origin': '*' },
+    });
+    expect(refusal.json()).toEqual({ error: expect.stringContaining('Rate limit') });
+    expect(await usage(get)).toEqual([expect.stringMatching(` ${MAX_BATCHES_PER_SECOND}$`)]);
+    expect(log.text()).toBe('');
+    vi.setSystemTime(T0 + 1_000);
+    expect((await post(payload)).statusCode).toBe(204);
+  });
+
   test.each([
     [
       'an unknown kind',
@@ -251,6 +273,13 @@ describe('/events', () => {
     ]);
     expect(await usage(get)).toEqual([]);
   });
+});
+
+test('a page on another origin may read /status, and not /metrics', async () => {
+  const { get } = await start();
+  const allowed = async (url: string) =>
+    (await get(url, { origin: 'https://page.example' })).headers['access-control-allow-origin'];
+  expect([await allowed('/status'), await allowed('/metrics')]).toEqual(['*', undefined]);
 });
 
 test('/status and /metrics tell the truth about a feed that has stopped', async () => {
