@@ -1,10 +1,13 @@
 import { createReadStream } from 'node:fs';
 import { copyFile, rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { z } from 'zod';
 import { inTurns } from '../inTurns.ts';
 import type { Log } from '../log.ts';
 
-const HEADER = JSON.stringify({ formatVersion: 1 });
+const HEADER = { formatVersion: 1 };
+const headerSchema = z.object({ formatVersion: z.literal(HEADER.formatVersion) });
 
 function taken(line: string, take: (value: unknown) => void) {
   try {
@@ -17,8 +20,10 @@ function taken(line: string, take: (value: unknown) => void) {
 
 /** A header line, then one JSON value a line, so that damage costs only the lines it touches. */
 export function linesFile(file: string, lines: () => Iterable<string>, log: Log) {
+  let fault: string | null = null;
+
   function* text() {
-    yield `${HEADER}\n`;
+    yield `${JSON.stringify(HEADER)}\n`;
     for (const line of lines()) yield `${line}\n`;
   }
 
@@ -31,7 +36,7 @@ export function linesFile(file: string, lines: () => Iterable<string>, log: Log)
         const line = raw.trim();
         if (line === '') continue;
         if (versionSeen) damaged += taken(line, take) ? 0 : 1;
-        else if (line === HEADER) versionSeen = true;
+        else if (taken(line, (header) => headerSchema.parse(header))) versionSeen = true;
         else break;
       }
     } finally {
@@ -63,9 +68,15 @@ export function linesFile(file: string, lines: () => Iterable<string>, log: Log)
       try {
         await writeFile(`${file}.new`, text(), { flush: true });
         await rename(`${file}.new`, file);
+        fault = null;
       } catch (error) {
-        log.error(`${file} was not saved: ${(error as Error).message}`);
+        const { code, message } = error as NodeJS.ErrnoException;
+        fault = `${path.basename(file)} was not saved: ${code ?? message}`;
+        log.error(`${file} was not saved: ${message}`);
       }
     }),
+
+    /** Why the latest save failed, or null. It is served to anyone, so it names no folder. */
+    fault: () => fault,
   };
 }

@@ -26,6 +26,9 @@ function measure(backend: Backend) {
     skipped.inc({ feed }, rejected);
     if (updatedAt) age.set({ feed }, (Date.now() - Date.parse(updatedAt)) / 1000);
   }
+  gauge('saves_failing', '1 while the latest save to DATA_DIR has failed.').set(
+    backend.signals.saveError?.() ? 1 : 0,
+  );
   gauge('resident_memory_bytes', 'Memory in use.').set(process.memoryUsage.rss());
 
   const report = backend.signals.report?.();

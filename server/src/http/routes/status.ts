@@ -6,10 +6,13 @@ import { feedHealth } from '../feedHealth.ts';
 export function statusRoute(app: FastifyInstance, backend: Backend) {
   app.get('/status', (_request, reply) => {
     const feeds = feedHealth(backend);
+    const saveError = backend.signals.saveError?.() ?? null;
     return reply.header('cache-control', 'no-store').send({
       serverTime: serverTime(Date.now()),
-      healthy: Object.values(feeds).every(({ state }) => state === 'ok' || state === 'off'),
+      healthy:
+        !saveError && Object.values(feeds).every(({ state }) => state === 'ok' || state === 'off'),
       feeds,
+      saveError,
       signalFeed: backend.signals.report?.(),
     });
   });
