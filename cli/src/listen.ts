@@ -1,6 +1,7 @@
 import { createServer, type Backend, type ListenSettings, type Log } from '@tla/server';
 import type { AddressInfo } from 'node:net';
 import { findWebRoot } from './paths.ts';
+import { stopSignal } from './stopSignal.ts';
 
 /** After a restart, every driver connects again within a second. */
 const BACKLOG = 16_384;
@@ -11,9 +12,6 @@ function explain(error: NodeJS.ErrnoException, { HOST, PORT }: ListenSettings) {
     return `This user may not listen on port ${PORT}. Set PORT to another.`;
   return `Cannot listen on HOST ${HOST}: ${error.message}`;
 }
-
-/** The listeners stay: npm passes on a Ctrl-C that we also get, and it must not cut the save short. */
-const stopSignal = () => new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
 
 /** Prints the address and serves until told to stop, then closes the feeds, which save. */
 export async function listen(backend: Backend, settings: ListenSettings, log: Log) {

@@ -12,3 +12,14 @@ export function command(args: string[], env: object = {}) {
 }
 
 export const getJson = async (url: string): Promise<any> => (await fetch(url)).json();
+
+/** The JSON lines that a command prints for `input`. Throws if the command fails. */
+export async function printedFor(args: string[], input: string): Promise<any[]> {
+  const { child, exited, output } = command(args);
+  child.stdin.end(input);
+  if ((await exited) !== 0) throw new Error(output.stderr);
+  return output.stdout
+    .split('\n')
+    .slice(0, -1)
+    .map((line) => JSON.parse(line));
+}

@@ -1,7 +1,6 @@
 import { connectAsync } from 'mqtt';
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chmodSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { get } from 'node:https';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
@@ -16,6 +15,7 @@ import {
   until,
   untilListening,
 } from '../../server/test/support/processes.ts';
+import { certificateIn } from './certificates.ts';
 import { command, getJson } from './commands.ts';
 
 const mosquitto = mosquittoPath();
@@ -25,19 +25,6 @@ const SLOW = { timeout: 180_000 };
 const showing = (phase: string) => spatMessage(7001, Date.now(), [group(1, phase)]);
 const phaseAt = async (url: string) =>
   (await getJson(`${url}/signals?crossingId=c7001`)).items[0]?.phase;
-
-function certificateIn(folder: string) {
-  const [cert, key] = [path.join(folder, 'cert.pem'), path.join(folder, 'key.pem')];
-  const options =
-    'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execFileSync('openssl', [...options.split(' '), '-out', cert, '-keyout', key], {
-    stdio: 'ignore',
-  });
-  // Started as root, Mosquitto and nginx read these as users of their own.
-  chmodSync(folder, 0o755);
-  chmodSync(key, 0o644);
-  return { cert, key };
-}
 
 test('a bad setting or a port in use stops the start with a clear message', async () => {
   const { port, url } = await startBroker();
@@ -86,6 +73,41 @@ test('crossings survive a kill, and a stop saves and exits cleanly', SLOW, async
   expect(await second.stop()).toBe(0);
   expect(saved('forecast.jsonl')).toContain('c7001');
   expect(second.output.stderr).not.toContain('c7001');
+});
+
+test(
+  'a second server on one DATA_DIR refuses to start, even while the first is suspended',
+  SLOW,
+  async () => {
+    const env = { MQTT_URL: (await startBroker()).url, DATA_DIR: testFolder() };
+    const first = command(['serve'], env);
+    await first.address();
+    first.child.kill('SIGSTOP');
+    const second = command(['serve'], env);
+    expect(await second.exited).toBe(1);
+    expect(second.output.stderr).toContain(`DATA_DIR ${env.DATA_DIR} is in use by another server`);
+    first.child.kill('SIGCONT');
+    expect(await first.stop()).toBe(0);
+  },
+);
+
+test('saves that fail show in /status, /metrics and the exit code', SLOW, async () => {
+  const broker = await startBroker();
+  const DATA_DIR = testFolder();
+  mkdirSync(path.join(DATA_DIR, 'crossings.jsonl.new'));
+  const server = command(['serve'], { MQTT_URL: broker.url, DATA_DIR });
+  const [url] = await Promise.all([server.address(), broker.subscribed]);
+  await broker.publish(showing('red'));
+  await broker.publish(mapMessage(7001));
+  await until(async () => (await getJson(`${url}/status`)).saveError);
+  expect(await getJson(`${url}/status`)).toMatchObject({
+    healthy: false,
+    saveError: 'crossings.jsonl was not saved: EISDIR',
+    feeds: { signals: { state: 'ok' }, crossings: { state: 'ok' } },
+  });
+  expect(await (await fetch(`${url}/metrics`)).text()).toContain('tla_saves_failing 1');
+  expect(await server.stop()).toBe(1);
+  expect(server.output.stderr).toMatch(/crossings.jsonl was not saved: EISDIR\n$/);
 });
 
 test.skipIf(!mosquitto)(

@@ -1,7 +1,7 @@
 import type { SignalSource } from './backend.ts';
 import type { Log } from './log.ts';
 import type { BackendSettings } from './settings.ts';
-import { BoardSource } from './signals/boardSource.ts';
+import { PipelineSource } from './signals/source.ts';
 import type { Rejection, RejectionReason } from './signals/decode/rejection.ts';
 import { keepInDataDir } from './storage/dataDir.ts';
 import { subscribe } from './signals/transport/broker.ts';
@@ -22,12 +22,12 @@ function faultLogger(log: Log) {
 
 /** The city's signals from its broker. With no `MQTT_URL` the feed is off. */
 export async function liveSignals(settings: BackendSettings, log: Log): Promise<SignalSource> {
-  const { MQTT_URL: url, MQTT_TOPICS: topics, DATA_DIR, UNCOVERED_LIGHTS_FILE } = settings;
+  const { MQTT_URL, DATA_DIR, UNCOVERED_LIGHTS_FILE } = settings;
   const uncovered = UNCOVERED_LIGHTS_FILE
     ? await readUncoveredLights(UNCOVERED_LIGHTS_FILE, log)
     : [];
-  const source = new BoardSource(url ? 'live' : 'none', uncovered, faultLogger(log));
-  if (!url) {
+  const source = new PipelineSource(MQTT_URL ? 'live' : 'none', uncovered, faultLogger(log));
+  if (!MQTT_URL) {
     log.warn('MQTT_URL is not set, so the signal feed is off.');
     return source;
   }
@@ -45,7 +45,7 @@ export async function liveSignals(settings: BackendSettings, log: Log): Promise<
     const { mapChanged } = source.take(payload, { receivedAt: Date.now(), retained });
     if (mapChanged) void store?.saveCrossings();
   }
-  const link = subscribe({ url, topics, onMessage }, log);
+  const link = subscribe({ ...settings, MQTT_URL }, onMessage, log);
 
   return {
     crossings: source.crossings,
@@ -61,6 +61,7 @@ export async function liveSignals(settings: BackendSettings, log: Log): Promise<
       if (!lastError) return health;
       return { ...health, state: health.state === 'ok' ? 'stale' : health.state, lastError };
     },
+    saveError: store?.fault,
     async close() {
       await link.close();
       await store?.close();

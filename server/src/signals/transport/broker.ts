@@ -1,24 +1,34 @@
 import { connect } from 'mqtt';
 import type { Log } from '../../log.ts';
+import { readCertificates, type CertificateSettings } from './certificates.ts';
 
 const RETRY_MS = 1_000;
 const RETRY_SUBSCRIPTION_MS = 5_000;
 /** A link that has died without a word is given up after one and a half times this. */
 const KEEPALIVE_SECONDS = 5;
 
-export interface Subscription {
-  url: string;
-  topics: string[];
-  onMessage(payload: Buffer, retained: boolean): void;
+interface BrokerSettings extends CertificateSettings {
+  MQTT_URL: string;
+  MQTT_TOPICS: string[];
 }
 
+/** OpenSSL's `message` is a dump of its own state, and its `reason` is the readable part. */
+const causeOf = (error: Error & { reason?: string; code?: unknown }) =>
+  error.reason || error.message || String(error.code ?? error.name);
+
 /** Keeps a subscription up through every failure. The address is never logged or reported. */
-export function subscribe({ url, topics, onMessage }: Subscription, log: Log) {
+export function subscribe(
+  settings: BrokerSettings,
+  onMessage: (payload: Buffer, retained: boolean) => void,
+  log: Log,
+) {
+  const { MQTT_URL: url, MQTT_TOPICS: topics } = settings;
   let linkFault: string | null = null;
   const refusedTopics = new Set<string>();
   let closing = false;
 
   const client = connect(url, {
+    ...readCertificates(settings, url),
     keepalive: KEEPALIVE_SECONDS,
     connectTimeout: 5_000,
     reconnectPeriod: RETRY_MS,
@@ -49,9 +59,7 @@ export function subscribe({ url, topics, onMessage }: Subscription, log: Log) {
     log.info('Connected to the broker.');
     topics.forEach(ask);
   });
-  client.on('error', (error) =>
-    fail(error.message || (error as NodeJS.ErrnoException).code || error.name),
-  );
+  client.on('error', (error) => fail(causeOf(error)));
   client.on('close', () => fail(linkFault ?? 'the connection closed'));
   client.on('message', (_topic, payload, packet) => onMessage(payload, packet.retain));
 
