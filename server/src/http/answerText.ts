@@ -12,8 +12,11 @@ export function serverTime(now: number) {
 }
 
 /** Everything in an answer after its `serverTime`. `itemsJson` is the items, already serialised. */
-export const answerTail = ({ origin, updatedAt, stale }: Copy<unknown>, itemsJson: string) =>
-  `"origin":"${origin}","updatedAt":${updatedAt ? `"${updatedAt}"` : null},"stale":${stale},"items":${itemsJson}}`;
+export const answerTail = (
+  { origin, updatedAt, stale, sources }: Copy<unknown>,
+  itemsJson: string,
+) =>
+  `"origin":"${origin}","updatedAt":${updatedAt ? `"${updatedAt}"` : null},"stale":${stale},${sources ? `"sources":${JSON.stringify(sources)},` : ''}"items":${itemsJson}}`;
 
 export const answerText = (now: number, tail: string) =>
   `{"serverTime":"${serverTime(now)}",${tail}`;
