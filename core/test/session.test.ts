@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { Road } from './road.ts';
+import { standInSignal } from '@tla/sim/stand-in';
+import { beforeLine, Road, standInCrossing } from './road.ts';
 
 const slowly = { tickMs: 1000 };
 
@@ -73,4 +74,32 @@ test('N3: the lock follows 10 km/h, and outlasts a lost fix by 60 s', () => {
   expect(road.run(3, { fix: null }).guidance.locked).toBe(false);
   expect(road.fix(900, 40).tick().locked).toBe(true);
   expect(road.wait(1000).fix(900, 0).tick().locked).toBe(false);
+});
+
+test('N3: the lock outlasts a dip under 10 km/h, and lifts within 3 s of staying there', () => {
+  const road = new Road().place(9000, 15).run(5).run(2, { mps2: -1 });
+  expect(road.guidance).toMatchObject({ locked: true, standing: false });
+  expect(road.run(2.3).guidance).toMatchObject({ locked: false, standing: false });
+  expect(road.run(4, { mps2: -1 }).guidance).toMatchObject({ session: 'driving', standing: true });
+});
+
+test('N3: a vehicle whose fix is lost at speed is not standing', () => {
+  const road = new Road().place(9000, 40).run(5).run(30, { fix: null });
+  expect(road.guidance).toMatchObject({ locked: true, standing: false });
+});
+
+test('N2: standing before a trip begins is not a stop at its first light', () => {
+  const crossings = [0, 1, 2].map((n) => standInCrossing(`c${n + 1}`, beforeLine(-400 * n)));
+  const road = new Road({ crossings });
+  const phases = ['green', 'red', 'green'];
+  road.feed = (now) =>
+    crossings.map(({ approaches }, n) =>
+      standInSignal(phases[n], 30, now, { approachId: approaches[0].id }),
+    );
+  road.place(200, 0).run(20).run(10, { mps2: 1 }).run(49).run(15, { mps2: -1 });
+  phases[1] = 'green';
+  road.run(10, { mps2: 1 }).run(45);
+
+  expect(road.effects.map(({ kind }) => kind)).toEqual(['greenPass', 'stopped', 'greenPass']);
+  expect(road.guidance.trip).toMatchObject({ lightsMet: 3, greenPasses: 2 });
 });

@@ -93,6 +93,10 @@ export async function readRecord<Value>(kind: Kind, id: string, schema: z.ZodTyp
 export const readRecords = async <Value>(kind: Kind, schema: z.ZodType<Value>) =>
   (await select(kind, schema, 'ORDER BY id', []))?.values ?? [];
 
+/** The one with the highest id. */
+export const readLast = async <Value>(kind: Kind, schema: z.ZodType<Value>) =>
+  (await select(kind, schema, 'ORDER BY id DESC LIMIT 1', []))?.values[0];
+
 const PAGE_SIZE = 50;
 
 /** Highest id first, from below `cursor`. `next` is null on the last page. */

@@ -5,6 +5,7 @@ import { PATIENCE_MS } from '@/lib/storage/database';
 import { loadDeviceId } from './deviceId';
 import { loadSavedPlaces } from './savedPlaces';
 import { loadSettings } from './settings';
+import { loadLastTrip } from './trips';
 
 const useReady = create(() => false);
 let ready: Promise<void> | undefined;
@@ -13,12 +14,16 @@ let ready: Promise<void> | undefined;
 export function storesReady() {
   ready ??= new Promise<void>((resolve) => {
     const timer = setTimeout(resolve, PATIENCE_MS);
-    void Promise.all([loadSettings(), loadDeviceId(), loadSavedPlaces(), loadKeptCopies()]).then(
-      () => {
-        clearTimeout(timer);
-        resolve();
-      },
-    );
+    void Promise.all([
+      loadSettings(),
+      loadDeviceId(),
+      loadSavedPlaces(),
+      loadLastTrip(),
+      loadKeptCopies(),
+    ]).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
   }).then(() => useReady.setState(true));
   return ready;
 }

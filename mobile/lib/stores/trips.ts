@@ -1,7 +1,7 @@
 import { instantSchema } from '@tla/core';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { deleteRecord, deleteRecords, putRecord, readPage } from '@/lib/storage/records';
+import { deleteRecord, deleteRecords, putRecord, readLast, readPage } from '@/lib/storage/records';
 
 const count = z.int().nonnegative();
 
@@ -28,8 +28,15 @@ interface TripLog {
   openId: string | null;
 }
 
-/** Start-up reads no trips. The list asks for a page at a time. */
+/** Start-up reads only the last trip. The list asks for a page at a time. */
 export const useTrips = create<TripLog>(() => ({ trips: [], cursor: undefined, openId: null }));
+
+/** The app may have been restarted in the middle of it. */
+export async function loadLastTrip() {
+  const last = await readLast('trip', tripSchema);
+  const untouched = useTrips.getState() === useTrips.getInitialState();
+  if (last && untouched) useTrips.setState({ trips: [last] });
+}
 
 export async function loadMoreTrips() {
   const { cursor } = useTrips.getState();

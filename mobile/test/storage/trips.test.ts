@@ -118,15 +118,56 @@ test('nothing driven with logging off is ever stored', async () => {
   expect(await allTrips(await relaunch(app))).toMatchObject([{ distanceKm: expect.closeTo(0.1) }]);
 });
 
-test('start-up reads no trips, and pages bring each once, newest first', async () => {
+describe('N2: after the app is killed mid-trip', () => {
+  async function restartAfter(seconds: number) {
+    const trip = tripOf(await launch());
+    await trip.drive(20);
+    await trip.passLight();
+    jest.advanceTimersByTime(seconds * 1000);
+    return launch();
+  }
+
+  async function driveOn(app) {
+    const trip = tripOf(app, 4_000);
+    await trip.drive(10);
+    await trip.passLight();
+    trip.close();
+    return allTrips(await relaunch(app));
+  }
+
+  test('driving on before it would have closed continues it', async () => {
+    expect(await driveOn(await restartAfter(350))).toMatchObject([
+      {
+        startedAt: '2027-01-06T09:00:00.000Z',
+        endedAt: '2027-01-06T09:06:20.100Z',
+        distanceKm: expect.closeTo(0.3),
+        lightsMet: 2,
+      },
+    ]);
+  });
+
+  test('driving on later starts another', async () => {
+    const trips = await driveOn(await restartAfter(361));
+    expect(trips).toMatchObject([{ lightsMet: 1 }, { lightsMet: 1 }]);
+  });
+
+  test('a trip that has been deleted does not come back', async () => {
+    const app = await restartAfter(10);
+    app.deleteTrip((await allTrips(app))[0].id);
+    expect(await driveOn(app)).toMatchObject([{ distanceKm: expect.closeTo(0.1), lightsMet: 1 }]);
+  });
+});
+
+test('start-up reads only the last trip, and pages bring each once, newest first', async () => {
   const first = await launch();
   for (let number = 0; number < 120; number++) {
     const trip = tripOf(first, number * 1000);
     await trip.drive(0.2);
     trip.close();
+    jest.advanceTimersByTime(3_600_000);
   }
   const app = await relaunch(first);
-  expect(app.useTrips.getState().trips).toEqual([]);
+  expect(app.useTrips.getState().trips).toHaveLength(1);
 
   await tripOf(app).drive(1);
   await Promise.all([app.loadMoreTrips(), app.loadMoreTrips()]);
