@@ -1,5 +1,5 @@
 import { initialDrive, movePlace } from '@tla/core';
-import { beforeLine } from '@tla/sim/stand-in';
+import { beforeLine, standInCrossing } from '@tla/sim/stand-in';
 import { vigo } from '@tla/sim/vigo';
 import { colors, roadColors, signalColors } from '@/constants/theme';
 import { appState, backend, driveTo, gps, happen, sleep, standAt, wait } from './support/phone';
@@ -170,6 +170,28 @@ describe('the map', () => {
     expect(light.lines[0].slice(0, 2)).toEqual([60, 35]);
   });
 
+  describe('the road to the light', () => {
+    const [approach] = standInCrossing().approaches;
+    const shortPath = [beforeLine(20), beforeLine(0)].map(({ lat, lon }) => [lat, lon]);
+    const nearing = {
+      position: { ...beforeLine(200), headingDeg: 0 },
+      approach: { ...approach, path: shortPath },
+      distanceM: 200,
+      phase: 'green',
+      arrow: 'amber',
+    };
+
+    it('runs from the car to the line, however little of it is mapped', () => {
+      const [road] = draw(nearing).find(({ color }) => color === signalColors.amber).lines;
+      expect([...road.slice(0, 2), ...road.slice(-2)]).toEqual([50, 85, 50, 35]);
+    });
+
+    it('S6: is grey on delayed data, and so is the light', () => {
+      expect(signalsIn(draw(nearing))).toEqual(['amber', 'green']);
+      expect(signalsIn(draw({ ...nearing, countdownStale: true }))).toEqual([]);
+    });
+  });
+
   it('holds the street under the car, and not the whole city', () => {
     const [lat, lon] = vigo.streets[0].path[0];
     const [{ lines }] = draw({ position: { lat, lon, headingDeg: 0 } });
@@ -202,6 +224,16 @@ describe('expiry', () => {
     await beatFor(2);
     expect(mockCar.lifeMs).toBe(-1000);
   });
+});
+
+it("mutes and unmutes from the car's own button", async () => {
+  await plugIn();
+  for (const muted of [true, false]) {
+    await happen(mockCar.onMutePressed);
+    await beat();
+    expect(require('@/lib/stores').useSettings.getState().muted).toBe(muted);
+    expect(mockCar.frame.muted).toBe(muted);
+  }
 });
 
 it('stops guiding when the car goes, and starts again when it is back', async () => {

@@ -4,6 +4,7 @@ import {
   distanceM,
   goesStraight,
   movePlace,
+  roadTo,
   stopLineOf,
   turnDeg,
   type Approach,
@@ -70,15 +71,10 @@ function legAlong(places: Place[], approaches: Approach[]): Leg {
   return { lengthM: ruler.lineDistance(line), placeAt, lights };
 }
 
-/** The approach's own path, with a straight run-up before it and a short way past the line. */
+/** The road to an approach, and a short way past its line. */
 function legThrough(approach: Approach) {
-  const stopLine = stopLineOf(approach);
-  const path = [...(approach.path ?? []).slice(0, -1).map(toPlace), stopLine];
-  const [first, second] = path as [Place, Place?];
-  const backwards = second ? bearingDeg(second, first) : approach.bearingDeg + 180;
-  const start = movePlace(first, backwards, Math.max(1, RUN_UP_M - distanceM(first, stopLine)));
-  const end = movePlace(stopLine, approach.bearingDeg, RUN_OUT_M);
-  return legAlong([start, ...path, end], [approach]);
+  const end = movePlace(stopLineOf(approach), approach.bearingDeg, RUN_OUT_M);
+  return legAlong([...roadTo(approach, RUN_UP_M), end], [approach]);
 }
 
 /** The route, if the crossings stand on it. Otherwise, as for a recording, each of their approaches. */

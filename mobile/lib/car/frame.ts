@@ -1,6 +1,7 @@
 import { mapColors, roadColors } from '@/constants/theme';
 import type { DriveSnapshot } from '@/lib/drive/driveStore';
 import { i18n } from '@/lib/i18n';
+import { useSettings } from '@/lib/stores';
 import type { CarFrame } from '@/modules/car';
 import { noticeWords, type NoticeWords } from '@/lib/wording/notice';
 import { carCard, unlitCard } from './card';
@@ -33,6 +34,7 @@ export function carFrame(drive: DriveSnapshot): CarFrame {
       text: words.detail,
       dismissLabel: i18n.t('car.dismiss'),
     },
+    muted: useSettings.getState().muted,
   };
 }
 
@@ -42,4 +44,5 @@ export const blankFrame = (): CarFrame => ({
   map: [],
   card: unlitCard(i18n.t('car.paused'), i18n.t('drive.silence.offline.why')),
   banner: null,
+  muted: useSettings.getState().muted,
 });

@@ -1,4 +1,12 @@
-import { planeAt, toRadians, type Guidance, type LatLon, type Place } from '@tla/core';
+import {
+  planeAt,
+  roadTo,
+  stopLineOf,
+  toRadians,
+  type Guidance,
+  type LatLon,
+  type Place,
+} from '@tla/core';
 import { snapshot } from '@tla/city/snapshot';
 import { mapColors, signalColors } from '@/constants/theme';
 import type { Stroke } from '@/modules/car';
@@ -19,8 +27,8 @@ function projection(origin: Place, headingDeg: number) {
   const plane = planeAt(origin);
   const sin = Math.sin(toRadians(headingDeg)) / METRES_PER_UNIT;
   const cos = Math.cos(toRadians(headingDeg)) / METRES_PER_UNIT;
-  return ([lat, lon]: LatLon): [number, number] => {
-    const { x, y } = plane.toPoint({ lat, lon });
+  return (place: Place): [number, number] => {
+    const { x, y } = plane.toPoint(place);
     return [tenths(CAR.x + x * cos - y * sin), tenths(CAR.y - x * sin - y * cos)];
   };
 }
@@ -29,7 +37,8 @@ function boxed(path: LatLon[]) {
   const lats = path.map(([lat]) => lat);
   const lons = path.map(([, lon]) => lon);
   const [south, north] = [Math.min(...lats), Math.max(...lats)];
-  return { path, south, north, west: Math.min(...lons), east: Math.max(...lons) };
+  const places = path.map(([lat, lon]) => ({ lat, lon }));
+  return { places, south, north, west: Math.min(...lons), east: Math.max(...lons) };
 }
 
 /** Built on first use: most launches never meet a car. */
@@ -46,25 +55,28 @@ function streetsNear(origin: Place) {
   );
 }
 
+/** The light and the road still to drive to it. Both are grey on delayed data. */
+function nextLight(guidance: Guidance, project: ReturnType<typeof projection>) {
+  const { approach, distanceM, phase, arrow, countdownStale } = guidance;
+  if (!approach) return [];
+  const color = (signal: typeof phase) => signalColors[(!countdownStale && signal) || 'unknown'];
+  const stopLine = project(stopLineOf(approach));
+  const lamp = [disc(mapColors.casing, 10, ...stopLine), disc(color(phase), 7, ...stopLine)];
+  if (!arrow || !distanceM) return lamp;
+  return [line(color(arrow), 2.5, roadTo(approach, distanceM).flatMap(project)), ...lamp];
+}
+
 /** The streets, the next light with the road to it, and the car. */
-export function mapStrokes({ position, approach, phase, arrow }: Guidance): Stroke[] {
+export function mapStrokes(guidance: Guidance): Stroke[] {
+  const { position } = guidance;
   const origin = position ?? snapshot.centre;
   const project = projection(origin, position?.headingDeg ?? 0);
-  const lines = streetsNear(origin).map(({ path }) => path.flatMap(project));
+  const lines = streetsNear(origin).map(({ places }) => places.flatMap(project));
   const strokes: Stroke[] = [{ color: mapColors.mainRoad, width: 2.5, lines }];
   if (!position) return strokes;
-
-  if (approach) {
-    const stopLine = project([approach.stopLineLat, approach.stopLineLon]);
-    const road = approach.path?.flatMap(project) ?? [CAR.x, CAR.y, ...stopLine];
-    if (arrow) strokes.push(line(signalColors[arrow], 2.5, road));
-    strokes.push(
-      disc(mapColors.casing, 10, ...stopLine),
-      disc(signalColors[phase ?? 'unknown'], 7, ...stopLine),
-    );
-  }
   return [
     ...strokes,
+    ...nextLight(guidance, project),
     line(mapColors.casing, 4.5, CAR_MARK),
     line(mapColors.vehicle, 2.5, CAR_MARK),
   ];

@@ -1,6 +1,7 @@
 import { now } from '@/lib/device/clock';
 import { useDrive } from '@/lib/drive/driveStore';
 import { pulse, setCarConnected, startDriveLoop, watchCrossings } from '@/lib/drive/loop';
+import { changeSettings, useSettings } from '@/lib/stores';
 import { carDisplay } from '@/modules/car';
 import { blankFrame, carFrame } from './frame';
 
@@ -23,6 +24,10 @@ carDisplay?.addListener('onBeat', () => {
   const frame = JSON.stringify(carFrame(drive));
   carDisplay?.show(frame, JSON.stringify(blankFrame()), drive.guidance.at + FRAME_LIFE_MS - now());
 });
+
+carDisplay?.addListener('onMutePressed', () =>
+  changeSettings({ muted: !useSettings.getState().muted }),
+);
 
 carDisplay?.addListener('onDisconnect', () => {
   connected = false;

@@ -31,11 +31,14 @@ export interface CarFrame {
   map: Stroke[];
   card: CarCard;
   banner: CarBanner | null;
+  /** For the mute button, which only Android Auto has. */
+  muted: boolean;
 }
 
 type CarEvents = {
   /** Four times a second while a car is connected. JavaScript timers stop on a locked phone. */
   onBeat(): void;
+  onMutePressed(): void;
   onDisconnect(): void;
 };
 
