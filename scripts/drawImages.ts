@@ -48,7 +48,7 @@ const letter = (text: string, size: number, fill: string) =>
 const glyph = (name: string, size: number, fill: string) =>
   `<text y="${size * 0.375}" font-family="Material Design Icons" font-size="${size}" text-anchor="middle" fill="${fill}">&#${GLYPHS[name]};</text>`;
 
-const { disc: DISC, counted: COUNTED, vehicle: VEHICLE } = PIN_SIZES;
+const { disc: DISC, counted: COUNTED, flag: FLAG, vehicle: VEHICLE } = PIN_SIZES;
 
 for (const phase of ['green', 'amber', 'red'] as const) {
   marker(`lamp-${phase}`, DISC, disc(16, signalColors[phase], colors.text));
@@ -59,6 +59,11 @@ marker(
   DISC,
   disc(13, colors.inset, colors.soft) + glyph('traffic-light', 16, colors.soft),
 );
+marker(
+  'lamp-delayed',
+  DISC,
+  disc(16, signalColors.unknown, colors.text) + glyph('clock-alert-outline', 20, colors.screen),
+);
 marker('dot-unknown', DISC, disc(4, colors.muted, colors.muted, 1));
 marker(
   'lamp-uncovered',
@@ -67,13 +72,20 @@ marker(
 );
 marker('dot-uncovered', DISC, disc(3.5, colors.screen, colors.muted, 1.5));
 
-for (const [kind, icon] of Object.entries(ALERT_ICONS)) {
+function flag(name: string, fill: string, icon: string, ink: string) {
+  const stem = `<path d="M-6 10 L0 ${FLAG.headHeight - 1} L6 10 Z" fill="${colors.text}" stroke="${mapColors.casing}" stroke-linejoin="round"/>`;
+  const head = disc(13, fill, colors.text) + glyph(icon, 18, ink);
   marker(
-    `alert-${kind}`,
-    DISC,
-    disc(13, colors.text, colors.text) + glyph(icon, 18, colors.screen),
+    name,
+    FLAG,
+    `<g transform="translate(0 ${FLAG.height / 2 - FLAG.headHeight})">${stem}${head}</g>`,
   );
 }
+
+for (const [kind, icon] of Object.entries(ALERT_ICONS)) {
+  flag(`alert-${kind}`, colors.text, icon, colors.screen);
+}
+flag('destination', mapColors.carPark, 'flag-checkered', roadColors.sign);
 
 const carPark = disc(11, mapColors.carPark, colors.text) + letter('P', 14, roadColors.sign);
 marker('car-park', DISC, carPark);

@@ -1,8 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '@/constants/theme';
 import { Cockpit } from './Cockpit';
-import { MuteButton, StartDemoButton } from './MapButtons';
+import { ButtonRow, MuteButton, StartDemoButton } from './MapButtons';
 
 /** For a dashboard screen: the map, the card and the banner, with nothing to open. */
 export function CarScreen() {
@@ -12,20 +10,11 @@ export function CarScreen() {
       guiding
       touchable={false}
       footer={
-        <View style={styles.buttons}>
+        <ButtonRow>
           <StartDemoButton />
           <MuteButton large />
-        </View>
+        </ButtonRow>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.between,
-  },
-});

@@ -7,11 +7,13 @@ import { colors, spacing } from '@/constants/theme';
 import { locationProblem, useDrive } from '@/lib/drive/driveStore';
 import type { Size } from '@/lib/map/camera';
 import { useMapData } from '@/lib/map/useMapData';
-import { LocationBanner, NoticeBanner } from './Banners';
+import { CardScale } from './card/CardText';
 import { GuidanceCard } from './card/GuidanceCard';
 import { cockpitLayout, MARGIN } from './cockpitLayout';
+import { LocationBanner } from './LocationBanner';
 import { EndDemoButton } from './MapButtons';
 import { useOnList } from './modes';
+import { NoticeBanner } from './NoticeBanner';
 import { RedFlash } from './RedFlash';
 import { StatusChips } from './StatusChips';
 
@@ -31,7 +33,7 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
   const size = measured ?? window;
   const inSight = !useOnList();
   const data = useMapData(inSight);
-  const { beside, scale, bannerScale, narrow, short, cardWidth, covered } = cockpitLayout(
+  const { beside, scale, bannerScale, narrow, short, cramped, cardWidth, covered } = cockpitLayout(
     size,
     insets,
   );
@@ -68,18 +70,20 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
       />
       <View style={[styles.overlay, edges, beside && styles.across]}>
         {beside && card}
-        <View style={styles.overMap}>
-          {!guiding && <LayerChips data={data} />}
-          <NoticeBanner scale={bannerScale} narrow={narrow} />
-          <View style={styles.status}>
-            <View style={styles.chips}>
-              <StatusChips demoLayers={data.demo} />
+        <CardScale value={guiding ? bannerScale : 1}>
+          <View style={styles.overMap}>
+            {touchable && <LayerChips data={data} />}
+            <NoticeBanner narrow={narrow} />
+            <View style={styles.status}>
+              <View style={styles.chips}>
+                <StatusChips demoLayers={data.demo} />
+              </View>
+              <EndDemoButton />
             </View>
-            <EndDemoButton />
+            <LocationBanner cramped={cramped} />
+            <View style={styles.footer}>{footer}</View>
           </View>
-          <LocationBanner />
-          <View style={styles.footer}>{footer}</View>
-        </View>
+        </CardScale>
         {!beside && card}
       </View>
       <RedFlash />
@@ -97,5 +101,12 @@ const styles = StyleSheet.create({
   overMap: { ...passThrough, flex: 1, gap: spacing.tight },
   status: { ...passThrough, flexDirection: 'row', alignItems: 'flex-start', gap: spacing.tight },
   chips: { ...passThrough, flex: 1 },
-  footer: { ...passThrough, position: 'absolute', left: 0, right: 0, bottom: 0 },
+  footer: {
+    ...passThrough,
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: spacing.tight,
+  },
 });

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useDrive } from '@/lib/drive/driveStore';
-import { isUnderWay, useOnList } from './modes';
+import { useLocked, useOnList } from './modes';
 
-/** Closes any list or form to the map once the vehicle is under way. */
+/** Closes any list or form to the map once the lock is on. */
 export function DistractionLock() {
-  const underWay = useDrive(isUnderWay);
+  const locked = useLocked();
   const onList = useOnList();
 
   useEffect(() => {
-    if (underWay && onList) router.navigate('/');
-  }, [underWay, onList]);
+    if (locked && onList) router.navigate('/');
+  }, [locked, onList]);
 
   return null;
 }

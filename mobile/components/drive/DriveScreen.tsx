@@ -1,24 +1,28 @@
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDrive } from '@/lib/drive/driveStore';
 import { Cockpit } from './Cockpit';
+import { DestinationCard } from './DestinationCard';
 import { MapButtons } from './MapButtons';
-import { isUnderWay, showsCard } from './modes';
+import { useCard, useLocked } from './modes';
 
 export function DriveScreen() {
   const insets = useSafeAreaInsets();
-  const underWay = useDrive(isUnderWay);
-  const guiding = useDrive(showsCard);
-  const locked = useDrive((drive) => drive.guidance.locked);
+  const locked = useLocked();
+  const card = useCard();
   // The standard tab bar takes the bottom inset on itself. The one on iOS floats over the map.
-  const aboveBar = !underWay && Platform.OS !== 'ios';
+  const aboveBar = !locked && Platform.OS !== 'ios';
 
   return (
     <Cockpit
       insets={aboveBar ? { ...insets, bottom: 0 } : insets}
-      guiding={guiding}
+      guiding={card.shown}
       touchable={!locked}
-      footer={<MapButtons guiding={guiding} />}
+      footer={
+        <>
+          <MapButtons guiding={card.shown} onPutCardAway={card.putAway} />
+          <DestinationCard />
+        </>
+      }
     />
   );
 }

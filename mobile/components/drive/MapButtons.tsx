@@ -1,47 +1,34 @@
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
-import { colors, spacing, touchSize } from '@/constants/theme';
+import { showPrompt } from '@/components/ui/ConfirmDialog';
+import { spacing, touchSize } from '@/constants/theme';
 import { endDemoDrive, startDemoDrive } from '@/lib/demo';
+import { useSoundBlocked } from '@/lib/device/soundBlocked';
 import { useDrive } from '@/lib/drive/driveStore';
 import { stopBackgroundGuidance } from '@/lib/drive/loop';
+import { inCity } from '@/lib/map/camera';
 import { returnToVehicle, useMapFocus } from '@/lib/map/focus';
 import { changeSettings, useSettings } from '@/lib/stores';
-import { isUnderWay } from './modes';
-
-interface RoundProps {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-  size?: number;
-  /** Drawn in reverse, to show a state that is on. */
-  filled?: boolean;
-}
-
-function RoundButton({ icon, label, onPress, size = touchSize.standard, filled }: RoundProps) {
-  return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.round, { width: size, height: size }, filled && styles.filled]}
-    >
-      <Icon name={icon} size={size / 2} color={filled ? colors.screen : colors.text} />
-    </Touchable>
-  );
-}
+import { CardScale } from './card/CardText';
+import { useLocked } from './modes';
+import { RoundButton } from './RoundButton';
 
 export function MuteButton({ large }: { large: boolean }) {
   const { t } = useTranslation();
+  const scale = useContext(CardScale);
   const muted = useSettings((settings) => settings.muted);
+  const blocked = useSoundBlocked() && !muted;
+  const silent = muted || blocked;
   return (
     <RoundButton
-      icon={muted ? 'volume-off' : 'volume-high'}
-      label={t(muted ? 'drive.unmute' : 'drive.mute')}
-      onPress={() => changeSettings({ muted: !muted })}
-      size={large ? touchSize.driving : touchSize.standard}
-      filled={muted}
+      icon={silent ? 'volume-off' : 'volume-high'}
+      label={blocked ? t('drive.tapForSound') : t(muted ? 'drive.unmute' : 'drive.mute')}
+      onPress={() => changeSettings({ muted: !silent })}
+      size={large ? touchSize.driving * scale : touchSize.standard}
+      filled={silent}
+      worded={blocked}
     />
   );
 }
@@ -60,57 +47,65 @@ export function StartDemoButton() {
   return offered && <Button icon="play" label={t('drive.startDemo')} onPress={startDemoDrive} />;
 }
 
-/** The controls along the foot of the map. At speed, mute is the only one left. */
-export function MapButtons({ guiding }: { guiding: boolean }) {
+function RecentreButton() {
   const { t } = useTranslation();
-  const underWay = useDrive(isUnderWay);
-  const stoppable = useDrive((drive) => drive.backgroundRunning && !drive.guidance.locked);
+  function recentre() {
+    returnToVehicle();
+    const { position, crossing } = useDrive.getState().guidance;
+    if (!position || crossing || inCity(position)) return;
+    showPrompt({ title: t('drive.outside.title'), body: t('drive.outside.body') });
+  }
+  return <RoundButton icon="crosshairs-gps" label={t('drive.recentre')} onPress={recentre} />;
+}
+
+/** Buttons at the lower right of the map, in as many rows as they need. */
+export const ButtonRow = ({ children }: { children: ReactNode }) => (
+  <View style={styles.row}>{children}</View>
+);
+
+interface Props {
+  guiding: boolean;
+  /** Absent while the card must stay. */
+  onPutCardAway?: () => void;
+}
+
+/** The controls along the foot of the map. At speed, mute is the only one left. */
+export function MapButtons({ guiding, onPutCardAway }: Props) {
+  const { t } = useTranslation();
+  const locked = useLocked();
+  const backgroundRunning = useDrive((drive) => drive.backgroundRunning);
   const lookingAway = useMapFocus((focus) => focus.kind !== 'vehicle');
-  const locked = useDrive((drive) => drive.guidance.locked);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.actions}>
-        {stoppable && (
-          <Button
-            tone="quiet"
-            icon="power"
-            label={t('drive.stopBackground')}
-            onPress={() => void stopBackgroundGuidance()}
-          />
+    <ButtonRow>
+      {!locked && backgroundRunning && (
+        <Button
+          tone="quiet"
+          icon="power"
+          label={t('drive.stopBackground')}
+          onPress={() => void stopBackgroundGuidance()}
+        />
+      )}
+      <StartDemoButton />
+      <ButtonRow>
+        {onPutCardAway && (
+          <RoundButton icon="chevron-down" label={t('drive.hideCard')} onPress={onPutCardAway} />
         )}
-        {!underWay && <StartDemoButton />}
-      </View>
-      <View style={styles.rounds}>
-        {!locked && (!guiding || lookingAway) && (
-          <RoundButton
-            icon="crosshairs-gps"
-            label={t('drive.recentre')}
-            onPress={returnToVehicle}
-          />
-        )}
+        {!locked && (!guiding || lookingAway) && <RecentreButton />}
         <MuteButton large={guiding} />
-      </View>
-    </View>
+      </ButtonRow>
+    </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.between,
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.tight,
+    maxWidth: '100%',
     pointerEvents: 'box-none',
   },
-  actions: { flex: 1, alignItems: 'flex-end', gap: spacing.tight, pointerEvents: 'box-none' },
-  rounds: { alignItems: 'center', gap: spacing.between, pointerEvents: 'box-none' },
-  round: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 999,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.inset,
-  },
-  filled: { backgroundColor: colors.text },
 });

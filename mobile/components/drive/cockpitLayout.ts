@@ -5,6 +5,7 @@ import type { Size } from '@/lib/map/camera';
 /** The card at scale 1. */
 const CARD = { width: 366, roomyWidth: 332, height: 270, heightWithTurns: 336 };
 const MIN_WIDTH_BESIDE = 700;
+const ROOMY_HEIGHT = 640;
 const MAX_SCALE = 1.75;
 const SHARE_BESIDE = 0.52;
 
@@ -18,6 +19,8 @@ export interface CockpitLayout {
   narrow: boolean;
   /** There is no height for a row of turn signals. */
   short: boolean;
+  /** A banner of several lines would take too much of the map. */
+  cramped: boolean;
   cardWidth: number;
   /** What the card hides of the map. It is constant, so the view holds still between lights. */
   covered: { left: number; bottom: number };
@@ -43,6 +46,7 @@ export function cockpitLayout(screen: Size, insets: EdgeInsets): CockpitLayout {
     scale,
     bannerScale,
     short: heightFit < 1,
+    cramped: height < ROOMY_HEIGHT,
     narrow: cardWidth < CARD.roomyWidth,
     cardWidth,
     covered,

@@ -6,15 +6,25 @@ import { isRecent } from '@/components/parking/isRecent';
 import { watchCrossings } from '@/lib/drive/loop';
 import { homeCamera, inCity, paddingToFollow, zoomToFollow, type Size } from '@/lib/map/camera';
 import { chooseMarkers } from '@/lib/map/chooseMarkers';
-import { leaveToDriver } from '@/lib/map/focus';
+import { leaveToDriver, usePicked } from '@/lib/map/focus';
 import { useLayers } from '@/lib/map/layers';
+import { openNearest } from '@/lib/map/tapTargets';
 import { useMapCamera } from '@/lib/map/useMapCamera';
 import type { MapData } from '@/lib/map/useMapData';
 import { useSteady } from '@/lib/map/useSteady';
+import { useAlerts } from '@/lib/queries';
 import { ApproachArrow } from './ApproachArrow';
+import { CrossingPin } from './CrossingPin';
 import { MapSurface } from './MapSurface';
 import { PIN_IMAGES } from './pinImages';
-import { AlertPin, CarParkPin, CrossingPin, PushedAlertPins, VehiclePin } from './pins';
+import {
+  AlertPin,
+  CarParkPin,
+  DestinationPin,
+  PushedAlertPins,
+  VehiclePin,
+  type PinProps,
+} from './pins';
 
 const ROAD_LENGTH_M = 350;
 
@@ -39,14 +49,20 @@ export function CityMap({ data, size, covered, guiding, touchable, inSight }: Pr
   });
   const padding = atTheWheel ? paddingToFollow(size, covered) : covered;
 
-  const { shown, numbered, coveredIds } = chooseMarkers({
+  const pickedId = usePicked((picked) => picked.alertId);
+  const { crossings, alerts, carParks, numbered, tapTargets } = chooseMarkers({
     data,
     layers,
+    pickedAlert: useAlerts(false).items.find(({ id }) => id === pickedId),
     camera: seen,
     size,
     driving: atTheWheel,
   });
-  const watched = useSteady(coveredIds);
+  const open: PinProps['open'] = touchable
+    ? (pressed, touched) => openNearest(tapTargets, pressed, touched)
+    : undefined;
+
+  const watched = useSteady(crossings.filter(({ centralized }) => centralized).map(({ id }) => id));
   const watcher = useId();
   useEffect(() => {
     watchCrossings(watcher, inSight ? watched : null);
@@ -64,54 +80,47 @@ export function CityMap({ data, size, covered, guiding, touchable, inSight }: Pr
   );
   const zones = useSteady(layers.zones ? data.zones : []);
 
-  // Markers keep the feed's order, since one moved among its siblings is added to the map again.
+  // The map moves under it, so it cannot lag behind the camera as a marker would.
+  const followedVehicle = following && (
+    <View style={[styles.centred, padding]}>
+      <Image testID="followed-vehicle" source={PIN_IMAGES.vehicle.source} style={styles.vehicle} />
+    </View>
+  );
+
   return (
-    <>
-      <MapSurface
-        initialCamera={home}
-        padding={padding}
-        touchable={touchable}
-        zones={zones}
-        roads={roads}
-        onReady={onReady}
-        onDrag={leaveToDriver}
-        onRest={onRest}
-      >
-        <ApproachArrow />
-        {data.crossings.map(
-          (crossing, index) =>
-            shown.has(crossing) && (
-              <CrossingPin
-                key={crossing.id}
-                {...{ crossing, index, touchable, atTheWheel }}
-                near={numbered.has(crossing)}
-              />
-            ),
-        )}
-        {data.alerts.map(
-          (alert, index) =>
-            shown.has(alert) && <AlertPin key={alert.id} {...{ alert, index, touchable }} />,
-        )}
-        {layers.alerts && <PushedAlertPins listed={data.alerts} />}
-        {data.carParks.map(
-          (carPark, index) =>
-            shown.has(carPark) && (
-              <CarParkPin
-                key={carPark.id}
-                {...{ carPark, index, touchable }}
-                counted={numbered.has(carPark) && isRecent(carPark, data.minute)}
-              />
-            ),
-        )}
-        {!following && <VehiclePin />}
-      </MapSurface>
-      {following && (
-        // The map moves under it, so it cannot lag behind the camera as a marker would.
-        <View style={[styles.centred, padding]}>
-          <Image source={PIN_IMAGES.vehicle.source} style={styles.vehicle} />
-        </View>
-      )}
-    </>
+    <MapSurface
+      initialCamera={home}
+      padding={padding}
+      touchable={touchable}
+      zones={zones}
+      roads={roads}
+      cover={followedVehicle}
+      onReady={onReady}
+      onDrag={leaveToDriver}
+      onRest={onRest}
+    >
+      <ApproachArrow />
+      {crossings.map((crossing) => (
+        <CrossingPin
+          key={crossing.id}
+          {...{ crossing, open, atTheWheel }}
+          near={numbered.has(crossing)}
+        />
+      ))}
+      {alerts.map((alert) => (
+        <AlertPin key={alert.id} {...{ alert, open }} />
+      ))}
+      {layers.alerts && <PushedAlertPins listed={data.alerts} />}
+      {carParks.map((carPark) => (
+        <CarParkPin
+          key={carPark.id}
+          {...{ carPark, open }}
+          counted={numbered.has(carPark) && isRecent(carPark, data.minute)}
+        />
+      ))}
+      <DestinationPin />
+      {!following && <VehiclePin />}
+    </MapSurface>
   );
 }
 

@@ -1,13 +1,21 @@
 import { Asset } from 'expo-asset';
-import type { Marker as LibreMarker } from 'maplibre-gl';
+import type { Map, Marker as LibreMarker } from 'maplibre-gl';
 import { useContext, useLayoutEffect, useRef } from 'react';
 import { DIGIT } from '@/constants/markers';
 import { colors, fonts } from '@/constants/theme';
 import { LoadedMap } from './mapLibre';
-import type { MapPinProps } from './surface';
+import { PIN_TIERS, type MapPinProps } from './surface';
+
+function placeClicked(map: Map, { detail, clientX, clientY }: MouseEvent) {
+  const byPointer = detail > 0;
+  if (!byPointer) return null;
+  const { left, top } = map.getContainer().getBoundingClientRect();
+  const { lat, lng } = map.unproject([clientX - left, clientY - top]);
+  return { lat, lon: lng };
+}
 
 /** A button that MapLibre keeps in place. */
-export function MapPin({ place, image, figure, level, headingDeg, label, onPress }: MapPinProps) {
+export function MapPin({ place, image, figure, tier, headingDeg, label, onPress }: MapPinProps) {
   const { map, Marker } = useContext(LoadedMap)!;
   const marker = useRef<LibreMarker>(null);
 
@@ -36,23 +44,24 @@ export function MapPin({ place, image, figure, level, headingDeg, label, onPress
   }, [lat, lon, headingDeg]);
 
   useLayoutEffect(() => {
-    const element = marker.current!.getElement();
+    const rise = image.headHeight ? image.height / 2 : 0;
+    const element = marker.current!.setOffset([0, -rise]).getElement();
     Object.assign(element, {
       textContent: figure ?? '',
       ariaLabel: label ?? null,
       ariaHidden: String(!label),
       disabled: !onPress,
-      onclick: onPress ?? null,
+      onclick: onPress ? (click: MouseEvent) => onPress(placeClicked(map, click)) : null,
     });
     Object.assign(element.style, {
       width: `${image.width}px`,
       height: `${image.height}px`,
       padding: `0 0 0 ${2 * (image.figureX ?? 0)}px`,
       backgroundImage: `url("${Asset.fromModule(image.source).uri}")`,
-      zIndex: level,
+      zIndex: PIN_TIERS[tier].level,
       pointerEvents: onPress ? 'auto' : 'none',
     });
-  }, [image, figure, level, label, onPress]);
+  }, [map, image, figure, tier, label, onPress]);
 
   return null;
 }

@@ -19,7 +19,7 @@ import type { MapSurfaceProps } from './surface';
 const GLIDE_MS = 500;
 
 export function MapSurface(props: MapSurfaceProps) {
-  const { padding, touchable, zones, roads, children } = props;
+  const { padding, touchable, zones, roads, cover, children } = props;
   const { t } = useTranslation();
   const container = useRef<HTMLDivElement>(null);
   const [loaded, setLoaded] = useState<ContextType<typeof LoadedMap>>(null);
@@ -98,19 +98,26 @@ export function MapSurface(props: MapSurfaceProps) {
 
   return (
     <View style={[styles.ground, { pointerEvents: touchable ? 'auto' : 'none' }]}>
-      <div ref={container} inert={!touchable} style={{ position: 'absolute', inset: 0 }} />
-      {failed && <Text color={colors.soft}>{t('drive.noMap')}</Text>}
+      <div
+        ref={container}
+        inert={!touchable}
+        style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}
+      />
+      {failed && (
+        <View style={[styles.failure, { left, right, bottom }]}>
+          <Text variant="header" color={colors.soft} style={styles.centred}>
+            {t('drive.noMap')}
+          </Text>
+        </View>
+      )}
       {loaded && <LoadedMap value={loaded}>{children}</LoadedMap>}
+      {loaded && cover}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ground: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: spacing.group,
-    backgroundColor: mapColors.land,
-  },
+  ground: { ...StyleSheet.absoluteFill, backgroundColor: mapColors.land },
+  failure: { position: 'absolute', top: 0, justifyContent: 'center', padding: spacing.group },
+  centred: { textAlign: 'center' },
 });

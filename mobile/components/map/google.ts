@@ -1,9 +1,15 @@
 import type { Place } from '@tla/core';
-import type { Camera as GoogleCamera, MapStyleElement } from 'react-native-maps';
+import { createContext } from 'react';
+import type { Camera as GoogleCamera, LatLng, MapStyleElement } from 'react-native-maps';
 import { mapColors } from '@/constants/theme';
 import type { Camera } from '@/lib/map/camera';
 
 export const latLng = ({ lat, lon }: Place) => ({ latitude: lat, longitude: lon });
+
+export const placeOf = ({ latitude, longitude }: LatLng) => ({ lat: latitude, lon: longitude });
+
+/** Where the finger came down. A marker's own press tells only where the marker is. */
+export const LastTouch = createContext<(() => Promise<Place | null>) | null>(null);
 
 /** Always whole: Android takes a missing field as zero, or throws. */
 export const googleCamera = (camera: Camera): GoogleCamera => ({

@@ -17,19 +17,36 @@ export interface MapSurfaceProps {
   onReady: (map: MapControl) => void;
   onDrag: () => void;
   onRest: (camera: Camera) => void;
+  /** Lies over the map, once there is one. */
+  cover: ReactNode;
   children: ReactNode;
 }
+
+/** A higher level lies on top. A crossing's dot is small, so it lies over car parks and alerts. */
+export const PIN_TIERS = {
+  carPark: { level: 0, mostDigits: 4 },
+  alert: { level: 1, mostDigits: 0 },
+  dot: { level: 2, mostDigits: 0 },
+  lamp: { level: 3, mostDigits: 3 },
+  destination: { level: 4, mostDigits: 0 },
+  vehicle: { level: 5, mostDigits: 0 },
+};
+
+type PinTier = keyof typeof PIN_TIERS;
+
+export const fitsPin = (figure: number | null, tier: PinTier): figure is number =>
+  figure !== null && figure < 10 ** PIN_TIERS[tier].mostDigits;
 
 export interface MapPinProps {
   place: Place;
   image: PinImage;
   /** A whole number, written on the image. */
   figure?: number | null;
-  /** Higher ones lie on top. */
-  level: number;
+  tier: PinTier;
   headingDeg?: number;
   label?: string;
-  onPress?: () => void;
+  /** `touched` is null for a press from a keyboard or a screen reader. */
+  onPress?: (touched: Place | null) => void;
 }
 
 export interface MapLinesProps {

@@ -1,9 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { isUnderWay } from '@/components/drive/modes';
+import { useLocked } from '@/components/drive/modes';
 import { colors, rounded, spacing } from '@/constants/theme';
-import { useDrive } from '@/lib/drive/driveStore';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -18,10 +17,10 @@ interface Props {
 /** A system alert cannot be closed by the app, and this must leave when the car moves off. */
 export function Dialog({ title, onClose, action, children }: Props) {
   const { t } = useTranslation();
-  const underWay = useDrive(isUnderWay);
+  const locked = useLocked();
   useEffect(() => {
-    if (underWay) onClose();
-  }, [underWay, onClose]);
+    if (locked) onClose();
+  }, [locked, onClose]);
 
   return (
     <Modal

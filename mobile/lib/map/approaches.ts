@@ -6,7 +6,6 @@ import {
   stopLineOf,
   turnDeg,
   type Approach,
-  type Crossing,
   type Place,
   type VehiclePosition,
 } from '@tla/core';
@@ -14,18 +13,25 @@ import {
 const AHEAD_DEG = 60;
 const FACING_DEG = 45;
 
-export const mainApproach = (approaches: Approach[]) =>
-  approaches.find(goesStraight) ?? approaches[0];
+const isWithin = (limitDeg: number, from: number, to: number) =>
+  Math.abs(turnDeg(from, to)) <= limitDeg;
+
+const facing = (approaches: Approach[], headingDeg: number) =>
+  approaches.filter((approach) => isWithin(FACING_DEG, headingDeg, approach.bearingDeg));
+
+/** The approaches of the one road that stands for a crossing on a browsed map. */
+export function mainRoad(approaches: Approach[]) {
+  const main = approaches.find(goesStraight) ?? approaches[0];
+  return main ? facing(approaches, main.bearingDeg) : [];
+}
 
 /** The approaches that a vehicle would meet. Another road's green, or one just passed, would mislead. */
-export function approachesMet(crossing: Crossing, vehicle: VehiclePosition | null) {
+export function approachesMet(approaches: Approach[], vehicle: VehiclePosition | null) {
   const headingDeg = vehicle?.headingDeg ?? null;
   if (!vehicle || headingDeg === null) return [];
-  const offDeg = (bearing: number) => Math.abs(turnDeg(headingDeg, bearing));
-  const met = (approach: Approach) =>
-    offDeg(approach.bearingDeg) <= FACING_DEG &&
-    offDeg(bearingDeg(vehicle, stopLineOf(approach))) <= AHEAD_DEG;
-  return crossing.approaches.filter(met);
+  return facing(approaches, headingDeg).filter((approach) =>
+    isWithin(AHEAD_DEG, headingDeg, bearingDeg(vehicle, stopLineOf(approach))),
+  );
 }
 
 /** The tip stops short of the line, where the crossing's marker would hide it. */

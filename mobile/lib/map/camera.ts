@@ -1,5 +1,5 @@
 import { toRadians, type Crossing, type Place } from '@tla/core';
-import { BOUNDS } from '@tla/city';
+import { BOUNDS, isInside } from '@tla/city';
 import { snapshot } from '@tla/city/snapshot';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
@@ -31,10 +31,7 @@ export const fromAbove = ({ lat, lon }: Place, zoom: number): Camera => ({
   pitchDeg: 0,
 });
 
-export function inCity({ lat, lon }: Place) {
-  const { south, west, north, east } = BOUNDS;
-  return lat >= south && lat <= north && lon >= west && lon <= east;
-}
+export const inCity = (place: Place) => isInside(place, BOUNDS);
 
 /** The city, unless all the crossings lie elsewhere, as those of a recording may. */
 export function homeCamera(crossings: readonly Crossing[]) {

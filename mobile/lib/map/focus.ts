@@ -12,13 +12,22 @@ type Focus = { kind: 'vehicle' } | { kind: 'place'; place: Place } | { kind: 'dr
 /** Where the camera was last asked to look. Each request is a new object, so that it can repeat. */
 export const useMapFocus = create<Focus>(() => ({ kind: 'vehicle' }));
 
-export const returnToVehicle = () => useMapFocus.setState({ kind: 'vehicle' }, true);
+/** What was last picked from a list. It stays marked while the map is dragged. */
+export const usePicked = create<{ alertId?: string; destination?: Destination }>(() => ({}));
+
+export const dropPicked = () => usePicked.setState({}, true);
+
+export function returnToVehicle() {
+  dropPicked();
+  useMapFocus.setState({ kind: 'vehicle' }, true);
+}
 
 export const leaveToDriver = () => useMapFocus.setState({ kind: 'dragged' }, true);
 
 /** Opens the Drive Map, centred on an alert or a destination. */
-export function showOnMap({ lat, lon }: Alert | Destination) {
-  useMapFocus.setState({ kind: 'place', place: { lat, lon } }, true);
+export function showOnMap(place: Alert | Destination) {
+  usePicked.setState('name' in place ? { destination: place } : { alertId: place.id }, true);
+  useMapFocus.setState({ kind: 'place', place }, true);
   // From a sheet, navigating alone would open a second map on top of it.
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');

@@ -28,6 +28,10 @@ export function useMapCamera({ home, guiding, drivingZoom }: Options) {
   const placed = useDrive((drive) => drive.guidance.position !== null);
   const locked = useDrive((drive) => drive.guidance.locked);
   const demoRunning = useDrive((drive) => drive.demoRunning);
+  // It stays set when the position is lost, so that the map does not wander home and back.
+  const [found, setFound] = useState(false);
+  const inTheCity = useDrive(({ guidance: { position } }) => position !== null && inCity(position));
+  if (inTheCity && !found) setFound(true);
   const atTheWheel = guiding && placed && focus.kind !== 'place';
   const following = atTheWheel && focus.kind === 'vehicle';
 
@@ -51,8 +55,8 @@ export function useMapCamera({ home, guiding, drivingZoom }: Options) {
     if (!map || following || focus.kind === 'dragged') return;
     if (focus.kind === 'place') return map.glideTo(fromAbove(focus.place, ZOOM.place));
     const { position } = useDrive.getState().guidance;
-    map.glideTo(position && inCity(position) ? fromAbove(position, ZOOM.place) : home);
-  }, [map, following, focus, home]);
+    map.glideTo(found && position && inCity(position) ? fromAbove(position, ZOOM.place) : home);
+  }, [map, following, focus, home, found]);
 
   return { seen, atTheWheel, following, onReady, onRest };
 }

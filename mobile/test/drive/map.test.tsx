@@ -1,19 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { distanceM } from '@tla/core';
 import { beforeLine, standInCrossing, standInSignal } from '@tla/sim/stand-in';
-import { Platform } from 'react-native';
 import { signalColors } from '@/constants/theme';
 import { backend, driveTo, fixAt, happen, launchApp, standAt, wait } from '../support/phone';
-
-const markers = () => screen.queryAllByTestId('marker');
-const placeOf = ({ latitude, longitude }) => ({ lat: latitude, lon: longitude });
-
-/** The names of the images drawn at a place. */
-const imagesAt = (place) =>
-  markers()
-    .filter(({ props }) => distanceM(placeOf(props.coordinate), place) < 1)
-    .map(({ props }) => (Platform.OS === 'ios' ? props.icon : props.image).testUri)
-    .map((uri) => /([\w-]+)\.png$/.exec(uri)?.[1]);
+import { imagesAt, markers, placeOf, roadArrowColours } from './onTheMap';
 
 const lastCamera = () => require('react-native-maps').camera.setCamera.mock.lastCall[0];
 
@@ -36,16 +26,59 @@ it('draws a countdown from prepared images, and leaves out crossings far from vi
 
 it('shows the most restrictive turn on the marker of a farther junction where the road ends', async () => {
   const junction = standInCrossing('c2', beforeLine(-80));
-  const turn = (id) => ({ ...junction.approaches[0], id, movements: [id] });
+  const turn = (way) => ({ ...junction.approaches[0], id: `c2-${way}`, movements: [way] });
   backend.crossings = [standInCrossing(), { ...junction, approaches: ['right', 'left'].map(turn) }];
   backend.signals = (now) => [
     standInSignal('green', 30, now),
-    standInSignal('green', 30, now, { approachId: 'right' }),
-    standInSignal('red', 30, now, { approachId: 'left' }),
+    standInSignal('green', 30, now, { approachId: 'c2-right' }),
+    standInSignal('red', 30, now, { approachId: 'c2-left' }),
   ];
   await launchApp();
   await driveTo(60, 30);
   expect(imagesAt(junction)).toContain('lamp-red');
+});
+
+describe.each([
+  ['car', 'green'],
+  ['taxi', 'green'],
+  ['bus', 'red'],
+])('V1: beside a red bus lane, for a %s', (vehicle, colour) => {
+  it(`the markers are ${colour}, browsing and driving`, async () => {
+    backend.crossings = [standInCrossing(), standInCrossing('c2', beforeLine(-200))].map(
+      (crossing) => ({
+        ...crossing,
+        reservedApproaches: [
+          { ...crossing.approaches[0], id: `${crossing.id}-bus`, vehicles: ['bus'] },
+        ],
+      }),
+    );
+    backend.signals = (now) =>
+      backend.crossings.flatMap(({ id, approaches }) => [
+        standInSignal('green', 30, now, { approachId: approaches[0].id }),
+        standInSignal('red', 30, now, { approachId: `${id}-bus` }),
+      ]);
+    const lamps = () => backend.crossings.map((crossing) => imagesAt(crossing)[0]);
+    await launchApp({ vehicle });
+    await wait(2);
+    expect(lamps()).toEqual([`lamp-${colour}`, `lamp-${colour}`]);
+    await driveTo(100, 30);
+    expect(lamps()).toEqual([`lamp-${colour}`, `lamp-${colour}`]);
+  });
+});
+
+it.each([
+  ['with', 0.9, [signalColors.unknown, signalColors.unknown]],
+  ['without', 0.3, []],
+])('S6: a green %s a countdown looks delayed from 3 s', async (_, confidence, arrow) => {
+  backend.signals = (now) => [standInSignal('green', 60, now, { confidence })];
+  await launchApp();
+  await driveTo(200, 30);
+  backend.faults['/signals'] = 'down';
+  await driveTo(167, 30);
+
+  expect(imagesAt(backend.crossings[0])).toEqual(['lamp-delayed']);
+  expect(screen.getByLabelText(/^Cruce c1: Green.*delayed/i)).toBeOnTheScreen();
+  expect(roadArrowColours()).toEqual(arrow);
 });
 
 it('takes the colour off a light once it is behind', async () => {
@@ -65,8 +98,7 @@ it('follows the vehicle heading up, with the arrow on the road in its colour', a
 
   expect(distanceM(placeOf(lastCamera().center), beforeLine(150))).toBeLessThan(5);
   expect(lastCamera()).toMatchObject({ heading: 0, pitch: 45, zoom: expect.any(Number) });
-  const colours = screen.getAllByTestId('polyline').map(({ props }) => props.strokeColor);
-  expect(colours).toEqual([signalColors.green, signalColors.green]);
+  expect(roadArrowColours()).toEqual([signalColors.green, signalColors.green]);
 
   for (let second = 0; second < 4; second++) {
     await wait(1);

@@ -4,7 +4,15 @@ export const map = translated(
   {
     mute: 'Mute',
     unmute: 'Unmute',
+    tapForSound: 'Tap for sound',
     recentre: 'Recentre the map',
+    outside: {
+      title: 'You are outside the city',
+      body: 'The map and the guidance cover only the city.',
+    },
+    hideCard: 'Hide the card',
+    removePin: 'Remove the pin',
+    stopToRead: 'Info opens when you have stopped',
     startDemo: 'Start demo drive',
     demoDrive: 'Demo drive',
     endDemo: 'End demo',
@@ -38,7 +46,15 @@ export const map = translated(
   {
     mute: 'Silenciar',
     unmute: 'Activar el sonido',
+    tapForSound: 'Toca para oír',
     recentre: 'Centrar el mapa',
+    outside: {
+      title: 'Estás fuera de la ciudad',
+      body: 'El mapa y la guía solo cubren la ciudad.',
+    },
+    hideCard: 'Ocultar la tarjeta',
+    removePin: 'Quitar el marcador',
+    stopToRead: 'La información se abre cuando te detengas',
     startDemo: 'Iniciar ruta de demo',
     demoDrive: 'Ruta de demo',
     endDemo: 'Terminar',

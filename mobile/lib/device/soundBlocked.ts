@@ -1,0 +1,2 @@
+/** Only a browser holds sound back. */
+export const useSoundBlocked = () => false;
