@@ -1,22 +1,38 @@
 import type { Match } from '../matching/match.ts';
-import type { StopLine } from '../matching/stopLines.ts';
+import type { Candidate } from '../matching/roadAhead.ts';
+import { isReserved, type StopLine } from '../matching/stopLines.ts';
 import type { Crossing } from '../model/city.ts';
 import type { Units, Vehicle } from '../model/driver.ts';
 import { viewOf } from '../signals/ageing.ts';
-import { mostCautiousFirst, type ApproachSignal, type SignalsAt } from '../signals/lineSignals.ts';
+import {
+  signalsAhead,
+  type ApproachSignal,
+  type LineSignals,
+  type SignalsAt,
+} from '../signals/lineSignals.ts';
+import { endBounds } from '../signals/timing.ts';
 import type { Estimate } from '../tracking/estimate.ts';
-import { NO_DECISION, silentCard, type Card, type Silence } from './card.ts';
-import { decide } from './decide.ts';
-import type { Decision, LightAhead } from './decision.ts';
+import { silentCard, type Card, type Silence, type TurnSignal } from './card.ts';
+import { arrowOnly, NO_DECISION, type LightAhead, type Situation } from './decision.ts';
 import { SLOWEST_ADVICE_MPS } from './figures.ts';
+import { holdSteady, type Shown } from './steady.ts';
+import { allowForTraffic, FREE_FLOW, updateTraffic, type Traffic } from './traffic.ts';
 
 /** What was last advised. */
 export interface Advising {
   card: Card;
-  units: Units;
+  traffic: Traffic;
+  /** Null unless a moving vehicle was advised; so is `shown`. */
+  situation: Situation | null;
+  shown: Shown | null;
 }
 
-export const NOT_ADVISING: Advising = { card: silentCard('weakPosition'), units: 'kmh' };
+export const NOT_ADVISING: Advising = {
+  card: silentCard('weakPosition'),
+  traffic: FREE_FLOW,
+  situation: null,
+  shown: null,
+};
 
 interface RoadAhead {
   at: number;
@@ -33,26 +49,24 @@ interface RoadAhead {
 
 function silenceOf(signal: ApproachSignal): Silence | null {
   if (signal.giveWay) return 'giveWay';
-  return signal.barred ?? signal.gap ?? (signal.secondsLeft === null ? 'unsure' : null);
+  return signal.barred ?? signal.gap ?? (endBounds(signal) ? null : 'unsure');
 }
-
-type Lead = LightAhead & { timing: ApproachSignal };
 
 function lightAhead(
   road: RoadAhead,
-  line: StopLine,
-  signal: ApproachSignal,
-  distanceM: number,
-): Lead {
-  const limitKmh = Math.min(signal.approach.speedLimitKmh, road.zoneLimitKmh(line, distanceM));
-  return { distanceM, limitKmh, timing: signal };
+  { line, distanceM }: Pick<Candidate, 'line' | 'distanceM'>,
+  [timing, ...alternatives]: LineSignals['own'],
+): LightAhead {
+  const aheadM = Math.max(0, distanceM);
+  const limitKmh = Math.min(timing.approach.speedLimitKmh, road.zoneLimitKmh(line, aheadM));
+  return { distanceM: aheadM, limitKmh, timing, alternatives };
 }
 
 function followingLight(road: RoadAhead, { after, distanceM }: Match) {
   if (!after?.line.crossing.centralized) return null;
-  const [signal] = road.signalsAt(after.line).own;
-  if (silenceOf(signal) !== null) return null;
-  return lightAhead(road, after.line, signal, distanceM + after.distanceM);
+  const { own } = road.signalsAt(after.line);
+  if (silenceOf(own[0]) !== null) return null;
+  return lightAhead(road, { line: after.line, distanceM: distanceM + after.distanceM }, own);
 }
 
 /** Braking carried forward overshoots once it ends, so only a fix may say that the vehicle crawls. */
@@ -60,73 +74,59 @@ function adviceSpeedMps({ speedMps, measuredMps }: Estimate) {
   return Math.max(speedMps, Math.min(measuredMps, SLOWEST_ADVICE_MPS));
 }
 
-function decisionFor(
-  last: Advising,
-  road: RoadAhead,
-  estimate: Estimate,
-  match: Match,
-  light: Lead,
-) {
-  const { vehicle, units } = road;
-  const sameLight = last.card.approach?.id === light.timing.approach.id && !last.card.silence;
-  return decide({
-    light,
-    following: followingLight(road, match),
-    speedMps: adviceSpeedMps(estimate),
-    vehicle,
-    units,
-    previous: sameLight && last.units === units ? last.card : null,
-  });
+/** Advice starts afresh at a new light, in new units, and when the light turns green. */
+function stillShown({ card, situation, shown }: Advising, signal: ApproachSignal, units: Units) {
+  const turnedGreen = signal.phase === 'green' && card.phase !== 'green';
+  const sameLight = card.approach?.id === signal.approach.id;
+  return sameLight && situation?.units === units && !turnedGreen ? shown : null;
 }
 
-function coveredCard(last: Advising, road: RoadAhead, estimate: Estimate, match: Match): Card {
-  const branches = [match.line, ...match.rivals].map(road.signalsAt);
-  const { own, turns } = branches.reduce((a, b) =>
-    mostCautiousFirst(a.own[0], b.own[0]) > 0 ? b : a,
-  );
-  const [lead, ...alternatives] = own;
-  const bay = match.bay?.crossing.centralized ? road.signalsAt(match.bay).own : [];
-  const light = lightAhead(road, match.line, lead, Math.max(0, match.distanceM));
-  const silence = silenceOf(lead);
-  const advised = silence ? NO_DECISION : decisionFor(last, road, estimate, match, light);
-  // A speed that meets one signal's green can meet the other's red.
-  const disagree = branches.some((branch) => branch.own.some(({ phase }) => phase !== lead.phase));
-  const promisesGreen = advised.arrow === 'green' || advised.band !== null;
-  const decision: Decision =
-    disagree && promisesGreen
-      ? { ...NO_DECISION, arrow: lead.phase === 'red' ? 'red' : 'amber' }
-      : advised;
-  const { phase, countdownS, countdownStale } = viewOf(lead);
-  return {
-    crossing: match.line.crossing,
-    approach: lead.approach,
+const turnSignal = (signal: ApproachSignal): TurnSignal => ({
+  ...viewOf(signal),
+  approachId: signal.approach.id,
+  movements: signal.approach.movements ?? [],
+  vehicles: isReserved(signal.approach) ? signal.approach.vehicles : [],
+});
+
+/** Decides what the card says of the next light. */
+export function advise(last: Advising, road: RoadAhead): Advising {
+  const { at, estimate, match, uncovered, vehicle, units } = road;
+  if (!estimate || estimate.weak) return NOT_ADVISING;
+  const speedMps = adviceSpeedMps(estimate);
+  const traffic = updateTraffic(last.traffic, speedMps, at);
+  const silent = (card: Card) => ({ ...NOT_ADVISING, card, traffic });
+  if (uncovered) return silent(silentCard('uncovered', uncovered));
+  if (!match || estimate.headingDeg === null) return silent(silentCard('noCrossing'));
+  const { lead, own, turns } = signalsAhead(match, road.signalsAt);
+  const { crossing } = lead.line;
+  if (!crossing.centralized) return silent(silentCard('uncovered', crossing));
+
+  const [signal, ...alternatives] = own;
+  const { phase, countdownS, countdownStale } = viewOf(signal);
+  const light = lightAhead(road, lead, own);
+  const silence = silenceOf(signal);
+  let { situation, shown } = NOT_ADVISING;
+  let decision = silence || phase === 'unknown' ? NO_DECISION : arrowOnly(phase, 'queue');
+  if (!silence && !traffic.standing) {
+    const before = stillShown(last, signal, units);
+    const following = followingLight(road, match);
+    const previous = before?.decision ?? null;
+    situation = { light, following, speedMps, vehicle, units, spareSeconds: 0, previous };
+    shown = holdSteady(before, situation, at);
+    decision = allowForTraffic(shown.decision, traffic);
+  }
+  const card = {
+    crossing,
+    approach: signal.approach,
     distanceM: light.distanceM,
     phase,
     countdownS,
     countdownStale,
-    turns: [...alternatives, ...turns, ...bay].map((signal) => ({
-      ...viewOf(signal),
-      approachId: signal.approach.id,
-      movements: signal.approach.movements ?? [],
-    })),
+    changeDueAt: signal.changeDueAt,
+    turns: [...alternatives, ...turns].map(turnSignal),
     limitKmh: light.limitKmh,
+    silence: silence ?? (decision.arrow ? null : 'unsure'),
     ...decision,
-    silence,
   };
+  return { card, traffic, situation, shown };
 }
-
-function cardFor(last: Advising, road: RoadAhead): Card {
-  const { estimate, match, uncovered } = road;
-  if (!estimate || estimate.weak) return silentCard('weakPosition');
-  if (estimate.headingDeg === null) return silentCard('noCrossing');
-  if (uncovered) return silentCard('uncovered', uncovered);
-  if (!match) return silentCard('noCrossing');
-  if (!match.line.crossing.centralized) return silentCard('uncovered', match.line.crossing);
-  return coveredCard(last, road, estimate, match);
-}
-
-/** Decides what the card says of the next light. */
-export const advise = (last: Advising, road: RoadAhead): Advising => ({
-  card: cardFor(last, road),
-  units: road.units,
-});

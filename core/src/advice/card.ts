@@ -1,7 +1,7 @@
-import type { Approach, Crossing, Movement } from '../model/city.ts';
+import type { Approach, Crossing, Movement, ReservedApproach } from '../model/city.ts';
 import type { Phase } from '../model/signal.ts';
 import type { SignalView } from '../signals/ageing.ts';
-import type { Decision } from './decision.ts';
+import { NO_DECISION, type Decision } from './decision.ts';
 
 /** Why there is no advice. */
 export type Silence =
@@ -18,6 +18,8 @@ export type Silence =
 export interface TurnSignal extends SignalView {
   approachId: string;
   movements: Movement[];
+  /** Whom it is reserved for. Empty when it is for all traffic. */
+  vehicles: ReservedApproach['vehicles'];
 }
 
 /** What is known of the next light. */
@@ -29,15 +31,16 @@ export interface Card extends Decision {
   distanceM: number | null;
   phase: Phase | null;
   countdownS: number | null;
+  /** The evidence is over 3 s old, with or without a countdown. */
   countdownStale: boolean;
+  /** When the feed is expected to report the next colour, on the events' clock. */
+  changeDueAt: number | null;
   /** The other signals at the same stop line. */
   turns: TurnSignal[];
   /** The lower of the approach's limit and the active zone's. */
   limitKmh: number | null;
   silence: Silence | null;
 }
-
-export const NO_DECISION = { arrow: null, advice: null, band: null };
 
 export const silentCard = (silence: Silence, crossing: Crossing | null = null): Card => ({
   crossing,
@@ -46,6 +49,7 @@ export const silentCard = (silence: Silence, crossing: Crossing | null = null): 
   phase: null,
   countdownS: null,
   countdownStale: false,
+  changeDueAt: null,
   turns: [],
   limitKmh: null,
   ...NO_DECISION,

@@ -1,57 +1,55 @@
-import { HANDLING, kmhToMps, REACTION_SECONDS, type Vehicle } from '../model/driver.ts';
-import type { SignalTiming } from '../signals/timing.ts';
-import type { LightAhead } from './decision.ts';
-import { DUST } from './figures.ts';
+import { endBounds, type SignalTiming } from '../signals/timing.ts';
+import type { LightAhead, Reason } from './decision.ts';
 
 /** The last second of a green is not counted on. */
-const CLOSING_SECONDS = 1;
+export const CLOSING_SECONDS = 1;
 
-/** The part of a green that can be counted on, in seconds from now. */
+/** The part of a green that can be counted on, in seconds from now. It may be empty. */
 export interface Green {
   opensIn: number;
   closesIn: number;
 }
 
-export function currentGreen({ phase, secondsLeft }: SignalTiming, spareSeconds = 0): Green | null {
-  if (phase !== 'green' || secondsLeft === null) return null;
-  return { opensIn: 0, closesIn: secondsLeft - CLOSING_SECONDS - spareSeconds };
+function currentGreenOf(timing: SignalTiming): Green | null {
+  const end = timing.phase === 'green' && endBounds(timing);
+  return end ? { opensIn: -Infinity, closesIn: end.earliestSeconds - CLOSING_SECONDS } : null;
 }
 
-export function nextGreen({
-  secondsToGreen,
-  greenSeconds,
-  marginSeconds,
-}: SignalTiming): Green | null {
-  if (secondsToGreen === null) return null;
+/** From its latest start, for as long as it would last from its earliest. */
+function nextGreenOf(timing: SignalTiming): Green | null {
+  const { phase, secondsLeft, secondsToGreen, greenSeconds, marginSeconds } = timing;
+  const window = phase === 'red' ? timing.window : null;
+  const fromWindow = secondsLeft === null;
+  const latestStart = (fromWindow ? window?.latestSeconds : secondsToGreen) ?? Infinity;
+  if (latestStart === Infinity) return null;
+  const earliestStart = Math.min(latestStart, window?.earliestSeconds ?? Infinity);
   return {
-    opensIn: secondsToGreen + marginSeconds,
-    closesIn: secondsToGreen + (greenSeconds ?? Infinity) - CLOSING_SECONDS,
+    opensIn: latestStart + marginSeconds,
+    closesIn: earliestStart + (greenSeconds ?? (fromWindow ? 0 : Infinity)) - CLOSING_SECONDS,
   };
 }
 
-export const arrivesEarly = (green: Green, light: LightAhead, speedMps: number) =>
-  light.distanceM / speedMps < green.opensIn - DUST;
+/** Of signals that show one colour, only the green that they have in common is counted on. */
+const shared =
+  (greenOf: (timing: SignalTiming) => Green | null) =>
+  ({ timing, alternatives }: LightAhead, spareSeconds = 0): Green | null => {
+    const alike = alternatives.filter(({ phase }) => phase === timing.phase);
+    const greens = [timing, ...alike].map(greenOf);
+    if (!greens.every((green) => green !== null)) return null;
+    return {
+      opensIn: Math.max(...greens.map(({ opensIn }) => opensIn)) + spareSeconds,
+      closesIn: Math.min(...greens.map(({ closesIn }) => closesIn)) - spareSeconds,
+    };
+  };
 
-/** Speed above the limit does not count towards making it. */
-export const arrivesLate = (green: Green, light: LightAhead, speedMps: number) =>
-  light.distanceM / Math.min(speedMps, kmhToMps(light.limitKmh)) > green.closesIn + DUST;
+export const currentGreen = shared(currentGreenOf);
+export const nextGreen = shared(nextGreenOf);
 
-/** The highest legal speed that does not reach the line before it opens. */
-export const fastestMps = ({ opensIn }: Green, light: LightAhead) =>
-  Math.min(kmhToMps(light.limitKmh), opensIn > 0 ? light.distanceM / opensIn : Infinity);
+export const greenAimedAt = (reason: Reason | null, light: LightAhead, spareSeconds = 0) =>
+  (reason === 'nextGreen' ? nextGreen : currentGreen)(light, spareSeconds);
 
-/**
- * The lowest speed that reaches the line before it closes; Infinity when none does.
- * A vehicle that is slower than that first has to react and gather speed.
- */
-export function slowestMps(green: Green, light: LightAhead, speedMps: number, vehicle: Vehicle) {
-  if (green.closesIn <= 0) return Infinity;
-  const shortfallM = light.distanceM - speedMps * green.closesIn;
-  if (shortfallM <= DUST) return light.distanceM / green.closesIn;
-
-  // Gaining g m/s in the s seconds left makes up g·s − g²/2a metres.
-  const { accelerationMps2 } = HANDLING[vehicle];
-  const greatestGainMps = accelerationMps2 * Math.max(0, green.closesIn - REACTION_SECONDS);
-  const spare = greatestGainMps ** 2 - 2 * accelerationMps2 * shortfallM;
-  return spare < 0 ? Infinity : speedMps + greatestGainMps - Math.sqrt(spare);
+/** Until when a red, present or coming, is sure to last, with its margin. */
+export function sureRedSeconds(timing: SignalTiming) {
+  const earliestEnd = timing.phase === 'red' ? endBounds(timing)?.earliestSeconds : null;
+  return (timing.secondsToGreen ?? earliestEnd ?? -Infinity) + timing.marginSeconds;
 }

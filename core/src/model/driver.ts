@@ -11,18 +11,20 @@ export const REACTION_SECONDS = 1;
 interface Handling {
   /** The hardest stop that the red-light warning counts on. */
   brakingMps2: number;
-  /** The stop that advice leaves room for. A bus has standing passengers. */
+  /** The slowing that advice counts on. A bus has standing passengers. */
   gentleBrakingMps2: number;
   accelerationMps2: number;
+  /** Its driver can brake harder than gently without harm, so advice need leave no room for error. */
+  nimble: boolean;
 }
 
-const CAR: Handling = { brakingMps2: 4, gentleBrakingMps2: 1.5, accelerationMps2: 1 };
+const CAR: Handling = { brakingMps2: 4, gentleBrakingMps2: 1.5, accelerationMps2: 1, nimble: true };
 
 export const HANDLING: Record<Vehicle, Handling> = {
   car: CAR,
   taxi: CAR,
-  van: { brakingMps2: 3, gentleBrakingMps2: 1.25, accelerationMps2: 0.8 },
-  bus: { brakingMps2: 2.5, gentleBrakingMps2: 1, accelerationMps2: 0.6 },
+  van: { brakingMps2: 3, gentleBrakingMps2: 1.25, accelerationMps2: 0.8, nimble: false },
+  bus: { brakingMps2: 2.5, gentleBrakingMps2: 1, accelerationMps2: 0.6, nimble: false },
 };
 
 export const stoppingDistanceM = (speedMps: number, brakingMps2: number) =>

@@ -29,6 +29,8 @@ export interface AgedSignal extends SignalTiming {
    * word since, when the light may already be green.
    */
   redUntilSeconds: number;
+  /** The sure end of the phase that the feed last reported, on the events' clock. */
+  changeDueAt: number | null;
   /** How long the present phase has been watched. */
   phaseSeconds: number;
   /** Known to be unlit, as against not known at all. */
@@ -51,6 +53,7 @@ export const NO_SIGNAL: AgedSignal = {
   awaitingGreen: false,
   shownSeconds: null,
   redUntilSeconds: Infinity,
+  changeDueAt: null,
   phaseSeconds: 0,
   dark: false,
 };
@@ -127,6 +130,7 @@ export function ageSignal(entry: SignalEntry | undefined, at: number): AgedSigna
   const { endsAt, shownEndsAt, greenAt } = countdown;
   const secondsTo = (time: number) => (time - at) / 1000;
   const redEndsAt = greenAt ?? (state.phase === 'red' ? endsAt : Infinity);
+  signal.changeDueAt = endsAt;
   signal.secondsToGreen = greenAt === null ? null : secondsTo(greenAt);
   signal.redUntilSeconds = secondsTo(redEndsAt) + signal.marginSeconds;
   return at >= endsAt && rollsOn(state)

@@ -1,0 +1,112 @@
+import { kmhToMps, REACTION_SECONDS } from '../model/driver.ts';
+import type { Advising } from './advise.ts';
+import { arrivesBefore, speedToWaitMps } from './arrival.ts';
+import type { Card, Silence } from './card.ts';
+import { givesLowerEnd, saysStop, type Situation } from './decision.ts';
+import { figureBelow, figureToMps, STEP } from './figures.ts';
+import { currentGreen, greenAimedAt, nextGreen } from './greens.ts';
+import { secondsUntilClear } from './waiting.ts';
+
+/** The voice only ever holds a driver back. `speed` is in the driver's units. */
+type SpokenAdvice =
+  { kind: 'atMost'; speed: number; forFollowingLight: boolean } | { kind: 'prepareToStop' };
+
+/** Earlier advice no longer holds, or can no longer be checked. */
+type Withdrawal = { kind: 'withdrawn'; why: Silence | 'delayed' | 'changed' };
+
+export type Remark = SpokenAdvice | Withdrawal;
+
+export interface DueRemark {
+  remark: Remark;
+  /** It takes back something that was said, so it waits for nothing but a warning. */
+  corrects: boolean;
+}
+
+/** What has been said of the next light. */
+export interface Spoken {
+  crossingId: string | null;
+  count: number;
+  /** The advice that the driver may still be acting on, and their speed when it was given. */
+  inForce: { advice: SpokenAdvice; speedMps: number } | null;
+}
+
+export const NOTHING_SPOKEN: Spoken = { crossingId: null, count: 0, inForce: null };
+
+const MOST_REMARKS_A_LIGHT = 2;
+/** From the first word until the driver starts to act on it. */
+const HEEDED_AFTER_SECONDS = 2 + REACTION_SECONDS;
+
+/** The card's figure, lowered to one that is still right once it has been heard and slowed to. */
+function figureToSay({ band, reason }: Card, situation: Situation) {
+  const { light, units } = situation;
+  const green = greenAimedAt(reason, light);
+  if (!band || !green) return null;
+  const figureToWait = (seconds: number) =>
+    figureBelow(speedToWaitMps(seconds, situation, HEEDED_AFTER_SECONDS), units);
+  if (figureToWait(green.opensIn) < band.from) return null;
+  const queued = reason === 'nextGreen' && light.timing.plannable;
+  const figure = figureToWait(queued ? secondsUntilClear(green, light) : green.opensIn);
+  return Math.min(band.to, Math.max(band.from, figure));
+}
+
+function adviceToSay(card: Card, situation: Situation | null): SpokenAdvice | null {
+  if (!situation || card.countdownStale) return null;
+  if (saysStop(card.advice)) return { kind: 'prepareToStop' };
+  const speed = givesLowerEnd(card) ? null : figureToSay(card, situation);
+  if (speed === null) return null;
+  // A figure above the present speed would be heard as leave to speed up.
+  const presentMps = Math.min(situation.speedMps, kmhToMps(situation.light.limitKmh));
+  const holdsBack = figureToMps(speed, situation.units) < presentMps;
+  const atLimit = speed === figureBelow(kmhToMps(situation.light.limitKmh), situation.units);
+  if (!holdsBack || atLimit) return null;
+  return { kind: 'atMost', speed, forFollowingLight: card.forFollowingLight };
+}
+
+/** Half of the margin is given to GPS error, so that noise takes nothing back. */
+function meetsGreen(speed: number, { light, units }: Situation) {
+  const seconds = light.distanceM / figureToMps(speed, units);
+  return [currentGreen, nextGreen].some((greenOf) => {
+    const green = greenOf(light, -light.timing.marginSeconds / 2);
+    return green && seconds >= green.opensIn && seconds <= green.closesIn;
+  });
+}
+
+function stillHolds({ advice, speedMps }: NonNullable<Spoken['inForce']>, advising: Advising) {
+  const { card, situation } = advising;
+  if (!situation || card.countdownStale) return false;
+  if (advice.kind === 'atMost')
+    return !saysStop(card.advice) && meetsGreen(advice.speed, situation);
+  // Slowing for a red often ends in meeting its green, and then the advice was right.
+  const heeded = situation.speedMps < speedMps - figureToMps(STEP, situation.units);
+  return heeded || (card.arrow !== 'green' && card.silence === null);
+}
+
+/** Forgets a light that is behind, and advice that a standstill has ended. */
+export function followLight(spoken: Spoken, { card, traffic }: Advising): Spoken {
+  const crossingId = card.crossing?.id ?? null;
+  if (crossingId !== spoken.crossingId && card.silence !== 'weakPosition') {
+    return { ...NOTHING_SPOKEN, crossingId };
+  }
+  return traffic.crawling && spoken.inForce ? { ...spoken, inForce: null } : spoken;
+}
+
+/** What a driver who only listens should hear now. */
+export function remarkDue({ count, inForce }: Spoken, advising: Advising): DueRemark | null {
+  const { card, situation } = advising;
+  const advice = adviceToSay(card, situation);
+  const inTime = situation && !arrivesBefore(HEEDED_AFTER_SECONDS, situation);
+  const mayAdvise = count < MOST_REMARKS_A_LIGHT && inTime;
+  if (!inForce) return advice && mayAdvise ? { remark: advice, corrects: false } : null;
+  if (stillHolds(inForce, advising)) return null;
+
+  if (advice && (mayAdvise || saysStop(advice))) return { remark: advice, corrects: true };
+  const why = card.countdownStale ? 'delayed' : (card.silence ?? 'changed');
+  return { remark: { kind: 'withdrawn', why }, corrects: true };
+}
+
+export const afterSaying = (spoken: Spoken, remark: Remark, { situation }: Advising): Spoken => ({
+  ...spoken,
+  count: spoken.count + 1,
+  inForce:
+    remark.kind === 'withdrawn' ? null : { advice: remark, speedMps: situation?.speedMps ?? 0 },
+});
