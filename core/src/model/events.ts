@@ -25,6 +25,8 @@ export const driveEventSchema = z.discriminatedUnion('type', [
     vehicle: vehicleSchema.optional(),
     units: unitsSchema.optional(),
     alertKinds: z.array(alertKindSchema).optional(),
+    /** Whether advice is to be spoken at this moment. */
+    spokenAdvice: z.boolean().optional(),
   }),
   z.object({ type: z.literal('signals'), at, sentAt: at.optional(), answer: signalsAnswerSchema }),
   z.object({ type: z.literal('alerts'), at, answer: alertsAnswerSchema }),
