@@ -1,5 +1,12 @@
 export type * from './advice/card.ts';
-export * from './advice/decision.ts';
+export {
+  saysStop,
+  type Advice,
+  type Arrow,
+  type Reason,
+  type SpeedBand,
+} from './advice/decision.ts';
+export type { Remark } from './advice/spoken.ts';
 export * from './model/events.ts';
 export * from './drive/guidance.ts';
 export * from './geo/plane.ts';

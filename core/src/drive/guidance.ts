@@ -1,4 +1,5 @@
 import type { Card } from '../advice/card.ts';
+import type { Remark } from '../advice/spoken.ts';
 import type { Place } from '../geo/plane.ts';
 import type { Units } from '../model/driver.ts';
 import type { Mount, SensorStatus } from '../model/sensing.ts';
@@ -10,7 +11,10 @@ import type { TripProgress } from '../session/trip.ts';
 
 /** Something for the app to do or count. Exactly one tick reports it. */
 export type Effect =
-  LightOutcome | ({ kind: 'speakAlert' } & AlertAhead) | { kind: 'tripClosed'; trip: TripProgress };
+  | LightOutcome
+  | ({ kind: 'speakAlert' } & AlertAhead)
+  | { kind: 'speakAdvice'; remark: Remark }
+  | { kind: 'tripClosed'; trip: TripProgress };
 
 export interface VehiclePosition extends Place {
   speedKmh: number;

@@ -1,4 +1,5 @@
 import { NOT_ADVISING, type Advising } from '../advice/advise.ts';
+import { NOTHING_SPOKEN, type Spoken } from '../advice/spoken.ts';
 import { NOT_MATCHED, type Matching } from '../matching/match.ts';
 import { indexLights, type Lights } from '../matching/stopLines.ts';
 import type { Units, Vehicle } from '../model/driver.ts';
@@ -21,6 +22,8 @@ interface Journey {
   passage: Passage | null;
   zoneBanner: ZoneBanner | null;
   voice: Voice;
+  advising: Advising;
+  spoken: Spoken;
 }
 
 /** Each stage's own state, and the guidance of the last tick. */
@@ -30,9 +33,9 @@ export interface DriveState extends Journey {
   lights: Lights;
   vehicle: Vehicle;
   units: Units;
+  spokenAdvice: boolean;
   reception: Reception;
   surroundings: Surroundings;
-  advising: Advising;
   warnings: Warnings;
   trip: OpenTrip | null;
   guidance: Guidance;
@@ -45,6 +48,8 @@ export const NEW_JOURNEY: Journey = {
   passage: null,
   zoneBanner: null,
   voice: SILENT_VOICE,
+  advising: NOT_ADVISING,
+  spoken: NOTHING_SPOKEN,
 };
 
 export const initialDrive: DriveState = {
@@ -53,9 +58,9 @@ export const initialDrive: DriveState = {
   lights: indexLights([], 'car'),
   vehicle: 'car',
   units: 'kmh',
+  spokenAdvice: false,
   reception: NO_RECEPTION,
   surroundings: NO_SURROUNDINGS,
-  advising: NOT_ADVISING,
   warnings: NO_WARNINGS,
   trip: null,
   guidance: {

@@ -23,6 +23,7 @@ function configure(state: DriveState, event: DriveEvent): DriveState {
       return {
         ...withLights(state, state.lights.crossings, event.vehicle ?? state.vehicle),
         units: event.units ?? state.units,
+        spokenAdvice: event.spokenAdvice ?? state.spokenAdvice,
       };
     case 'fix': {
       const simulated = event.simulated ?? false;

@@ -1,5 +1,6 @@
 import { advise } from '../advice/advise.ts';
 import { saysStop } from '../advice/decision.ts';
+import { afterSaying, followLight, remarkDue } from '../advice/spoken.ts';
 import { updateMatching } from '../matching/match.ts';
 import { pointAhead } from '../matching/roadAhead.ts';
 import { wantedCrossingIds } from '../matching/wanted.ts';
@@ -62,7 +63,14 @@ export function tick(state: DriveState, at: number): DriveState {
 
   const zoneBanner = updateZoneBanner(state.zoneBanner, zone, at);
   const claims = { warnedAt: warnings.lastAt, zone: zoneOnShow(zoneBanner, at), alertsAhead };
-  const { notice, speak, voice } = chooseNotice(claims, state.voice, at);
+  const spoken = followLight(state.spoken, advising);
+  const due = state.spokenAdvice ? remarkDue(spoken, advising) : null;
+  const { notice, speak, speakAdvice, voice } = chooseNotice(
+    { advice: due, ...claims },
+    state.voice,
+    at,
+  );
+  const remark = speakAdvice && due?.remark;
 
   const session = updateSession(state.session, estimate, at);
   const outcomes = outcomeOf(state.passage, passed);
@@ -81,6 +89,7 @@ export function tick(state: DriveState, at: number): DriveState {
   const effects: Effect[] = [...outcomes];
   if (closed) effects.push({ kind: 'tripClosed', trip: closed });
   if (speak) effects.push({ kind: 'speakAlert', ...speak });
+  if (remark) effects.push({ kind: 'speakAdvice', remark });
 
   return {
     ...state,
@@ -90,6 +99,7 @@ export function tick(state: DriveState, at: number): DriveState {
     warnings,
     zoneBanner,
     voice,
+    spoken: remark ? afterSaying(spoken, remark, advising) : spoken,
     session,
     passage,
     trip,
