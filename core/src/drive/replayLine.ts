@@ -15,6 +15,9 @@ export const replayLine = (guidance: Guidance) => ({
   warnings: guidance.warnings,
   sensorInUse: guidance.sensor === 'inUse',
   band: guidance.band,
+  reason: guidance.reason,
+  bothEnds: guidance.bothEnds,
+  forFollowingLight: guidance.forFollowingLight,
   turns: guidance.turns,
   locked: guidance.locked,
 });

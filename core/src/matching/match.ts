@@ -14,8 +14,6 @@ export interface Match extends Held {
   bays: StopLine[];
   /** The nearest covered line farther along the same road. */
   beyond: Candidate | null;
-  rivals: StopLine[];
-  bay: StopLine | null;
 }
 
 export interface Matching {
@@ -117,7 +115,6 @@ export function updateMatching(
   if (!next) return { match: null, behind, passed };
 
   const others = candidates.filter((candidate) => candidate !== next);
-  const roads = otherRoads(next, others, accuracyM, match);
   const bays = others.map(({ line }) => line).filter((line) => isTurnBay(line, next.line));
   return {
     match: {
@@ -126,12 +123,10 @@ export function updateMatching(
       offsetM: next.offsetM,
       leavingSince: next.leavingSince,
       after: match && next === held ? match.after : lineAfter(lights, next.line),
-      otherRoads: roads,
+      otherRoads: otherRoads(next, others, accuracyM, match),
       bays,
       beyond:
         others.find(({ line }) => line.crossing.centralized && leadsOver(line, next.line)) ?? null,
-      rivals: roads.map(({ line }) => line),
-      bay: bays[0] ?? null,
     },
     behind,
     passed,

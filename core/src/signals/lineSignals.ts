@@ -4,6 +4,7 @@ import { goesStraight, type StopLine } from '../matching/stopLines.ts';
 import type { Approach } from '../model/city.ts';
 import { ageSignal, NO_SIGNAL, viewOf, type AgedSignal, type SignalView } from './ageing.ts';
 import type { Reception } from './reception.ts';
+import { endBounds } from './timing.ts';
 
 export interface ApproachSignal extends AgedSignal {
   approach: Approach;
@@ -42,10 +43,13 @@ function allowedSignal(
 const CAUTION = { red: 0, amber: 1, unknown: 2, green: 3 };
 
 /** The shortest green, or the longest wait. Unsure timing is the worst of either. */
-const comfort = ({ phase, secondsLeft, secondsToGreen }: AgedSignal) =>
-  phase === 'green' ? (secondsLeft ?? 0) : -(secondsToGreen ?? Number.MAX_VALUE);
+function comfort(signal: AgedSignal) {
+  const end = endBounds(signal);
+  if (signal.phase === 'green') return end?.earliestSeconds ?? 0;
+  return -Math.min(signal.secondsToGreen ?? end?.latestSeconds ?? Infinity, Number.MAX_VALUE);
+}
 
-export const mostCautiousFirst = (a: AgedSignal, b: AgedSignal) =>
+const mostCautiousFirst = (a: AgedSignal, b: AgedSignal) =>
   CAUTION[a.phase] - CAUTION[b.phase] || comfort(a) - comfort(b);
 
 function sortOut(all: ApproachSignal[]): LineSignals {
