@@ -1,8 +1,11 @@
+import { withCityHolidays } from '@tla/city';
 import { driveEventSchema, initialDrive, replayLine, step, type DriveState } from '@tla/core';
 import { z } from 'zod';
 import { readJsonLines, writeJsonLines } from './jsonLines.ts';
 
-const lineSchema = driveEventSchema.and(z.object({ drive: z.string().optional() }));
+const lineSchema = driveEventSchema
+  .and(z.object({ drive: z.string().optional() }))
+  .transform((event) => (event.type === 'city' ? withCityHolidays(event) : event));
 
 export async function replay(file?: string) {
   const drives = new Map<string | undefined, DriveState>();

@@ -122,3 +122,23 @@ test('a damaged log is read or refused by line, never anything else', async () =
   });
   await fc.assert(property, { seed: 7, numRuns: 300 });
 });
+
+test("a log that names only the city's time zone gets Galicia's holidays", async () => {
+  const galicianLettersDay = Date.parse('2027-05-17T10:00:00Z');
+  const polygon = [beforeLine(200, -50), beforeLine(200, 50), beforeLine(-200)];
+  const school = {
+    id: 'z1',
+    kind: 'school',
+    limitKmh: 30,
+    activeHours: 'Mo-Fr 08:00-17:00; PH off',
+    polygon: polygon.map(({ lat, lon }) => [lat, lon]),
+  };
+  const answer = liveAnswer([standInSignal('red', 2, galicianLettersDay)], galicianLettersDay);
+  const events = ['Europe/Madrid', 'Europe/Rome'].flatMap((timeZone) => [
+    city('c1', { drive: timeZone, timeZone, zones: [school] }),
+    ...drive({ drive: timeZone, answer }),
+  ]);
+  const replay = command(['replay', saved(text(events))]);
+  await until(() => printed(replay).length === 2);
+  expect(printed(replay).map(({ advice }) => advice.speed)).toEqual([50, 30]);
+});
