@@ -1,3 +1,4 @@
+import { COUNCIL, OPEN_STREET_MAP } from '@tla/city';
 import { distanceM, type Crossing, type Place } from '@tla/core';
 import type { Scenario } from '@tla/sim/vigo';
 import { toInstant } from '@tla/server/input/reading';
@@ -56,11 +57,10 @@ export async function buildSnapshot(recordingsDir: string): Promise<Snapshot & S
     centre,
     credits: [
       {
-        name: 'Concello de Vigo',
-        licence: 'ODC-BY',
+        ...COUNCIL,
         updatedAt: carParks.updatedAt === null ? null : toInstant(carParks.updatedAt),
       },
-      { name: '© OpenStreetMap contributors', licence: 'ODbL', updatedAt: null },
+      { ...OPEN_STREET_MAP, updatedAt: null },
     ],
     streets: roads.map(({ street, line }) => ({ name: street, path: compact(line.path) })),
     crossings,
