@@ -1,4 +1,4 @@
-import type { Arrow } from '@tla/core';
+import { kmhToUnits, type Arrow, type Guidance } from '@tla/core';
 
 /** Lines of x, y pairs in a square of 48: straight through, chevrons to adjust, up against a line. */
 // prettier-ignore
@@ -9,6 +9,12 @@ const SHAPES = {
   red: [[9, 9, 39, 9], [24, 41, 24, 20], [14, 29, 24, 19, 34, 29]],
 };
 
-/** Each colour has its own shape. `faster`: the advice is a least speed. */
+/** Whether the advice is to gather speed, as against losing it. */
+export function asksForMore({ advice, band, bothEnds, position, units }: Guidance) {
+  if (!bothEnds || !band || !position) return advice?.kind === 'atLeast';
+  return kmhToUnits(position.speedKmh, units) < (band.from + band.to) / 2;
+}
+
+/** Each colour has its own shape, and amber's points the way that the speed should go. */
 export const arrowLines = (arrow: Arrow, faster: boolean) =>
   SHAPES[arrow === 'amber' && faster ? 'faster' : arrow];

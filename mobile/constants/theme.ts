@@ -28,6 +28,10 @@ export const signalColors = {
   unknown: '#b9ad9c',
 } as const;
 
+/** Whatever rests on delayed data is grey. */
+export const signalColor = (signal: keyof typeof signalColors, delayed: boolean) =>
+  signalColors[delayed ? 'unknown' : signal];
+
 export const mapColors = {
   land: '#150c07',
   water: '#0e1a21',

@@ -1,6 +1,6 @@
 import type { Guidance } from '@tla/core';
-import { arrowLines } from '@/constants/arrows';
-import { colors, roadColors, signalColors } from '@/constants/theme';
+import { arrowLines, asksForMore } from '@/constants/arrows';
+import { colors, roadColors, signalColor } from '@/constants/theme';
 import { locationProblem, type DriveSnapshot } from '@/lib/drive/driveStore';
 import { i18n } from '@/lib/i18n';
 import type { CarCard } from '@/modules/car';
@@ -13,21 +13,26 @@ const LAMPS = ['red', 'amber', 'green'] as const;
 const besideLamps = (points: number[]) =>
   points.map((value, index) => value * 1.4 + (index % 2 === 0 ? 38 : 16));
 
-function signalImage({ phase, arrow, advice }: Pick<Guidance, 'phase' | 'arrow' | 'advice'>) {
-  const lamps = LAMPS.map((lamp, row) =>
-    disc(lamp === phase ? signalColors[lamp] : roadColors.lampOff, 26, 20, 20 + row * 30),
+function lamps(lit: Guidance['phase'], color: string) {
+  const discs = LAMPS.map((lamp, row) =>
+    disc(lamp === lit ? color : roadColors.lampOff, 26, 20, 20 + row * 30),
   );
-  const signal = [line(roadColors.housing, 38, [20, 20, 20, 80]), ...lamps];
+  return [line(roadColors.housing, 38, [20, 20, 20, 80]), ...discs];
+}
+
+function signalImage(guidance: Guidance) {
+  const { phase, arrow, countdownStale } = guidance;
+  const signal = lamps(phase, signalColor(phase ?? 'unknown', countdownStale));
   if (!arrow) return signal;
-  const shape = arrowLines(arrow, advice?.kind === 'atLeast').map(besideLamps);
-  return [...signal, line(signalColors[arrow], 9, ...shape)];
+  const shape = arrowLines(arrow, asksForMore(guidance)).map(besideLamps);
+  return [...signal, line(signalColor(arrow, countdownStale), 9, ...shape)];
 }
 
 /** Words beside a signal with no lamp lit. */
 export const unlitCard = (title: string, text: string): CarCard => ({
   title,
   text,
-  image: signalImage({ phase: null, arrow: null, advice: null }),
+  image: lamps(null, roadColors.lampOff),
   color: colors.card,
 });
 
@@ -52,7 +57,7 @@ export function carCard(drive: DriveSnapshot): CarCard {
     title: warning
       ? joined(label, i18n.t('drive.warning'))
       : joined(label, seconds, words.headline),
-    text: joined(countdownStale ? i18n.t('drive.hint.late') : words.hint, words.crossing),
+    text: joined(words.hint, words.crossing),
     image: signalImage(guidance),
     color: warning ? roadColors.warning : colors.card,
   };

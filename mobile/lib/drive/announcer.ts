@@ -1,8 +1,9 @@
 import type { AlertAhead, Guidance } from '@tla/core';
 import { dismissNotice, showNotice } from '@/lib/device/notices';
-import { usePresence } from '@/lib/device/presence';
+import { inSight, usePresence } from '@/lib/device/presence';
 import { endHungSound, hush, playTone, say } from '@/lib/device/sound';
 import { useSettings } from '@/lib/stores';
+import { remarkSpoken } from '@/lib/wording/card';
 import { noticeWords } from '@/lib/wording/notice';
 
 /** A feed's street name can be any length, and the voice must not run on. */
@@ -32,6 +33,12 @@ function withdrawWarning() {
   warningNoticeUp = false;
 }
 
+/** The core is told this, so that it takes back only advice that was heard. */
+export function listensToAdvice() {
+  const { spokenAdvice, muted } = useSettings.getState();
+  return !muted && (spokenAdvice === 'always' || (spokenAdvice === 'offScreen' && !inSight()));
+}
+
 /** Sounds what the core has chosen, as the driver's settings allow. Call it on every tick. */
 export function announce(guidance: Guidance) {
   endHungSound();
@@ -40,6 +47,7 @@ export function announce(guidance: Guidance) {
   for (const effect of guidance.effects) {
     if (effect.kind === 'redWarning') warn(guidance);
     if (effect.kind === 'speakAlert') speak(effect, guidance);
+    if (effect.kind === 'speakAdvice') say(remarkSpoken(effect.remark, guidance.units));
   }
 }
 

@@ -1,36 +1,68 @@
-import {
-  kmhToUnits,
-  type Advice,
-  type Crossing,
-  type Guidance,
-  type Movement,
-  type SignalView,
-  type Units,
+import type {
+  Advice,
+  Crossing,
+  Guidance,
+  Movement,
+  Remark,
+  SignalView,
+  TurnSignal,
+  Units,
 } from '@tla/core';
 import { i18n } from '@/lib/i18n';
 import { distanceWords, speedWords } from './measures';
 
 /** The words for a Guidance. The card, the car display and the voice all take them from here. */
 
-function adviceWords(advice: Advice, units: Units, form: 'advice' | 'spoken' = 'advice') {
-  return 'speed' in advice
-    ? i18n.t(`drive.${form}.${advice.kind}`, { speed: speedWords(advice.speed, units) })
-    : i18n.t(`drive.advice.${advice.kind}`);
+/** `spoken` has no symbols, which voices read badly. */
+type Form = 'advice' | 'spoken';
+
+function adviceWords(advice: Advice, units: Units, form: Form, from?: number) {
+  if (!('speed' in advice)) return i18n.t(`drive.advice.${advice.kind}`);
+  const speed = speedWords(advice.speed, units);
+  if (from === advice.speed) return speed;
+  return i18n.t(`drive.${form}.${from === undefined ? advice.kind : 'between'}`, { from, speed });
 }
 
-function hintFor({ arrow, advice, phase, countdownStale, position, units }: Guidance) {
-  if (countdownStale) return 'late';
-  if (!advice) return null;
-  if (!('speed' in advice)) return phase === 'green' ? 'missGreen' : 'redOnArrival';
+/** With an arrow and no advice, the headline says how things stand. It never says to go. */
+function unadvised({ reason, phase, arrow }: Guidance) {
+  if (reason === 'signalsDiffer') return ['signalsDiffer', 'checkLane'] as const;
+  if (reason === 'tooCloseToStop') return ['changing', 'watch'] as const;
+  if (phase !== 'green') return [arrow === 'green' ? 'pass' : 'wait', null] as const;
+  if (arrow === 'green') return ['isGreen', 'checkCrossing'] as const;
+  return ['slowTraffic', 'watch'] as const;
+}
+
+function adviceHint({ reason, arrow, advice, phase, bothEnds, forFollowingLight }: Guidance) {
+  if (reason === 'greenEnds' || reason === 'redOnArrival' || reason === 'noSureGreen')
+    return reason;
+  if (forFollowingLight) return 'followingLight';
   if (arrow === 'green') return 'pass';
-  const tooFast = kmhToUnits(position?.speedKmh ?? 0, units) > advice.speed;
-  if (advice.kind === 'atLeast' || !tooFast) return 'toMeetGreen';
-  // On green, a lower speed aims at this light's next green, or at the light after it.
-  return phase === 'green' ? 'slowForNext' : 'slowDown';
+  if (reason === 'nextGreen' && phase === 'green') return 'nextGreen';
+  return advice?.kind === 'atMost' && !bothEnds ? 'slowDown' : 'toMeetGreen';
 }
 
-/** A light known only as a point has no name. */
-export const crossingName = ({ name }: Crossing) => name || i18n.t('drive.unnamed');
+function message(guidance: Guidance, form: Form): [headline: string, hint: string | null] {
+  const { advice, silence, units, band, bothEnds, phase, standing } = guidance;
+  if (silence === 'unsure' && phase === 'green' && standing) {
+    return [i18n.t('drive.hint.isGreen'), i18n.t('drive.silence.unsure.words')];
+  }
+  if (silence) {
+    return [i18n.t(`drive.silence.${silence}.words`), i18n.t(`drive.silence.${silence}.why`)];
+  }
+  if (advice) {
+    const from = bothEnds ? band?.from : undefined;
+    return [adviceWords(advice, units, form, from), i18n.t(`drive.hint.${adviceHint(guidance)}`)];
+  }
+  const [headline, hint] = unadvised(guidance);
+  return [i18n.t(`drive.hint.${headline}`), hint && i18n.t(`drive.hint.${hint}`)];
+}
+
+/** A feed may give a crossing only its number, and a light known as a point has not even that. */
+export function crossingName({ id, name, centralized }: Crossing) {
+  if (name && name !== id) return name;
+  const number = id.replace(/^c/, '');
+  return centralized ? i18n.t('drive.numbered', { number }) : i18n.t('drive.unnamed');
+}
 
 interface CardWords {
   /** The advice, or the few words that say why there is none. */
@@ -38,26 +70,16 @@ interface CardWords {
   hint: string | null;
   crossing: string | null;
   distance: string | null;
-  phase: string | null;
 }
 
 export function cardWords(guidance: Guidance): CardWords {
-  const { advice, silence, units, phase, arrow, crossing, distanceM } = guidance;
-  const place = {
+  const { units, crossing, distanceM, countdownStale } = guidance;
+  const [headline, hint] = message(guidance, 'advice');
+  return {
+    headline,
+    hint: countdownStale ? i18n.t('drive.hint.late') : hint,
     crossing: crossing && crossingName(crossing),
     distance: distanceM === null ? null : distanceWords(distanceM, units),
-    phase: phase && i18n.t(`drive.phase.${phase}`),
-  };
-  if (silence) {
-    const headline = i18n.t(`drive.silence.${silence}.words`);
-    return { ...place, headline, hint: i18n.t(`drive.silence.${silence}.why`) };
-  }
-  const hint = hintFor(guidance);
-  const unadvised = phase === 'red' && arrow === 'red' ? 'wait' : 'watch';
-  return {
-    ...place,
-    headline: advice ? adviceWords(advice, units) : i18n.t(`drive.hint.${unadvised}`),
-    hint: hint && i18n.t(`drive.hint.${hint}`),
   };
 }
 
@@ -76,8 +98,26 @@ export function signalSpoken({ phase, countdownS, countdownStale, giveWay }: Sig
   ]);
 }
 
-/** The headline without its symbols, which voices read badly. */
-export const headlineSpoken = (guidance: Guidance) =>
-  guidance.advice
-    ? adviceWords(guidance.advice, guidance.units, 'spoken')
-    : cardWords(guidance).headline;
+/** "Bus, Taxi" for a reserved signal, and nothing for one that is for all traffic. */
+export const reservedWords = (vehicles: TurnSignal['vehicles']) =>
+  sentence(vehicles.map((vehicle) => i18n.t(`drive.reserved.${vehicle}`)));
+
+/** Another signal at the stop line, for a screen reader: "Bus, Straight on: Red, 12 seconds". */
+export const turnSpoken = (turn: TurnSignal) =>
+  `${sentence([reservedWords(turn.vehicles), movementWords(turn.movements)])}: ${signalSpoken(turn)}`;
+
+export const headlineSpoken = (guidance: Guidance) => message(guidance, 'spoken')[0];
+
+function withdrawalWords(why: Extract<Remark, { kind: 'withdrawn' }>['why']) {
+  if (why === 'changed') return i18n.t('drive.spoken.changed');
+  return i18n.t(why === 'delayed' ? 'drive.hint.late' : `drive.silence.${why}.words`);
+}
+
+export function remarkSpoken(remark: Remark, units: Units) {
+  if (remark.kind === 'withdrawn') {
+    return `${withdrawalWords(remark.why)}. ${i18n.t('drive.hint.watch')}`;
+  }
+  const advice = adviceWords(remark, units, 'spoken');
+  const forFollowingLight = remark.kind === 'atMost' && remark.forFollowingLight;
+  return forFollowingLight ? `${advice}. ${i18n.t('drive.hint.followingLight')}` : advice;
+}

@@ -4,20 +4,21 @@ import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { arrowLines } from '@/constants/arrows';
-import { colors, signalColors } from '@/constants/theme';
+import { colors, signalColor } from '@/constants/theme';
 
 const COLOUR_CHANGE_MS = 150;
 
 interface Props {
   arrow: Arrow;
-  /** The advice is a least speed. */
+  /** The advice is to gather speed. */
   faster: boolean;
+  delayed: boolean;
   size: number;
 }
 
-export const ArrowTile = memo(function ArrowTile({ arrow, faster, size }: Props) {
+export const ArrowTile = memo(function ArrowTile({ arrow, faster, delayed, size }: Props) {
   const { t } = useTranslation();
-  const fill = signalColors[arrow];
+  const fill = signalColor(arrow, delayed);
   const colour = useAnimatedStyle(() => ({
     backgroundColor: withTiming(fill, { duration: COLOUR_CHANGE_MS }),
   }));

@@ -1,41 +1,43 @@
-import type { Movement, TurnSignal } from '@tla/core';
+import { isReserved, type Approach, type TurnSignal } from '@tla/core';
 import { memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import { movementWords } from '@/lib/wording/card';
 import { CardScale, CardText } from './CardText';
-import { MovementIcons, TurnSignals } from './TurnSignals';
+import { MovementIcons, ReservedPlate, TurnSignals } from './TurnSignals';
 
 interface Props {
   crossing: string;
   distance: string | null;
-  /** Where the card's own signal leads. */
-  movements: Movement[] | undefined;
+  /** The one whose signal the card leads with. */
+  approach: Approach | null;
   turns: TurnSignal[];
-  /** Turn signals take the name's place, for want of a row of their own. */
+  /** There is little height to spare. */
   short: boolean;
 }
 
 export const CardHeading = memo(function CardHeading(props: Props) {
-  const { crossing, distance, movements, turns, short } = props;
+  const { crossing, distance, approach, turns, short } = props;
   const scale = useContext(CardScale);
-  const others = turns.length > 0 && <TurnSignals turns={turns} />;
+  const movements = turns.length > 0 && approach?.movements;
   return (
     <>
-      {!short && others}
+      {turns.length > 0 && <TurnSignals turns={turns} compact={short} />}
       <View style={styles.row}>
-        {others && movements && (
+        {approach && isReserved(approach) && <ReservedPlate vehicles={approach.vehicles} />}
+        {movements && (
           <View accessible role="img" aria-label={movementWords(movements)}>
             <MovementIcons movements={movements} size={20 * scale} color={colors.text} />
           </View>
         )}
-        <View style={styles.grow}>
-          {(short && others) || (
-            <CardText variant="title" color={colors.soft} numberOfLines={1}>
-              {crossing}
-            </CardText>
-          )}
-        </View>
+        <CardText
+          variant="title"
+          color={colors.soft}
+          numberOfLines={short ? 1 : 2}
+          style={styles.grow}
+        >
+          {crossing}
+        </CardText>
         <CardText variant="header" style={styles.figures}>
           {distance}
         </CardText>

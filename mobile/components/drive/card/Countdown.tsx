@@ -2,7 +2,7 @@ import type { SignalView } from '@tla/core';
 import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { signalColors, spacing } from '@/constants/theme';
+import { signalColor, spacing } from '@/constants/theme';
 import { signalSpoken } from '@/lib/wording/card';
 import { CardScale, CardText } from './CardText';
 import { SignalHead } from './SignalHead';
@@ -19,7 +19,7 @@ export const Countdown = memo(function Countdown({ narrow, ...signal }: Props) {
   const { t } = useTranslation();
   const scale = useContext(CardScale);
   const { phase, countdownS, countdownStale, giveWay } = signal;
-  const color = signalColors[giveWay ? 'amber' : countdownStale ? 'unknown' : phase];
+  const color = signalColor(giveWay ? 'amber' : phase, countdownStale);
 
   return (
     <View
@@ -28,7 +28,7 @@ export const Countdown = memo(function Countdown({ narrow, ...signal }: Props) {
       aria-label={signalSpoken(signal)}
       style={[styles.row, { gap: spacing.between * scale }]}
     >
-      <SignalHead phase={phase} giveWay={giveWay} lampSize={25 * scale} />
+      <SignalHead phase={phase} giveWay={giveWay} delayed={countdownStale} lampSize={25 * scale} />
       {countdownS === null ? (
         <CardText
           variant="countdown"

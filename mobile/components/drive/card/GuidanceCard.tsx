@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { asksForMore } from '@/constants/arrows';
 import { colors, rounded, spacing } from '@/constants/theme';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
 import { cardWords, headlineSpoken } from '@/lib/wording/card';
@@ -12,6 +13,7 @@ import { ArrowTile } from './ArrowTile';
 import { CardHeading } from './CardHeading';
 import { CardScale, CardText } from './CardText';
 import { Countdown } from './Countdown';
+import { SensorMark } from './SensorMark';
 import { SpeedBand } from './SpeedBand';
 
 const SILENCE_ICONS: Record<Silence, IconName> = {
@@ -34,12 +36,15 @@ type Props = Pick<CockpitLayout, 'scale' | 'narrow' | 'short'>;
 /** Only what is drawn, rounded as it is drawn, so that most ticks redraw nothing. */
 function cardView({ guidance }: DriveSnapshot) {
   const { phase, countdownS, countdownStale, arrow, advice, band, silence, turns } = guidance;
-  const { units, limitKmh, position, approach } = guidance;
+  const { units, limitKmh, position, approach, sensor } = guidance;
   return {
     ...cardWords(guidance),
     ...{ phase, countdownS, countdownStale, arrow, advice, band, silence, turns, units },
     spoken: headlineSpoken(guidance),
-    movements: approach?.movements,
+    approach,
+    faster: asksForMore(guidance),
+    // The demo's car has no phone whose mount a driver could mend.
+    gpsOnly: sensor !== 'inUse' && position?.simulated === false,
     speed: position && Math.round(kmhToUnits(position.speedKmh, units)),
     limit: limitKmh && limitIn(units, limitKmh),
   };
@@ -47,7 +52,7 @@ function cardView({ guidance }: DriveSnapshot) {
 
 export const GuidanceCard = memo(function GuidanceCard({ scale, narrow, short }: Props) {
   const view = useDrive(useShallow(cardView));
-  const { phase, arrow, silence, speed, limit } = view;
+  const { phase, arrow, silence, speed, limit, countdownStale: delayed } = view;
   const fit = narrow ? 'narrow' : 'roomy';
   const tile = TILE_SIZES[fit] * scale;
   const instructs = view.advice !== null || silence === 'giveWay';
@@ -61,6 +66,7 @@ export const GuidanceCard = memo(function GuidanceCard({ scale, narrow, short }:
         <CardText
           variant={instructs ? 'advice' : 'display'}
           size={instructs ? undefined : SILENCE_SIZES[fit]}
+          color={delayed ? colors.soft : colors.text}
           aria-label={view.spoken}
         >
           {view.headline}
@@ -76,13 +82,18 @@ export const GuidanceCard = memo(function GuidanceCard({ scale, narrow, short }:
     <CardScale value={scale}>
       <View
         testID="guidance-card"
-        style={[styles.card, { padding: spacing.edge * scale, gap: spacing.tight * scale }]}
+        style={[
+          styles.card,
+          { padding: spacing.edge * scale, gap: spacing.tight * scale },
+          short && view.turns.length > 0 && styles.packed,
+        ]}
       >
+        {view.gpsOnly && <SensorMark />}
         {view.crossing !== null && (
           <CardHeading
             crossing={view.crossing}
             distance={view.distance}
-            movements={view.movements}
+            approach={view.approach}
             turns={view.turns}
             short={short}
           />
@@ -93,19 +104,25 @@ export const GuidanceCard = memo(function GuidanceCard({ scale, narrow, short }:
               <Countdown
                 phase={phase}
                 countdownS={view.countdownS}
-                countdownStale={view.countdownStale}
+                countdownStale={delayed}
                 giveWay={silence === 'giveWay'}
                 narrow={narrow}
               />
               {arrow ? (
-                <ArrowTile arrow={arrow} faster={view.advice?.kind === 'atLeast'} size={tile} />
+                <ArrowTile arrow={arrow} faster={view.faster} delayed={delayed} size={tile} />
               ) : (
                 silenceIcon
               )}
             </View>
             {words}
             {limit !== null && speed !== null && (
-              <SpeedBand band={view.band} speed={speed} limit={limit} units={view.units} />
+              <SpeedBand
+                band={view.band}
+                speed={speed}
+                limit={limit}
+                units={view.units}
+                delayed={delayed}
+              />
             )}
           </>
         ) : (
@@ -126,6 +143,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.hairline,
   },
+  packed: { paddingVertical: spacing.tight, gap: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.between },
   grow: { flex: 1 },
 });

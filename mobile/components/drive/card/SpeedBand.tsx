@@ -2,7 +2,7 @@ import type { SpeedBand as Band, Units } from '@tla/core';
 import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, roadColors, signalColors, spacing } from '@/constants/theme';
+import { colors, roadColors, signalColor, signalColors, spacing } from '@/constants/theme';
 import { speedWords } from '@/lib/wording/measures';
 import { CardScale, CardText } from './CardText';
 
@@ -15,10 +15,11 @@ interface Props {
   speed: number;
   limit: number;
   units: Units;
+  delayed: boolean;
 }
 
 /** From 0 to the limit, with the speeds that meet green filled in and the vehicle's own marked. */
-export const SpeedBand = memo(function SpeedBand({ band, speed, limit, units }: Props) {
+export const SpeedBand = memo(function SpeedBand({ band, speed, limit, units, delayed }: Props) {
   const { t } = useTranslation();
   const scale = useContext(CardScale);
   const along = (value: number) => `${(100 * Math.min(value, limit)) / limit}%` as const;
@@ -40,7 +41,7 @@ export const SpeedBand = memo(function SpeedBand({ band, speed, limit, units }: 
                 styles.green,
                 // A band of one speed must still be seen.
                 { right: along(limit - band.to), width: along(band.to - band.from) },
-                { minWidth: track * 2 },
+                { minWidth: track * 2, backgroundColor: signalColor('green', delayed) },
               ]}
             />
           )}
@@ -75,7 +76,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   scale: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', marginLeft: spacing.edge },
   track: { backgroundColor: colors.pressed, overflow: 'hidden' },
-  green: { position: 'absolute', height: '100%', backgroundColor: signalColors.green },
+  green: { position: 'absolute', height: '100%' },
   thumb: {
     position: 'absolute',
     alignItems: 'center',

@@ -3,8 +3,8 @@ import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { colors, rounded, signalColors, spacing } from '@/constants/theme';
-import { movementWords, signalSpoken } from '@/lib/wording/card';
+import { colors, roadColors, rounded, signalColor, spacing } from '@/constants/theme';
+import { reservedWords, turnSpoken } from '@/lib/wording/card';
 import { CardScale, CardText } from './CardText';
 import { SignalHead } from './SignalHead';
 
@@ -28,41 +28,69 @@ export function MovementIcons(props: { movements: Movement[]; size: number; colo
   );
 }
 
+/** Says whom a signal is reserved for, like the plate over a bus lane. */
+export function ReservedPlate({ vehicles }: Pick<TurnSignal, 'vehicles'>) {
+  if (vehicles.length === 0) return null;
+  return (
+    <View style={styles.plate}>
+      <CardText variant="title" style={styles.capitals}>
+        {reservedWords(vehicles)}
+      </CardText>
+    </View>
+  );
+}
+
+const SIZES = {
+  roomy: { lamp: 9, icon: 28, seconds: 22 },
+  compact: { lamp: 6, icon: 20, seconds: 17 },
+};
+
+function Turn({ turn, compact }: { turn: TurnSignal; compact: boolean }) {
+  const { t } = useTranslation();
+  const scale = useContext(CardScale);
+  const { phase, giveWay, countdownS, countdownStale, movements, vehicles } = turn;
+  const size = SIZES[compact ? 'compact' : 'roomy'];
+  return (
+    <View accessible role="img" aria-label={turnSpoken(turn)} style={styles.turn}>
+      <SignalHead
+        phase={phase}
+        giveWay={giveWay}
+        delayed={countdownStale}
+        lampSize={size.lamp * scale}
+      />
+      <ReservedPlate vehicles={vehicles} />
+      <MovementIcons
+        movements={movements}
+        size={size.icon * scale}
+        color={signalColor(phase, countdownStale)}
+      />
+      {countdownS !== null && (
+        <CardText
+          variant="advice"
+          size={size.seconds}
+          color={countdownStale ? colors.soft : colors.text}
+        >
+          {t('drive.seconds', { seconds: countdownS })}
+        </CardText>
+      )}
+    </View>
+  );
+}
+
 const laneOf = (turn: TurnSignal) =>
   LEFT_TO_RIGHT.findIndex((movement) => turn.movements.includes(movement));
 
 /** The other signals at the stop line, in the order of their lanes. */
-export const TurnSignals = memo(function TurnSignals({ turns }: { turns: TurnSignal[] }) {
-  const { t } = useTranslation();
-  const scale = useContext(CardScale);
+export const TurnSignals = memo(function TurnSignals(props: {
+  turns: TurnSignal[];
+  compact: boolean;
+}) {
   return (
     <View style={styles.row}>
-      {[...turns]
+      {[...props.turns]
         .sort((a, b) => laneOf(a) - laneOf(b))
         .map((turn) => (
-          <View
-            key={turn.approachId}
-            accessible
-            role="img"
-            aria-label={`${movementWords(turn.movements)}: ${signalSpoken(turn)}`}
-            style={styles.turn}
-          >
-            <SignalHead phase={turn.phase} giveWay={turn.giveWay} lampSize={9 * scale} />
-            <MovementIcons
-              movements={turn.movements}
-              size={28 * scale}
-              color={signalColors[turn.phase]}
-            />
-            {turn.countdownS !== null && (
-              <CardText
-                variant="advice"
-                size={22}
-                color={turn.countdownStale ? colors.soft : colors.text}
-              >
-                {t('drive.seconds', { seconds: turn.countdownS })}
-              </CardText>
-            )}
-          </View>
+          <Turn key={turn.approachId} turn={turn} compact={props.compact} />
         ))}
     </View>
   );
@@ -77,8 +105,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.hair,
     paddingVertical: spacing.hair,
-    paddingLeft: spacing.tight,
-    paddingRight: spacing.between,
+    paddingHorizontal: spacing.tight,
     backgroundColor: colors.inset,
   },
+  plate: {
+    borderRadius: spacing.hair,
+    paddingHorizontal: spacing.hair,
+    backgroundColor: roadColors.zone,
+  },
+  capitals: { textTransform: 'uppercase' },
 });
