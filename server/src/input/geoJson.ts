@@ -1,6 +1,6 @@
 import { unitsToKmh, type LatLon } from '@tla/core';
 import { z } from 'zod';
-import { parseJson } from './reading.ts';
+import { figure, parseJson } from './reading.ts';
 
 const IN_DEGREES = 'expected WGS 84 degrees';
 
@@ -9,7 +9,7 @@ export const longitudeSchema = z.number().min(-180, IN_DEGREES).max(180, IN_DEGR
 
 /** GeoJSON puts longitude first, and may add a height. */
 export const positionSchema = z
-  .tuple([longitudeSchema, latitudeSchema], z.unknown())
+  .tuple([figure(longitudeSchema), figure(latitudeSchema)], z.unknown())
   .transform(([lon, lat]): LatLon => [lat, lon]);
 
 const collectionSchema = z.object({ features: z.array(z.unknown()) });
