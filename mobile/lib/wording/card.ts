@@ -19,8 +19,8 @@ type Form = 'advice' | 'spoken';
 function adviceWords(advice: Advice, units: Units, form: Form, from?: number) {
   if (!('speed' in advice)) return i18n.t(`drive.advice.${advice.kind}`);
   const speed = speedWords(advice.speed, units);
-  if (from === advice.speed) return speed;
-  return i18n.t(`drive.${form}.${from === undefined ? advice.kind : 'between'}`, { from, speed });
+  if (from === undefined) return i18n.t(`drive.${form}.${advice.kind}`, { speed });
+  return from === advice.speed ? speed : i18n.t(`drive.${form}.between`, { from, speed });
 }
 
 /** With an arrow and no advice, the headline says how things stand. It never says to go. */
