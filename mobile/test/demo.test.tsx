@@ -74,7 +74,7 @@ it('works on a computer with no network', async () => {
   await startDemo();
   await wait(2);
   expect(app.shown()).toMatchObject({ phase: 'red', arrow: 'red' });
-  expect(app.useDrive.getState().liveDataUnavailable).toBe(false);
+  expect(app.useDrive.getState().missingData).toEqual([]);
 });
 
 it('is not offered by a live backend', async () => {

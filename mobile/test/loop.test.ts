@@ -69,7 +69,7 @@ describe('polling', () => {
 
     await standAt(15, 300, 10);
     expect(await pollsDuring(() => standAt(15, 15))).toEqual([]);
-    expect(app.useDrive.getState().liveDataUnavailable).toBe(false);
+    expect(app.useDrive.getState().missingData).toEqual([]);
     app.watchCrossings('map', ['c1']);
     expect((await pollsDuring(() => standAt(15, 5))).length).toBe(5);
   });
@@ -87,7 +87,7 @@ describe('polling', () => {
     backend.faults = {};
     await driveTo(170, 18, 4);
     expect(app.shown()).toMatchObject({ phase: 'green', arrow: 'green' });
-    expect(app.useDrive.getState().liveDataUnavailable).toBe(false);
+    expect(app.useDrive.getState().missingData).toEqual([]);
   });
 
   const green = (more) => JSON.stringify(liveAnswer([standInSignal('green', 30, 0, more)], 0));
@@ -106,7 +106,7 @@ describe('polling', () => {
     backend.faults['/signals'] = fault;
     await driveTo(230, 18, 4);
     expect(app.shown()).toMatchObject({ phase: 'red', countdownStale: true });
-    expect(app.useDrive.getState().liveDataUnavailable).toBe(true);
+    expect(app.useDrive.getState().missingData).toEqual(['signals']);
     await driveTo(195, 18, 7);
     expect(app.shown()).toMatchObject({ phase: 'unknown', arrow: null, advice: null });
   });
@@ -116,7 +116,7 @@ describe('polling', () => {
     backend.faults['/alerts'] = 500;
     const app = await launchLoop();
     await driveTo(200, 40);
-    expect(app.useDrive.getState().liveDataUnavailable).toBe(true);
+    expect(app.useDrive.getState().missingData).toEqual(['alerts']);
     expect(app.shown().arrow).toBe('green');
   });
 
@@ -157,11 +157,11 @@ describe('time', () => {
   it('drops the banner when a feed that failed answers after the clock is set back', async () => {
     backend.faults['/alerts'] = 500;
     const app = await launchLoop();
-    expect(app.useDrive.getState().liveDataUnavailable).toBe(true);
+    expect(app.useDrive.getState().missingData).toEqual(['alerts']);
     sleep(-3600);
     backend.faults = {};
     await wait(20);
-    expect(app.useDrive.getState().liveDataUnavailable).toBe(false);
+    expect(app.useDrive.getState().missingData).toEqual([]);
   });
 
   it('carries a late fix forward from when it was taken', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { colors, rounded, spacing } from '@/constants/theme';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
+import { missingDataWords } from '@/lib/wording/freshness';
 import { CardScale, CardText } from './card/CardText';
 
 interface ChipProps {
@@ -42,7 +43,7 @@ const isWaiting = ({ guidance, location, demoRunning }: DriveSnapshot) =>
 export function StatusChips({ demoLayers }: { demoLayers: boolean }) {
   const { t } = useTranslation();
   const demo = useDrive((drive) => demoLayers || drive.guidance.demo || drive.demoRunning);
-  const unavailable = useDrive((drive) => drive.liveDataUnavailable);
+  const unavailable = missingDataWords(useDrive((drive) => drive.missingData));
   const waiting = useDrive(isWaiting);
   return (
     <View style={styles.row}>
@@ -50,7 +51,8 @@ export function StatusChips({ demoLayers }: { demoLayers: boolean }) {
       {unavailable && (
         <StatusChip
           icon="cloud-off-outline"
-          label={t('drive.liveDataUnavailable')}
+          label={unavailable.title}
+          detail={unavailable.detail}
           color={colors.error}
         />
       )}

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { now } from '@/lib/device/clock';
 import { watchNetwork } from '@/lib/device/network';
-import { demoCrossings, retryCity } from './cityData';
+import { demoCrossings, recheckCity } from './cityData';
 import { feedStanding } from './drives';
 
 let deviceOnline = true;
@@ -19,8 +19,8 @@ export function watchConnection(onChange: () => void) {
   // For that demo's sake, requests are tried whatever the browser says.
   onlineManager.setEventListener(() => undefined);
   watchNetwork((connected) => {
+    if (connected !== deviceOnline) recheckCity();
     deviceOnline = connected;
-    if (connected) retryCity();
     onChange();
   });
 }

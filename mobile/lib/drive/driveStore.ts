@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { initialDrive, type Guidance } from '@tla/core';
 import { create } from 'zustand';
+import type { MissingData } from '@/lib/queries';
 
 export type LocationStatus =
   /** Not read yet. */
@@ -28,8 +29,8 @@ export interface DriveSnapshot {
   /** The system's permission. The `backgroundGuidance` setting is the driver's choice. */
   backgroundAllowed: boolean;
   backgroundRunning: boolean;
-  /** Show the banner: the device is offline, or the signals or a city feed are not coming. */
-  liveDataUnavailable: boolean;
+  /** What the banner names. Empty while all live data is coming. */
+  missingData: MissingData[];
 }
 
 export const useDrive = create<DriveSnapshot>(() => ({
@@ -40,7 +41,7 @@ export const useDrive = create<DriveSnapshot>(() => ({
   demoAvailable: false,
   backgroundAllowed: false,
   backgroundRunning: false,
-  liveDataUnavailable: false,
+  missingData: [],
 }));
 
 /** What keeps the vehicle from being placed. The demo's car needs no location. */

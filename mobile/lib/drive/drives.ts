@@ -12,7 +12,7 @@ import { loadMount, recordTrip, savedMount, saveMount } from '@/lib/stores';
 import { driveLog, isDriving, type DriveLog } from './driveLog';
 import type { PositionSource } from './positionSource';
 
-type StandingEvent = EventOf<'city' | 'settings' | 'alerts' | 'network'>;
+type StandingEvent = EventOf<'city' | 'settings' | 'clock' | 'alerts' | 'network'>;
 
 /** The latest of each event that holds until replaced. A new drive starts from these. */
 const standing = new Map<StandingEvent['type'], StandingEvent>();

@@ -10,7 +10,7 @@ import { devicePositions } from '@/lib/device/positions';
 import { inSight, usePresence, watchPresence } from '@/lib/device/presence';
 import { deleteSharedFile } from '@/lib/device/shareFile';
 import { preloadSounds } from '@/lib/device/sound';
-import { queryClient } from '@/lib/queries';
+import { missingData, queryClient } from '@/lib/queries';
 import { recordTrip, storesReady, useSettings } from '@/lib/stores';
 import { announce, stopAnnouncing } from './announcer';
 import { allowBackgroundGuidance, steerBackground } from './backgroundGuidance';
@@ -137,7 +137,7 @@ export function pulse() {
   publish({
     guidance,
     demoAvailable: standing && !!city.demoCrossings(),
-    liveDataUnavailable: !online || signals.missing(guidance) || city.cityUnreachable(),
+    missingData: missingData(online, signals.missing(guidance)),
   });
   announce(guidance);
   guidance.effects.forEach(record);
