@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { kmhToMps } from '@tla/core';
+import { kmhToMps, mpsToKmh, type EventOf } from '@tla/core';
 import { beforeLine } from '@tla/sim/stand-in';
 import { fileURLToPath } from 'node:url';
 import { browserGps, type Gps } from './gps.ts';
@@ -11,7 +11,10 @@ interface Observed {
   requestsOpen: number;
 }
 
+export type Sensed = EventOf<'fix' | 'acceleration'>;
+
 const OBSERVER = fileURLToPath(new URL('observer.js', import.meta.url));
+const PLAYBACK = fileURLToPath(new URL('playback.js', import.meta.url));
 /** Behind the real clock, which stamps the fixes, so that none of them looks late. */
 const CLOCK_BEHIND_MS = 3_600_000;
 /** Far enough ahead that a slow machine does not pass the moment before it is set. */
@@ -34,6 +37,7 @@ export class Driver {
   private gps?: Gps;
   private metres = 0;
   private speedKmh = 0;
+  private playedTo?: number;
 
   constructor(
     private readonly page: Page,
@@ -42,22 +46,39 @@ export class Driver {
     this.card = page.getByTestId('guidance-card');
   }
 
-  /** A fresh install with location allowed, past the first launch, with the clock then stopped. */
-  async open(route = '/') {
+  private async install(route: string) {
     const { page } = this;
     await page.context().grantPermissions(['geolocation']);
     await observe(page);
+    await page.addInitScript({ path: PLAYBACK });
     await page.clock.install({ time: Date.now() - CLOCK_BEHIND_MS });
     await page.goto(this.url + route);
     await acceptNotice(page);
     await expect(page.getByText(/^(Waiting for movement|Esperando movimiento)$/)).toBeVisible();
-    await page
+    this.gps = await browserGps(page);
+  }
+
+  private async stopClock() {
+    const { page } = this;
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_AHEAD_MS);
+    await this.answered();
+  }
+
+  /** A fresh install with location allowed, past the first launch, with the clock then stopped. */
+  async open(route = '/') {
+    await this.install(route);
+    await this.page
       .getByRole('button', { name: /^Cruce /, includeHidden: true })
       .first()
       .waitFor({ state: 'attached' });
-    this.gps = await browserGps(page);
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_AHEAD_MS);
-    await this.answered();
+    await this.stopClock();
+  }
+
+  /** The same for a long drive, where drawing the map in software would take minutes. */
+  async openWithoutMap() {
+    await this.page.addInitScript('HTMLCanvasElement.prototype.getContext = () => null');
+    await this.install('/');
+    await this.stopClock();
   }
 
   observed = () => observed(this.page);
@@ -68,10 +89,31 @@ export class Driver {
   /** A fix `metres` before the stop line, heading for it. */
   async fix(metres: number, speedKmh: number, accuracyM?: number) {
     Object.assign(this, { metres, speedKmh });
+    await this.deliver(beforeLine(metres), speedKmh, 0, accuracyM);
+  }
+
+  private async deliver(...fix: Parameters<Gps>) {
     const { fixes } = await this.observed();
-    await this.gps?.(beforeLine(metres), speedKmh, 0, accuracyM);
+    await this.gps?.(...fix);
     await expect.poll(async () => (await this.observed()).fixes, QUICKLY).toBeGreaterThan(fixes);
     await this.answered();
+  }
+
+  /** Plays a drive log on, to its last fix by `untilAt`, each line at its own time. */
+  async play(log: Sensed[], untilAt = Infinity) {
+    let from = (this.playedTo ??= log[0]!.at - 1);
+    for (const fix of log) {
+      if (fix.type !== 'fix' || fix.at <= from || fix.at > untilAt) continue;
+      const samples = log
+        .filter(({ type, at }) => type === 'acceleration' && at > from && at <= fix.at)
+        .map((sample) => ({ ...sample, at: sample.at - from }));
+      const ageMs = fix.at - (fix.takenAt ?? fix.at);
+      await this.page.evaluate(`playback.next(${JSON.stringify(samples)}, ${ageMs})`);
+      await this.page.clock.runFor(fix.at - from);
+      const { speedMs, headingDeg = null, accuracyM } = fix;
+      await this.deliver(fix, mpsToKmh(speedMs ?? 0), headingDeg, accuracyM ?? undefined);
+      from = this.playedTo = fix.at;
+    }
   }
 
   /** Lets time pass with no fix. */
