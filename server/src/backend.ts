@@ -8,6 +8,7 @@ import type {
   TravelTime,
   Zone,
 } from '@tla/core';
+import type { Finding } from './signals/checks/findings.ts';
 import type { ForecastScore } from './signals/forecast/contract.ts';
 
 /** An answer before the route stamps it with the server's time. */
@@ -36,6 +37,9 @@ export interface SignalReport {
   crossings: number;
   /** Those with no evidence from the last 10 s. */
   silentCrossings: string[];
+  /** What `check` would say of each crossing just now, worst first. */
+  faults: (Finding & { crossingId: string })[];
+  remarks: SignalReport['faults'];
   countdowns: ForecastScore;
 }
 
@@ -49,6 +53,8 @@ export interface SignalSource {
   signals(crossingIds: readonly string[] | null, now: number): Copy<SignalState>;
   health(): FeedHealth;
   report?(): SignalReport;
+  /** Why the latest save to `DATA_DIR` failed, or null. */
+  saveError?(): string | null;
   close(): Promise<void>;
 }
 

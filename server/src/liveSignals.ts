@@ -6,6 +6,7 @@ import type { Rejection, RejectionReason } from './signals/decode/rejection.ts';
 import { keepInDataDir } from './storage/dataDir.ts';
 import { subscribe } from './signals/transport/broker.ts';
 import { watchClockSteps } from './clockSteps.ts';
+import { followCrossingsFile } from './signals/layout/drawing/crossingsFile.ts';
 import { readUncoveredLights } from './signals/layout/uncoveredLightsFile.ts';
 
 const LOG_EVERY_MS = 60_000;
@@ -22,14 +23,17 @@ function faultLogger(log: Log) {
 
 /** The city's signals from its broker. With no `MQTT_URL` the feed is off. */
 export async function liveSignals(settings: BackendSettings, log: Log): Promise<SignalSource> {
-  const { MQTT_URL, DATA_DIR, UNCOVERED_LIGHTS_FILE } = settings;
+  const { MQTT_URL, DATA_DIR, CROSSINGS_FILE, UNCOVERED_LIGHTS_FILE } = settings;
   const uncovered = UNCOVERED_LIGHTS_FILE
     ? await readUncoveredLights(UNCOVERED_LIGHTS_FILE, log)
     : [];
   const source = new PipelineSource(MQTT_URL ? 'live' : 'none', uncovered, faultLogger(log));
+  const stopFollowing = CROSSINGS_FILE
+    ? await followCrossingsFile(CROSSINGS_FILE, source, log)
+    : null;
   if (!MQTT_URL) {
     log.warn('MQTT_URL is not set, so the signal feed is off.');
-    return source;
+    return Object.assign(source, { close: async () => stopFollowing?.() });
   }
   if (!DATA_DIR) log.warn('DATA_DIR is not set, so a restart forgets crossings and learning.');
   const store = DATA_DIR ? await keepInDataDir(DATA_DIR, source, log) : null;
@@ -63,6 +67,7 @@ export async function liveSignals(settings: BackendSettings, log: Log): Promise<
     },
     saveError: store?.fault,
     async close() {
+      stopFollowing?.();
       await link.close();
       await store?.close();
     },

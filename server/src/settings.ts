@@ -59,6 +59,7 @@ const backendSchema = z.object({
   INCIDENTS_URL: feedUrl,
   ZONES_FILE: z.string().optional(),
   UNCOVERED_LIGHTS_FILE: z.string().optional(),
+  CROSSINGS_FILE: z.string().optional(),
 });
 
 export type ListenSettings = z.infer<typeof listenSchema>;
@@ -77,3 +78,5 @@ function read<Settings>(schema: z.ZodType<Settings>, environment: NodeJS.Process
 
 export const listenSettings = (environment: NodeJS.ProcessEnv) => read(listenSchema, environment);
 export const backendSettings = (environment: NodeJS.ProcessEnv) => read(backendSchema, environment);
+export const recordingSettings = (environment: NodeJS.ProcessEnv) =>
+  read(backendSchema.pick({ CROSSINGS_FILE: true }), environment);

@@ -1,40 +1,95 @@
-import { SURE_CONFIDENCE, type SignalState } from '@tla/core';
+import { SURE_CONFIDENCE, UNKNOWN_AFTER_MS, type SignalState } from '@tla/core';
 import { toInstant } from '../input/reading.ts';
-import type { Arrival, SpatMessage } from './decode/message.ts';
-import { NO_TIMING, type CrossingForecast, type Timing } from './forecast/contract.ts';
-import type { GroupApproach } from './layout/approaches.ts';
-import { ALWAYS_GREEN_GROUP, CrossingState, isFresh } from './state/crossingState.ts';
+import { CrossingChecks } from './checks/crossingChecks.ts';
+import { lateGreenLapsesAt } from './checks/overdueGreens.ts';
+import {
+  unknownReading,
+  type Arrival,
+  type GroupReading,
+  type MapMessage,
+  type SpatMessage,
+} from './decode/message.ts';
+import { NO_TIMING, type Timing } from './forecast/contract.ts';
+import { createForecast } from './forecast/index.ts';
+import { isOpen, type Layout } from './layout/layout.ts';
+import { CrossingState, isFresh } from './state/crossingState.ts';
 
 const DOUBTED_CONFIDENCE = SURE_CONFIDENCE / 2;
 
-/** Takes one crossing's SPaT messages through the stages, and gives its signals. */
+/** A crossing's signals stand until its next message, or until one of them lapses. */
+interface Standing {
+  signals: SignalState[];
+  layout: Layout;
+  from: number;
+  until: number;
+}
+
+/** Takes one crossing's messages through state, checks and forecast, and gives its signals. */
 export class CrossingSignals {
-  readonly state = new CrossingState();
+  state = new CrossingState();
+  readonly checks = new CrossingChecks();
+  forecast = createForecast();
+  private standing: Standing | null = null;
 
-  constructor(readonly forecast: CrossingForecast) {}
+  /** Drops the lights' states, and starts the forecast from `learned`. Throws if that is damaged. */
+  restart(learned?: unknown) {
+    this.forecast = createForecast(learned);
+    this.state = new CrossingState();
+    this.standing = null;
+  }
 
-  take(spat: SpatMessage, arrival: Arrival) {
+  takeMap(map: MapMessage, arrival: Arrival, before: Layout | undefined, after: Layout) {
+    this.checks.takeMap(map, arrival);
+    if (after !== before) this.checks.takeLayout(before, after, this.state);
+    this.standing = null;
+  }
+
+  takeSpat(spat: SpatMessage, arrival: Arrival, layout: Layout | undefined) {
+    this.standing = null;
     const { readings, rejection } = this.state.take(spat, arrival);
-    if (readings) this.forecast.observe(this.state.observedAt, readings);
+    if (!readings) return rejection;
+    const withheld = this.checks.takeSpat(spat, arrival, this.state, layout);
+    const believed = (reading: GroupReading) => {
+      const fault = withheld.get(reading.signalGroup);
+      // A late green was true when it was sent, so it can still be learned from.
+      return fault && fault !== 'lateGreen' ? unknownReading(reading) : reading;
+    };
+    this.forecast.observe(this.state.observedAt, readings.map(believed));
     return rejection;
   }
 
-  /** The approach's signal at `now`, or null if its group has never been heard of. */
-  signal({ approachId, signalGroup }: GroupApproach, now: number): SignalState | null {
-    const held = this.state.groups.get(signalGroup);
-    if (!held) return null;
-    const fresh = isFresh(held.at, now);
-    const phase = fresh ? held.reading.phase : 'unknown';
-    const timed = phase !== 'unknown' && signalGroup !== ALWAYS_GREEN_GROUP;
-    return {
-      approachId,
-      phase,
-      ...(timed ? this.timing(signalGroup, held.at) : NO_TIMING),
-      observedAt: toInstant(held.at),
-      ...(fresh && held.reading.giveWay && { giveWay: true }),
-      ...(fresh && held.reading.dark && { dark: true }),
-      signalGroup,
-    };
+  /** The same array for as long as nothing changes. A group never heard of is left out. */
+  signals(layout: Layout, now: number) {
+    const { standing } = this;
+    if (standing?.layout === layout && now >= standing.from && now < standing.until)
+      return standing.signals;
+    const signals = this.signalsAt(layout, now);
+    this.standing = { signals, layout, from: now, until: this.nextLapse(now) };
+    return signals;
+  }
+
+  private signalsAt(layout: Layout, now: number) {
+    const { state } = this;
+    const withheld = this.checks.withheld(state, layout, now);
+    const signals: SignalState[] = [];
+    for (const group of layout.groups) {
+      const { signalGroup } = group;
+      const held = state.groups.get(signalGroup);
+      if (!held) continue;
+      const holds =
+        isFresh(held.at, now) && !withheld.has(signalGroup) && isOpen(group, state.enabledLanes);
+      const { phase, giveWay, dark } = holds ? held.reading : unknownReading(group);
+      signals.push({
+        approachId: group.approach.id,
+        phase,
+        ...(phase === 'unknown' || held.implied ? NO_TIMING : this.timing(signalGroup, held.at)),
+        observedAt: toInstant(held.at),
+        ...(giveWay && { giveWay }),
+        ...(dark && { dark }),
+        signalGroup,
+      });
+    }
+    return signals;
   }
 
   private timing(signalGroup: number, at: number): Timing {
@@ -47,5 +102,16 @@ export class CrossingSignals {
       confidence: Math.min(confidence, DOUBTED_CONFIDENCE),
       marginSeconds,
     };
+  }
+
+  /** The first moment after `now` at which a group turns unknown for want of news. */
+  private nextLapse(now: number) {
+    let next = Infinity;
+    for (const { reading, at } of this.state.groups.values()) {
+      for (const lapse of [at + UNKNOWN_AFTER_MS, lateGreenLapsesAt(reading, this.state)]) {
+        if (lapse > now) next = Math.min(next, lapse);
+      }
+    }
+    return next;
   }
 }

@@ -1,10 +1,11 @@
 import { UNKNOWN_AFTER_MS, type SignalState } from '@tla/core';
 import { MAX_CROSSINGS } from '../limits.ts';
+import { inWords, worstFirst } from './checks/findings.ts';
 import { CrossingSignals } from './crossingSignals.ts';
-import { Decoder } from './decode/decoder.ts';
-import type { Arrival, SignalMessage, SpatMessage } from './decode/message.ts';
+import { Decoder, type Unreadable } from './decode/decoder.ts';
+import type { Arrival, MapMessage, SignalMessage, SpatMessage } from './decode/message.ts';
 import { failed, Rejection } from './decode/rejection.ts';
-import { createForecast, sumScores } from './forecast/index.ts';
+import { sumScores } from './forecast/index.ts';
 import { Layouts } from './layout/layouts.ts';
 import { isFresh } from './state/crossingState.ts';
 
@@ -15,19 +16,11 @@ export interface Receipt {
   rejections: { crossingId: string | null; rejection: Rejection }[];
 }
 
-/** A crossing's states stand until its next message, or until one of them gets too old. */
-interface Standing {
-  states: SignalState[];
-  from: number;
-  until: number;
-}
-
 /** Every crossing's layout and lights, from messages and a clock passed in. */
 export class SignalPipeline {
   private readonly decoder = new Decoder();
   readonly layouts = new Layouts();
   readonly crossings = new Map<string, CrossingSignals>();
-  private readonly standing = new Map<string, Standing>();
   /** The newest evidence from any crossing. */
   observedAt: number | null = null;
 
@@ -36,47 +29,53 @@ export class SignalPipeline {
     const receipt: Receipt = { spatFor: [], mapChanged: false, rejections: [] };
     for (const message of this.decoder.decode(sent, arrival)) {
       const { crossingId, kind } = message;
-      const outcome =
-        'rejection' in message ? message.rejection : this.takeDecoded(message, arrival);
-      if (outcome instanceof Rejection) receipt.rejections.push({ crossingId, rejection: outcome });
-      if (crossingId === null) continue;
-      if (outcome !== false) this.standing.delete(crossingId);
+      const outcome = this.takeDecoded(message, arrival);
+      if (crossingId && kind === 'spat') receipt.spatFor.push(crossingId);
       if (outcome === true) receipt.mapChanged = true;
-      if (kind === 'spat') receipt.spatFor.push(crossingId);
+      if (outcome instanceof Rejection) {
+        receipt.rejections.push({ crossingId, rejection: outcome });
+        if (crossingId && this.hasRoomFor(crossingId))
+          this.crossing(crossingId).checks.takeRejection(outcome, arrival);
+      }
     }
     return receipt;
   }
 
   /** Starts a crossing from what an earlier run had learned. */
   resume(crossingId: string, learned: unknown) {
-    const crossing = new CrossingSignals(createForecast(learned));
-    this.crossings.set(crossingId, crossing);
-    return crossing;
+    this.crossing(crossingId).restart(learned);
   }
 
   /** Drops every light's state for good, and keeps what was learned. */
   forgetLights() {
-    for (const [crossingId, { forecast }] of this.crossings)
-      this.resume(crossingId, forecast.save());
-    this.standing.clear();
+    for (const crossing of this.crossings.values()) crossing.restart(crossing.forecast.save());
     this.observedAt = null;
   }
 
   /** The same array for as long as nothing about the crossing changes. */
   states(crossingId: string, now: number): SignalState[] {
-    const standing = this.standing.get(crossingId);
-    if (standing && now >= standing.from && now < standing.until) return standing.states;
     const layout = this.layouts.byId.get(crossingId);
     const crossing = this.crossings.get(crossingId);
-    if (!layout || !crossing) return [];
-    const states = layout.groups.flatMap((approach) => crossing.signal(approach, now) ?? []);
-    this.standing.set(crossingId, { states, from: now, until: crossing.state.nextExpiry(now) });
-    return states;
+    return layout && crossing && !layout.switchedOff ? crossing.signals(layout, now) : [];
+  }
+
+  /** For each crossing, what stands at `now` and what its messages have done from `since` on. */
+  findings(since: number, now: number) {
+    const { byId } = this.layouts;
+    return Array.from(new Set([...byId.keys(), ...this.crossings.keys()]), (crossingId) => {
+      const { checks, state } = this.crossing(crossingId);
+      const findings = this.layouts.drawing.switchedOff.has(crossingId)
+        ? inWords([{ kind: 'switchedOff' }])
+        : checks.findings(state, byId.get(crossingId), since, now);
+      return { crossingId, findings };
+    }).sort(worstFirst);
   }
 
   silentCrossings(now: number) {
-    return [...this.layouts.byId.keys()].filter(
-      (id) => !isFresh(this.crossings.get(id)?.state.observedAt ?? -Infinity, now),
+    const isSilent = (id: string) =>
+      !isFresh(this.crossings.get(id)?.state.observedAt ?? -Infinity, now);
+    return [...this.layouts.byId].flatMap(([id, { switchedOff }]) =>
+      !switchedOff && isSilent(id) ? id : [],
     );
   }
 
@@ -85,39 +84,57 @@ export class SignalPipeline {
   }
 
   /** Whatever one message sets off, the city carries on. */
-  private takeDecoded(message: SignalMessage, arrival: Arrival) {
+  private takeDecoded(message: SignalMessage | Unreadable, arrival: Arrival) {
+    if ('rejection' in message) return message.rejection;
     try {
-      return message.kind === 'map' ? this.layouts.take(message) : this.takeSpat(message, arrival);
+      return message.kind === 'map'
+        ? this.takeMap(message, arrival)
+        : this.takeSpat(message, arrival);
     } catch (error) {
-      if (message.kind === 'spat') this.crossings.delete(message.crossingId);
+      if (message.kind === 'spat') this.crossings.get(message.crossingId)?.restart();
       return failed(error);
     }
   }
 
+  private takeMap(map: MapMessage, arrival: Arrival) {
+    const { crossingId } = map;
+    const before = this.layouts.byId.get(crossingId);
+    const changed = this.layouts.take(map);
+    if (changed instanceof Rejection) return changed;
+    this.crossing(crossingId).takeMap(map, arrival, before, this.layouts.byId.get(crossingId)!);
+    return changed;
+  }
+
   private takeSpat(spat: SpatMessage, arrival: Arrival) {
+    const { crossingId } = spat;
     const { receivedAt } = arrival;
-    const crossing = this.crossingFor(spat.crossingId, receivedAt);
-    if (crossing instanceof Rejection) return crossing;
-    const rejection = crossing.take(spat, arrival);
-    if (isFresh(crossing.state.observedAt, receivedAt)) {
-      const newest = this.observedAt;
-      const newestStands =
-        newest !== null && newest > crossing.state.observedAt && newest <= receivedAt;
-      if (!newestStands) this.observedAt = crossing.state.observedAt;
-    }
+    if (!this.hasRoomFor(crossingId))
+      return new Rejection('pastLimit', `more than ${MAX_CROSSINGS} crossings`);
+    const crossing = this.crossing(crossingId);
+    const clockWentBack = crossing.state.observedAt - receivedAt >= UNKNOWN_AFTER_MS;
+    if (clockWentBack) crossing.restart();
+    const rejection = crossing.takeSpat(spat, arrival, this.layouts.byId.get(crossingId));
+    this.noteEvidence(crossing.state.observedAt, receivedAt);
     return rejection;
   }
 
-  private crossingFor(crossingId: string, now: number) {
-    const crossing = this.crossings.get(crossingId);
-    if (crossing) {
-      const clockWentBack = crossing.state.observedAt - now >= UNKNOWN_AFTER_MS;
-      return clockWentBack ? this.resume(crossingId, undefined) : crossing;
-    }
-    // Ids that no MAP describes must never crowd out a real crossing.
-    if (this.crossings.size >= MAX_CROSSINGS && !this.layouts.byId.has(crossingId)) {
-      return new Rejection('pastLimit', `more than ${MAX_CROSSINGS} crossings`);
-    }
-    return this.resume(crossingId, undefined);
+  private noteEvidence(observedAt: number, now: number) {
+    const newest = this.observedAt;
+    const newestStands = newest !== null && newest > observedAt && newest <= now;
+    if (isFresh(observedAt, now) && !newestStands) this.observedAt = observedAt;
+  }
+
+  /** Ids with no layout must never crowd out a real crossing. */
+  private hasRoomFor(crossingId: string) {
+    const { crossings, layouts } = this;
+    return (
+      crossings.size < MAX_CROSSINGS || crossings.has(crossingId) || layouts.byId.has(crossingId)
+    );
+  }
+
+  private crossing(crossingId: string) {
+    const crossing = this.crossings.get(crossingId) ?? new CrossingSignals();
+    this.crossings.set(crossingId, crossing);
+    return crossing;
   }
 }

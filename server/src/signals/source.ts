@@ -2,6 +2,8 @@ import type { Crossing, Origin, SignalState } from '@tla/core';
 import type { Copy, FeedHealth, SignalReport, SignalSource } from '../backend.ts';
 import { feedOf, soundHealth } from '../feedHealth.ts';
 import { toInstant } from '../input/reading.ts';
+import { isFault } from './checks/findings.ts';
+import type { Drawing } from './layout/drawing/drawing.ts';
 import { SignalPipeline } from './pipeline.ts';
 import { isFresh } from './state/crossingState.ts';
 import type { Rejection, RejectionReason } from './decode/rejection.ts';
@@ -16,11 +18,15 @@ const ROUTINE = new Set<RejectionReason>([
   'notSignalMessage',
 ]);
 
+/** `/status` names what messages have done within this time, so that it clears by itself. */
+const FINDINGS_LAST_MS = 3_000;
+
 const isoTime = (time: number | null) => (time === null ? null : toInstant(time));
 
 /** A signal source made of MAP and SPaT messages, wherever they come from. */
 export class PipelineSource implements SignalSource {
   readonly pipeline = new SignalPipeline();
+  drawingError: string | null = null;
   private readonly rejected: Partial<Record<RejectionReason, number>> = {};
   private messages = 0;
   private lastError: string | null = null;
@@ -43,10 +49,16 @@ export class PipelineSource implements SignalSource {
     return receipt;
   }
 
+  /** Puts a crossings file in force, in place of any earlier one. */
+  draw(drawing: Drawing) {
+    this.pipeline.layouts.draw(drawing);
+    this.noteMapChange(Date.now());
+  }
+
   /** Takes a MAP that an earlier run saved, and throws if it is not one. */
   restoreMap(message: unknown) {
     const receivedAt = Date.now();
-    if (!this.pipeline.take(message, { receivedAt, retained: true }).mapChanged) {
+    if (!this.pipeline.take(message, { receivedAt, retained: true, restored: true }).mapChanged) {
       throw new Error('not a MAP message');
     }
     this.noteMapChange(receivedAt);
@@ -75,7 +87,7 @@ export class PipelineSource implements SignalSource {
     (): FeedHealth => {
       const health = soundHealth(this.crossingsOrigin(), isoTime(this.mapChangedAt));
       const awaited = this.origin !== 'none' && this.mapChangedAt === null;
-      return awaited ? { ...health, state: 'waiting' } : health;
+      return { ...health, ...(awaited && { state: 'waiting' }), lastError: this.drawingError };
     },
   );
 
@@ -105,12 +117,19 @@ export class PipelineSource implements SignalSource {
     };
   }
 
-  report(): SignalReport {
+  report(now = Date.now()): SignalReport {
+    const findings = this.pipeline
+      .findings(now - FINDINGS_LAST_MS, now)
+      .flatMap(({ crossingId, findings }) =>
+        findings.map((finding) => ({ crossingId, ...finding })),
+      );
     return {
       messages: this.messages,
       rejected: { ...this.rejected },
       crossings: this.pipeline.layouts.byId.size,
-      silentCrossings: this.pipeline.silentCrossings(Date.now()),
+      silentCrossings: this.pipeline.silentCrossings(now),
+      faults: findings.filter(isFault),
+      remarks: findings.filter((finding) => !isFault(finding)),
       countdowns: this.pipeline.score(),
     };
   }
@@ -130,13 +149,18 @@ export class PipelineSource implements SignalSource {
     this.onFault?.(rejection);
   }
 
-  /** A file of uncovered lights is real data even while the signal feed is off. */
+  /** The files of crossings and of uncovered lights are real data even while the feed is off. */
   private crossingsOrigin() {
-    return this.origin === 'none' && this.uncoveredLights.length > 0 ? 'live' : this.origin;
+    const fromFiles = this.uncoveredLights.length + this.pipeline.layouts.byId.size > 0;
+    return this.origin === 'none' && fromFiles ? 'live' : this.origin;
   }
 
   private listCrossings() {
-    const mapped = [...this.pipeline.layouts.byId.values()].map(({ crossing }) => crossing);
-    return [...mapped, ...lightsApartFrom(mapped, this.uncoveredLights)];
+    const layouts = [...this.pipeline.layouts.byId.values()];
+    const approaches = layouts.flatMap(({ groups }) => groups.map(({ approach }) => approach));
+    return [
+      ...layouts.map(({ crossing }) => crossing),
+      ...lightsApartFrom(approaches, this.uncoveredLights),
+    ];
   }
 }

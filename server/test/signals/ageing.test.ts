@@ -1,8 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { feedWith, T0 } from '../support/feed.ts';
+import { feedWith, second, T0 } from '../support/feed.ts';
 import { group, mapMessage, spatMessage } from '../support/messages.ts';
 
-const second = (count: number) => T0 + count * 1000;
 const green = (at: number | null, minEnd?: number, more = {}) =>
   spatMessage(1, at, [group(1, 'green', minEnd)], more);
 const observed = (state: any) => Date.parse(state.observedAt);
@@ -48,7 +47,7 @@ describe('nothing keeps a green past 10 s', () => {
     ['a repeated message', () => green(T0, second(200))],
     ['a repeated message with no minute', () => green(null, second(200), { timeStamp: 0 })],
     ['a repeated message with no time and no timing', () => green(null)],
-    ['a stuck clock with changing content', (at) => green(T0, at + 5_000, { revision: at % 127 })],
+    ['a stuck clock with changing content', (at) => green(T0, at + 5_000)],
     ['a clock that jumps 22 hours back', (at) => green(at === T0 ? at : at - 22 * 3_600_000)],
     ['a clock that jumps a minute ahead', (at) => green(at === T0 ? at : at + 60_000)],
   ])('%s', (_fault, message) => {

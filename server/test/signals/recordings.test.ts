@@ -4,8 +4,9 @@ import { describe, expect, test } from 'vitest';
 import { readJsonLines } from '../../../cli/src/jsonLines.ts';
 import { recordingsDir } from '../../../e2e/support/needs.ts';
 import { PipelineSource } from '../../src/signals/source.ts';
-import { recordedMessageSchema } from '../../src/demo/recording.ts';
+import { recordedMessageSchema } from '../../src/signals/decode/recording.ts';
 import { feedWith } from '../support/feed.ts';
+import { mapMessage } from '../support/messages.ts';
 
 const folder = recordingsDir();
 const sample = (name: string) => JSON.parse(readFileSync(`${folder}/signals/${name}.json`, 'utf8'));
@@ -22,6 +23,7 @@ describe.skipIf(!folder)('real feeds', () => {
     ['antwerp-2019-06-07', 1, 6],
     ['austin-2025-09-11', 2, 15],
     ['hamburg-colours-only', 40, 40],
+    ['us-controller-227', 1, 6],
   ])(
     '%s: every mapped group always has the colour that was last sent',
     { timeout: 180_000 },
@@ -84,15 +86,30 @@ describe.skipIf(!folder)('real feeds', () => {
     ).toEqual([['straight', 'right'], ['left']]);
   });
 
+  test("Hamburg in UPER: a later event's narrow window does not pass for the red's own", () => {
+    const source = new PipelineSource('replay');
+    const receivedAt = Date.UTC(2025, 0) + 480_142 * 60_000 + 43_000;
+    for (const name of ['mapem', 'spatem']) {
+      source.take(readFileSync(`${folder}/wire/hamburg-${name}.uper`), { receivedAt });
+    }
+    const { items } = source.signals(['c3-2501'], receivedAt);
+    expect(items.map(({ signalGroup, phase }) => `${signalGroup} ${phase}`)).toEqual([
+      '1 green',
+      '4 red',
+      '7 green',
+    ]);
+    expect(items.filter(({ confidence }) => confidence >= 0.7)).toEqual([]);
+    expect(source.report(receivedAt).faults).toEqual([]);
+  });
+
   test("Vanetza: both messages are read, and its MAP's lanes of no length guide nobody", () => {
-    const { send, source } = feedWith(sample('vanetza-mapem'));
+    const { send, source, state } = feedWith(sample('vanetza-mapem'));
     expect(source.crossings.read().items).toMatchObject([
       { id: 'c25', lat: 40.63693, lon: -8.65324, approaches: [] },
     ]);
     const now = Date.parse('2025-11-11T15:38:18Z');
     expect(send(sample('vanetza-spatem'), now)).toEqual([]);
-    expect(
-      source.pipeline.crossings.get('c1')!.signal({ approachId: 'a', signalGroup: 5 }, now)!.phase,
-    ).toBe('red');
+    send(mapMessage(1), now);
+    expect(state(now)!.phase).toBe('red');
   });
 });

@@ -1,4 +1,4 @@
-/** Rewrites an ETSI message in the other two dialects, from the standard's own tables. */
+/** Rewrites an ETSI message in the other dialects, from the standard's own tables. */
 
 const STATUS = [
   'manualControlIsEnabled',
@@ -22,6 +22,8 @@ const VEHICLE = [
   'isVehicleFlyOverLane',
   'hovLaneUseOnly',
   'restrictedToBusUse',
+  'restrictedToTaxiUse',
+  'restrictedFromPublicUse',
 ];
 
 export const EVENT_STATES = [
@@ -52,9 +54,19 @@ function vanetzaValue(key: string, value: any) {
   return ['lat', 'long', 'lon'].includes(key) ? value / 1e7 : value;
 }
 
+const namedValue = ({ spat, map }: any) => ({
+  messageId: spat ? 19 : 18,
+  value: spat ? { SPAT: spat } : { MapData: map },
+});
+
 export const DIALECTS = {
   etsi: (message: any) => message,
   j2735: ({ spat, map }: any) => ({ messageId: spat ? 19 : 18, value: spat ?? map }),
+  namedValue,
+  ode: (message: any) => ({
+    metadata: { schemaVersion: 9 },
+    payload: { data: namedValue(message) },
+  }),
   vanetza: (message: any) => ({
     rssi: 40,
     fields: JSON.parse(JSON.stringify(message, vanetzaValue)),

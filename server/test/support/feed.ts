@@ -2,6 +2,7 @@ import { PipelineSource } from '../../src/signals/source.ts';
 import { mapMessage } from './messages.ts';
 
 export const T0 = Date.parse('2026-03-10T10:20:00Z');
+export const second = (count: number) => T0 + count * 1000;
 
 /** A source that knows crossing c1. Every message goes through JSON, as it does on the wire. */
 export function feedWith(...maps: object[]) {
@@ -15,6 +16,10 @@ export function feedWith(...maps: object[]) {
     source,
     send,
     approaches: () => source.crossings.read().items[0]!.approaches,
+    /** Each approach's phase, in the order of their groups. */
+    phases: (now = T0) => source.signals(['c1'], now).items.map(({ phase }) => phase),
+    faults: (now = T0) => source.report(now).faults.map(({ kind }) => kind),
+    remarks: (now = T0) => source.report(now).remarks.map(({ kind }) => kind),
     state: (now: number, group = 1) =>
       source.signals(['c1'], now).items.find(({ signalGroup }) => signalGroup === group),
   };

@@ -1,4 +1,4 @@
-/** MAP and SPaT messages in the ETSI dialect, for tests and benchmarks. */
+/** MAP and SPaT messages in the ETSI dialect, and plain ones, for tests and benchmarks. */
 
 export const CENTRE = { lat: 42.23, lon: -8.72 };
 
@@ -9,7 +9,7 @@ export const STATES = {
   unknown: 'unavailable',
 };
 
-type Metres = readonly [east: number, north: number];
+export type Metres = readonly [east: number, north: number];
 
 /** `points` run from the stop line outwards, in metres from the centre. */
 export function lane(laneID: number, points: readonly Metres[], more: object = {}) {
@@ -115,3 +115,13 @@ export function spatMessage(id: number, at: number | null, states: object[], mor
     },
   };
 }
+
+export const plainMessage = (
+  crossing: number | string,
+  at: number,
+  groups: Record<string, string>,
+) => ({
+  crossing,
+  at: new Date(at).toISOString(),
+  groups,
+});

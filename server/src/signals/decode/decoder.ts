@@ -3,6 +3,7 @@ import { entryAsJson, openMessage, type Entry } from './envelope.ts';
 import { readMap } from './map.ts';
 import type { Arrival, MapMessage, SignalMessage } from './message.ts';
 import { readPayload } from './payload.ts';
+import { readPlain } from './plain.ts';
 import { failed, Rejection } from './rejection.ts';
 import { readSpat } from './spat.ts';
 
@@ -27,14 +28,16 @@ export class Decoder {
     return openMessage(value).map((entry) => {
       if (entry instanceof Rejection) return unnamed(entry);
       const message = this.read(entry, arrival);
-      const { kind, crossingId } = entry;
-      return message instanceof Rejection ? { kind, crossingId, rejection: message } : message;
+      if (!(message instanceof Rejection)) return message;
+      const kind = entry.kind === 'map' ? 'map' : 'spat';
+      return { kind, crossingId: entry.crossingId, rejection: message };
     });
   }
 
   private read(entry: Entry, arrival: Arrival) {
     try {
-      return entry.kind === 'map' ? this.readMapOnce(entry) : readSpat(entry, arrival);
+      if (entry.kind === 'map') return this.readMapOnce(entry);
+      return entry.kind === 'plain' ? readPlain(entry, arrival) : readSpat(entry, arrival);
     } catch (error) {
       // Such as nesting too deep to copy.
       return failed(error);
@@ -42,7 +45,7 @@ export class Decoder {
   }
 
   private readMapOnce(entry: Entry): MapMessage | Rejection {
-    const { crossingId, layer } = entry;
+    const { crossingId, layer = 0 } = entry;
     const key = `${crossingId}/${layer}`;
     const json = entryAsJson(entry);
     const last = this.lastMaps.get(key);

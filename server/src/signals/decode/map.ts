@@ -2,7 +2,14 @@ import { planeAt, type Movement, type Place, type Point } from '@tla/core';
 import { z } from 'zod';
 import { bitString } from './bitString.ts';
 import type { Entry } from './envelope.ts';
-import type { ComputedShape, Connection, MapPart, Shape } from './message.ts';
+import {
+  classReservedFor,
+  laneAttributesSchema,
+  laneReservedFor,
+  namesCars,
+  restrictionListSchema,
+} from './laneUsers.ts';
+import type { ComputedShape, Lane, MapPart, Shape } from './message.ts';
 import { parseIntersection } from './parseIntersection.ts';
 import { malformed, Rejection } from './rejection.ts';
 import { signalGroupSchema } from './spat.ts';
@@ -26,15 +33,6 @@ const MOVEMENTS = {
 const movementsSchema = bitString(Object.keys(MOVEMENTS) as (keyof typeof MOVEMENTS)[])
   .transform((bits) => bits.map((bit) => MOVEMENTS[bit]))
   .default([]);
-
-const reservedSchema = bitString([
-  'isVehicleRevocableLane',
-  'isVehicleFlyOverLane',
-  'hovLaneUseOnly',
-  'restrictedToBusUse',
-  'restrictedToTaxiUse',
-  'restrictedFromPublicUse',
-]).transform((bits) => bits.some((bit) => bit.startsWith('restricted')));
 
 /** "Unknown" (8191) and a limit written in the wrong unit both fall outside what a street has. */
 const limitSchema = z
@@ -85,21 +83,16 @@ const computedSchema = z
     scale: { x: 1 + lane.scaleXaxis * SCALE_STEP, y: 1 + lane.scaleYaxis * SCALE_STEP },
   }));
 
-const connectionSchema = z
-  .object({
-    connectingLane: z.object({ lane: z.int(), maneuver: movementsSchema }),
-    remoteIntersection: z.unknown().optional(),
-    signalGroup: signalGroupSchema.optional(),
-  })
-  .transform(({ connectingLane, remoteIntersection, signalGroup }): Connection => ({
-    toLaneId: remoteIntersection ? null : connectingLane.lane,
-    signalGroup,
-    movements: connectingLane.maneuver,
-  }));
+const connectionSchema = z.object({
+  connectingLane: z.object({ lane: z.int(), maneuver: movementsSchema }),
+  remoteIntersection: z.unknown().optional(),
+  signalGroup: signalGroupSchema.optional(),
+  userClass: z.int().optional(),
+});
 
 const laneSchema = z.object({
   laneID: z.int().nonnegative(),
-  laneAttributes: z.object({ laneType: z.object({ vehicle: reservedSchema.optional() }) }),
+  laneAttributes: laneAttributesSchema,
   maneuvers: movementsSchema,
   nodeList: z.union([
     z.object({ nodes: z.array(nodeSchema).max(255) }),
@@ -110,7 +103,7 @@ const laneSchema = z.object({
 
 const intersectionSchema = z.object({
   name: z.string().trim().optional(),
-  revision: z.int().default(0),
+  revision: z.int().optional(),
   refPoint: z.object({ lat: z.number(), long: z.number() }),
   speedLimits: limitSchema,
   laneSet: z.array(laneSchema).max(256),
@@ -136,7 +129,7 @@ const limitAlong = (nodes: Node[]) =>
 
 const isFar = ({ x, y }: Point) => !(Math.hypot(x, y) < FARTHEST_NODE_M);
 
-export function readMap({ intersection, inDegrees }: Entry): MapPart | Rejection {
+export function readMap({ intersection, inDegrees, restrictionList }: Entry): MapPart | Rejection {
   const { data, error } = parseIntersection(intersectionSchema, intersection);
   if (error) return malformed(error);
 
@@ -149,14 +142,24 @@ export function readMap({ intersection, inDegrees }: Entry): MapPart | Rejection
   const plane = planeAt(centre);
   const toPoint = (place: Place) => plane.toPoint(inOurUnits(place));
 
-  const lanes = data.laneSet.map(({ nodeList, laneAttributes, ...lane }) => ({
+  const userClasses = restrictionListSchema.parse(restrictionList);
+  const mapNamesCars = data.laneSet.some(({ laneAttributes }) => namesCars(laneAttributes));
+  const lanes = data.laneSet.map(({ nodeList, laneAttributes, ...lane }): Lane => ({
     id: lane.laneID,
     forVehicles: laneAttributes.laneType.vehicle !== undefined,
-    reserved: laneAttributes.laneType.vehicle === true,
+    reservedFor: laneReservedFor(laneAttributes, mapNamesCars),
+    revocable: laneAttributes.laneType.vehicle?.includes('isVehicleRevocableLane') ?? false,
     shape: 'nodes' in nodeList ? drawNodes(nodeList.nodes, toPoint) : nodeList.computed,
     limitKmh: 'nodes' in nodeList ? limitAlong(nodeList.nodes) : undefined,
     movements: lane.maneuvers,
-    connections: lane.connectsTo,
+    connections: lane.connectsTo.map(
+      ({ connectingLane, remoteIntersection, signalGroup, userClass }) => ({
+        toLaneId: remoteIntersection ? null : connectingLane.lane,
+        signalGroup,
+        reservedFor: userClass === undefined ? undefined : classReservedFor(userClass, userClasses),
+        movements: connectingLane.maneuver,
+      }),
+    ),
   }));
   const astray = lanes.find(({ shape }) =>
     (Array.isArray(shape) ? shape : [shape.offset]).some(isFar),

@@ -1,4 +1,4 @@
-import type { Movement, Phase, Place, Point } from '@tla/core';
+import type { Movement, Phase, Place, Point, ReservedApproach } from '@tla/core';
 
 /** What every dialect is decoded to. Each message is about one crossing. */
 export type SignalMessage = SpatMessage | MapMessage;
@@ -13,6 +13,8 @@ export interface Arrival {
   recordedAt?: number;
   /** The broker kept it from some time before we subscribed. */
   retained?: boolean;
+  /** An earlier run saved it. */
+  restored?: boolean;
 }
 
 export interface MessageTime {
@@ -24,10 +26,23 @@ export interface MessageTime {
   dated: boolean;
 }
 
-/** One signal group in one SPaT message. Times are epoch milliseconds. */
-export interface GroupReading {
+export interface GroupId {
   signalGroup: number;
+  /** Where the feed names the group in words. `signalGroup` is then made from them. */
+  groupName?: string;
+}
+
+export const nameOfGroup = ({ signalGroup, groupName }: GroupId) =>
+  groupName ?? String(signalGroup);
+
+/** What was amiss in the way that a group was sent. */
+export type Oddity = 'groupSentTwice' | 'unreadableState' | 'eventsOutOfOrder' | 'noEventInForce';
+
+/** One signal group in one SPaT message. Times are epoch milliseconds. */
+export interface GroupReading extends GroupId {
   phase: Phase;
+  /** A green that claims that no other traffic crosses its path. */
+  protectedGreen?: boolean;
   /** Flashing amber. `phase` is then unknown. */
   giveWay: boolean;
   /** The lamps are off. `phase` is then unknown. */
@@ -42,16 +57,24 @@ export interface GroupReading {
   likelyEnd: number | null;
   /** The chance that the feed itself gives `likelyEnd`. */
   likelyConfidence?: number;
+  oddity?: Oddity;
 }
 
 /** Its times are still on the controller's clock. */
 export interface SpatMessage extends MessageTime {
   kind: 'spat';
   crossingId: string;
-  /** Some controllers count their messages with it, so it says nothing about the MAP. */
-  revision: unknown;
+  /** That of the MAP which its groups belong to, unless the controller counts messages with it. */
+  revision?: number;
   condition: Condition;
+  /** One for each group that it lists. */
   readings: GroupReading[];
+  /** Groups that have a fixed meaning without being listed. */
+  impliedReadings: readonly GroupReading[];
+  /** If not, a group that is left out is taken to be unchanged. */
+  listsAllGroups: boolean;
+  /** The revocable lanes that are open now. */
+  enabledLanes: readonly number[];
 }
 
 /** A lane's nodes in metres from the crossing's centre, from the stop line outwards. */
@@ -65,18 +88,23 @@ export interface ComputedShape {
   scale: Point;
 }
 
+/** Absent where anyone may drive, and empty where none of our vehicles may. */
+export type ReservedFor = ReservedApproach['vehicles'] | undefined;
+
 export interface Connection {
   /** Null where the lane that it leads to belongs to another crossing. */
   toLaneId: number | null;
   signalGroup: number | undefined;
+  reservedFor: ReservedFor;
   movements: Movement[];
 }
 
 export interface Lane {
   id: number;
   forVehicles: boolean;
-  /** Kept for buses, taxis or others: its signal is not a car's. */
-  reserved: boolean;
+  reservedFor: ReservedFor;
+  /** Open only while the SPaT lists it in `enabledLanes`. */
+  revocable: boolean;
   shape: Shape | ComputedShape;
   limitKmh: number | undefined;
   movements: Movement[];
@@ -86,7 +114,7 @@ export interface Lane {
 /** One intersection's MAP, or one layer of it. */
 export interface MapPart {
   name: string | undefined;
-  revision: number;
+  revision: number | undefined;
   centre: Place;
   limitKmh: number | undefined;
   lanes: Lane[];
@@ -101,10 +129,11 @@ export interface MapMessage {
   json: string;
 }
 
-export const unknownReading = (signalGroup: number, giveWay = false): GroupReading => ({
+export const unknownReading = ({ signalGroup, groupName }: GroupId): GroupReading => ({
   signalGroup,
+  groupName,
   phase: 'unknown',
-  giveWay,
+  giveWay: false,
   preGreen: false,
   minEnd: null,
   maxEnd: null,

@@ -1,3 +1,5 @@
+import { instantSchema } from '@tla/core';
+import { z } from 'zod';
 import type { MessageTime } from './message.ts';
 
 const MINUTE_MS = 60_000;
@@ -7,6 +9,19 @@ const INVALID_MINUTE = 527_040;
 const LAST_MILLISECOND = 60_999;
 /** This mark means over an hour away, the next means unknown, and the rest are out of range. */
 const FIRST_UNUSABLE_MARK = 36_000;
+
+/** An ISO 8601 time with its zone, as epoch milliseconds. Databases write a space for the T. */
+export const epochSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(instantSchema)
+  .transform(Date.parse);
+
+export const fullTime = (at: number): MessageTime => ({
+  at,
+  millisecond: at % MINUTE_MS,
+  dated: true,
+});
 
 /** The moment nearest to `near` that lies `offset` into a period. */
 const nearest = (offset: number, period: number, near: number) =>

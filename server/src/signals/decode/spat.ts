@@ -1,37 +1,44 @@
 import { z } from 'zod';
+import { MAX_GROUPS } from '../../limits.ts';
+import { ASPECTS, type Aspect } from './aspects.ts';
 import { bitString } from './bitString.ts';
 import type { Entry } from './envelope.ts';
-import type { Arrival, Condition, GroupReading, SpatMessage } from './message.ts';
+import { unknownReading, type Arrival, type Condition, type SpatMessage } from './message.ts';
 import { markTime, messageTime } from './messageTime.ts';
+import { presentReading, type MovementEvent } from './movementEvents.ts';
+import { oncePerGroup } from './oncePerGroup.ts';
 import { parseIntersection } from './parseIntersection.ts';
 import { malformed, type Rejection } from './rejection.ts';
 
-type Aspect = Pick<GroupReading, 'phase' | 'giveWay' | 'dark' | 'preGreen'>;
+const UNKNOWN_GROUP = 0;
+const ALWAYS_GREEN_GROUP = 255;
+const IMPLIED_READINGS = [
+  unknownReading({ signalGroup: UNKNOWN_GROUP }),
+  { ...unknownReading({ signalGroup: ALWAYS_GREEN_GROUP }), ...ASPECTS.permissiveGreen },
+];
 
-const aspect = (phase: Aspect['phase'], more?: Partial<Aspect>): Aspect => ({
-  phase,
-  giveWay: false,
-  preGreen: false,
-  ...more,
-});
-
-const UNKNOWN = aspect('unknown');
+/** What each value of `timing.confidence` stands for. */
+const LIKELY_CHANCES = new Map<unknown, number>(
+  [21, 36, 47, 56, 62, 68, 73, 77, 81, 85, 88, 91, 94, 96, 98, 100]
+    .map((percent) => percent / 100)
+    .entries(),
+);
 
 /** In the order of their numbers. */
 const EVENT_STATES = Object.entries({
-  unavailable: UNKNOWN,
-  dark: aspect('unknown', { dark: true }),
-  'stop-Then-Proceed': aspect('red'),
-  'stop-And-Remain': aspect('red'),
-  'pre-Movement': aspect('red', { preGreen: true }),
-  'permissive-Movement-Allowed': aspect('green'),
-  'protected-Movement-Allowed': aspect('green'),
-  'permissive-clearance': aspect('amber'),
-  'protected-clearance': aspect('amber'),
-  'caution-Conflicting-Traffic': aspect('unknown', { giveWay: true }),
+  unavailable: ASPECTS.unknown,
+  dark: ASPECTS.dark,
+  'stop-Then-Proceed': ASPECTS.red,
+  'stop-And-Remain': ASPECTS.red,
+  'pre-Movement': ASPECTS.redAmber,
+  'permissive-Movement-Allowed': ASPECTS.permissiveGreen,
+  'protected-Movement-Allowed': ASPECTS.protectedGreen,
+  'permissive-clearance': ASPECTS.amber,
+  'protected-clearance': ASPECTS.amber,
+  'caution-Conflicting-Traffic': ASPECTS.flashingAmber,
 });
 
-const ASPECTS = new Map<unknown, Aspect>([
+const ASPECT_OF_STATE = new Map<unknown, Aspect>([
   ...EVENT_STATES,
   ...EVENT_STATES.map(([, shown], number) => [number, shown] as const),
 ]);
@@ -66,24 +73,33 @@ const conditionSchema = bitString(
 const lenient = z.unknown().optional();
 const eventSchema = z.object({
   eventState: lenient,
-  timing: z.object({ minEndTime: lenient, maxEndTime: lenient, likelyTime: lenient }).nullish(),
+  timing: z
+    .object({
+      startTime: lenient,
+      minEndTime: lenient,
+      maxEndTime: lenient,
+      likelyTime: lenient,
+      confidence: lenient,
+    })
+    .nullish(),
 });
 
 export const signalGroupSchema = z.int().min(0).max(255);
 
 const intersectionSchema = z.object({
-  revision: lenient,
+  revision: z.int().optional().catch(undefined),
   status: conditionSchema.default('normal'),
   moy: z.int().optional(),
   timeStamp: z.int().optional(),
+  enabledLanes: z.array(z.int()).max(256).default([]),
   states: z
     .array(
       z.object({
         signalGroup: signalGroupSchema,
-        'state-time-speed': z.array(eventSchema).optional(),
+        'state-time-speed': z.array(eventSchema).default([]),
       }),
     )
-    .max(256),
+    .max(MAX_GROUPS),
 });
 
 export function readSpat(
@@ -94,32 +110,35 @@ export function readSpat(
   if (error) return malformed(error);
   const time = messageTime([data.moy, entry.minuteOfYear], data.timeStamp, recordedAt);
   const playedLaterMs = receivedAt - recordedAt;
-  const endOf = (mark: unknown) => {
-    const end = markTime(mark, time.at);
-    return end === null ? null : end + playedLaterMs;
+  const timeOf = (mark: unknown) => {
+    const marked = markTime(mark, time.at);
+    return marked === null ? null : marked + playedLaterMs;
   };
-
-  const readings = data.states.map(({ signalGroup, 'state-time-speed': events }) => {
-    const { eventState, timing } = events?.[0] ?? {};
-    const { phase, giveWay, dark, preGreen } = ASPECTS.get(eventState) ?? UNKNOWN;
-    return {
-      signalGroup,
-      phase,
-      giveWay,
-      dark,
-      preGreen,
-      minEnd: endOf(timing?.minEndTime),
-      maxEnd: endOf(timing?.maxEndTime),
-      likelyEnd: endOf(timing?.likelyTime),
-    };
+  const readEvent = ({ eventState, timing }: z.infer<typeof eventSchema>): MovementEvent => ({
+    aspect: ASPECT_OF_STATE.get(eventState) ?? ASPECTS.unreadable,
+    start: timeOf(timing?.startTime),
+    minEnd: timeOf(timing?.minEndTime),
+    maxEnd: timeOf(timing?.maxEndTime),
+    likelyEnd: timeOf(timing?.likelyTime),
+    likelyConfidence: LIKELY_CHANCES.get(timing?.confidence),
   });
+
+  const at = time.at + playedLaterMs;
+  const readings = data.states
+    .filter(({ signalGroup }) => signalGroup !== UNKNOWN_GROUP)
+    .map((state) =>
+      presentReading(state.signalGroup, state['state-time-speed'].map(readEvent), at),
+    );
   return {
     kind: 'spat',
     crossingId: entry.crossingId,
     ...time,
-    at: time.at + playedLaterMs,
+    at,
     revision: data.revision,
     condition: data.status,
-    readings,
+    readings: oncePerGroup(readings),
+    impliedReadings: IMPLIED_READINGS,
+    listsAllGroups: false,
+    enabledLanes: data.enabledLanes,
   };
 }

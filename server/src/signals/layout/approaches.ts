@@ -4,27 +4,13 @@ import {
   normalBearing,
   planeAt,
   turnDeg,
-  type Approach,
-  type Crossing,
-  type LatLon,
   type Movement,
   type Point,
 } from '@tla/core';
-import { drawLanes, type DrawnLane } from './laneShapes.ts';
 import type { Connection, MapPart } from '../decode/message.ts';
+import { drawLanes, type DrawnLane } from './laneShapes.ts';
+import { approachAlong, layoutOf, type GroupApproach, type Layout } from './layout.ts';
 
-export interface GroupApproach {
-  approachId: string;
-  signalGroup: number;
-}
-
-export interface Layout {
-  crossing: Crossing;
-  groups: GroupApproach[];
-}
-
-/** Spain's limit for a street with one lane each way. */
-const DEFAULT_LIMIT_KMH = 30;
 const SAME_ROAD_DEG = 25;
 const SAME_ROAD_M = 20;
 const STRAIGHT_DEG = 45;
@@ -32,7 +18,6 @@ const U_TURN_DEG = 150;
 /** A short lane's path goes on along its road from this far past its end, to avoid a kink. */
 const JOIN_M = 10;
 
-const rounded = (value: number, decimals: number) => Number(value.toFixed(decimals));
 const headingOf = (lane: DrawnLane) => normalBearing(lane.outwardDeg + 180);
 const longest = (lanes: DrawnLane[]) =>
   lanes.reduce((best, lane) => (lane.reachM > best.reachM ? lane : best));
@@ -48,10 +33,7 @@ function intoRoads(lanes: DrawnLane[]) {
     const joined = roads.filter((road) => road.some((other) => sideBySide(lane, other)));
     roads = [...roads.filter((road) => !joined.includes(road)), [...joined.flat(), lane]];
   }
-  // A bus lane's green must not pass for the green of the cars beside it.
-  return roads.map((road) =>
-    road.every((lane) => lane.reserved) ? road : road.filter((lane) => !lane.reserved),
-  );
+  return roads;
 }
 
 function movementsOf(lane: DrawnLane, { movements }: Connection, exit?: DrawnLane): Movement[] {
@@ -71,65 +53,70 @@ function pathOutwards(lane: DrawnLane, road: DrawnLane[]) {
   return joinAt < 0 ? lane.shape : [...lane.shape, ...shape.slice(joinAt)];
 }
 
-/** Makes one approach of each road and signal group. */
+const groupsOf = (lanes: DrawnLane[]) => [
+  ...new Set(
+    lanes.flatMap((lane) => lane.connections.flatMap(({ signalGroup }) => signalGroup ?? [])),
+  ),
+];
+
+/** A road's connections under one group: those for everyone, or failing that the reserved ones. */
+function waysUnder(road: DrawnLane[], signalGroup: number) {
+  const ways = road.flatMap((lane) =>
+    lane.connections
+      .filter((connection) => connection.signalGroup === signalGroup)
+      .map((connection) => ({
+        lane,
+        connection,
+        reservedFor: connection.reservedFor ?? lane.reservedFor,
+      })),
+  );
+  const forEveryone = ways.filter(({ reservedFor }) => !reservedFor);
+  return forEveryone.length > 0
+    ? forEveryone
+    : ways.filter(({ reservedFor }) => reservedFor?.length);
+}
+
+/** Makes one approach of each road and signal group of a MAP. */
 export function layOut(crossingId: string, parts: readonly [MapPart, ...MapPart[]]): Layout {
-  const { centre } = parts[0];
+  const { centre, revision } = parts[0];
   const plane = planeAt(centre);
   const lanes = drawLanes(parts);
-  const toLatLon = (point: Point): LatLon => {
-    const { lat, lon } = plane.toPlace(point);
-    return [rounded(lat, 7), rounded(turnDeg(0, lon), 7)];
-  };
 
-  function approachOf(road: DrawnLane[], signalGroup: number): Approach {
-    const under = (lane: DrawnLane) =>
-      lane.connections.filter((connection) => connection.signalGroup === signalGroup);
-    const own = road.filter((lane) => under(lane).length > 0);
-    const allowed = own.flatMap((lane) =>
-      under(lane).flatMap((connection) =>
-        movementsOf(lane, connection, lanes.get(connection.toLaneId ?? -1)),
-      ),
+  function approachOf(road: DrawnLane[], signalGroup: number): GroupApproach | [] {
+    const ways = waysUnder(road, signalGroup);
+    if (ways.length === 0) return [];
+    const own = [...new Set(ways.map(({ lane }) => lane))];
+    const laneIds = own.map(({ id }) => id);
+    const allowed = ways.flatMap(({ lane, connection }) =>
+      movementsOf(lane, connection, lanes.get(connection.toLaneId ?? -1)),
     );
-    const movements = movementSchema.options.filter((movement) => allowed.includes(movement));
     const limits = own.flatMap(({ limitKmh }) => limitKmh ?? []);
+    const vehicles = [...new Set(ways.flatMap(({ reservedFor }) => reservedFor ?? []))].sort();
     const lane = longest(own);
-    const [stopLineLat, stopLineLon] = toLatLon(lane.start);
+    const course = {
+      shape: pathOutwards(lane, road),
+      outwardDeg: lane.outwardDeg,
+      limitKmh: limits.length > 0 ? Math.min(...limits) : undefined,
+      movements: movementSchema.options.filter((movement) => allowed.includes(movement)),
+    };
+    // Made of lane and group, so a phone that holds an older MAP never takes another's colour.
+    const id = `${crossingId}-a${Math.min(...laneIds) * 1000 + signalGroup}`;
     return {
-      // Made of lane and group, so a phone that holds an older MAP never takes another's colour.
-      id: `${crossingId}-a${Math.min(...own.map(({ id }) => id)) * 1000 + signalGroup}`,
-      crossingId,
-      bearingDeg: rounded(headingOf(lane), 1) % 360,
-      stopLineLat,
-      stopLineLon,
-      speedLimitKmh: limits.length > 0 ? Math.min(...limits) : DEFAULT_LIMIT_KMH,
-      path: pathOutwards(lane, road).map(toLatLon).reverse(),
-      ...(movements.length > 0 && { movements }),
+      signalGroup,
+      approach: { id, crossingId, ...approachAlong(course, plane) },
+      reservedFor: vehicles.length > 0 ? vehicles : undefined,
+      revocableLanes: own.every(({ revocable }) => revocable) ? laneIds : undefined,
     };
   }
 
-  const groupsOf = (lane: DrawnLane) =>
-    lane.connections.flatMap(({ signalGroup }) => signalGroup ?? []);
-  const signalled = [...lanes.values()].filter(
-    (lane) => lane.forVehicles && groupsOf(lane).length > 0,
+  const signalled = [...lanes.values()].filter((lane) => groupsOf([lane]).length > 0);
+  const groups = intoRoads(signalled.filter(({ forVehicles }) => forVehicles)).flatMap((road) =>
+    groupsOf(road).flatMap((signalGroup) => approachOf(road, signalGroup)),
   );
-  const found = intoRoads(signalled)
-    .flatMap((road) =>
-      [...new Set(road.flatMap(groupsOf))].map((signalGroup) => ({
-        signalGroup,
-        approach: approachOf(road, signalGroup),
-      })),
-    )
-    .sort((a, b) => a.signalGroup - b.signalGroup);
-
+  const guided = new Set(groups.map(({ signalGroup }) => signalGroup));
   return {
-    crossing: {
-      id: crossingId,
-      name: parts.find(({ name }) => name)?.name ?? crossingId,
-      ...centre,
-      // With no usable lane there is nothing to show, and the app should say so.
-      centralized: found.length > 0,
-      approaches: found.map(({ approach }) => approach),
-    },
-    groups: found.map(({ approach, signalGroup }) => ({ approachId: approach.id, signalGroup })),
+    ...layoutOf(crossingId, parts.find(({ name }) => name)?.name, centre, groups),
+    revision,
+    unguidedGroups: groupsOf(signalled).filter((signalGroup) => !guided.has(signalGroup)),
   };
 }

@@ -14,6 +14,14 @@ export interface DrawnLane extends Omit<Lane, 'shape'> {
 const DIRECTION_BASE_M = 3;
 const SHORTEST_LANE_M = 0.5;
 
+/** The bearing on which a shape leaves its first node, or null if it is too short to tell. */
+export function outwardBearing(shape: Shape) {
+  const [start] = shape;
+  const end = shape.at(-1);
+  if (!start || !end || gapM(start, end) < SHORTEST_LANE_M) return null;
+  return bearingOf(start, shape.find((node) => gapM(start, node) >= DIRECTION_BASE_M) ?? end);
+}
+
 function compute({ offset, turnDeg, scale }: ComputedShape, reference: Shape): Shape {
   const [first] = reference;
   if (!first) return [];
@@ -52,12 +60,10 @@ export function drawLanes(parts: readonly [MapPart, ...MapPart[]]) {
     const shape = Array.isArray(lane.shape)
       ? lane.shape
       : compute(lane.shape, draw(lane.shape.referenceLaneId)?.shape ?? []);
-    const [start] = shape;
-    const end = shape.at(-1);
-    if (!start || !end || gapM(start, end) < SHORTEST_LANE_M) return undefined;
-    const ahead = shape.find((node) => gapM(start, node) >= DIRECTION_BASE_M) ?? end;
-    const outwardDeg = bearingOf(start, ahead);
-    drawn.set(id, { ...lane, shape, start, outwardDeg, reachM: gapM(start, end) });
+    const outwardDeg = outwardBearing(shape);
+    if (outwardDeg === null) return undefined;
+    const start = shape[0]!;
+    drawn.set(id, { ...lane, shape, start, outwardDeg, reachM: gapM(start, shape.at(-1)!) });
     return drawn.get(id);
   }
 

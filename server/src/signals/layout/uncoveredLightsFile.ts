@@ -1,9 +1,8 @@
 import type { Crossing } from '@tla/core';
-import { readFile, stat } from 'node:fs/promises';
 import { z } from 'zod';
-import { MAX_UNCOVERED_FILE_BYTES } from '../../limits.ts';
+import { readFeatureFile } from '../../input/featureFile.ts';
 import type { Log } from '../../log.ts';
-import { positionSchema, readFeatures } from '../../input/geoJson.ts';
+import { positionSchema } from '../../input/geoJson.ts';
 import { firstOfEach, readRows } from '../../input/reading.ts';
 
 const lightSchema = z
@@ -19,18 +18,11 @@ const lightSchema = z
   });
 
 /** Reads GeoJSON points as lights with no data. A file that cannot be read at all throws. */
-export async function readUncoveredLights(file: string, log: Log) {
-  try {
-    if ((await stat(file)).size > MAX_UNCOVERED_FILE_BYTES) {
-      throw new Error(`it is over the limit of ${MAX_UNCOVERED_FILE_BYTES / 2 ** 20} MB`);
-    }
-    const features = readFeatures(new TextDecoder().decode(await readFile(file)));
+export const readUncoveredLights = (file: string, log: Log) =>
+  readFeatureFile('UNCOVERED_LIGHTS_FILE', file, (features) => {
     const { rows, skipped } = readRows(features, lightSchema, 'feature');
     if (skipped.length > 0) {
       log.warn(`${file}: skipped ${skipped.length} features, such as ${skipped[0]}`);
     }
     return firstOfEach(rows, ({ id }) => id);
-  } catch (error) {
-    throw new Error(`UNCOVERED_LIGHTS_FILE ${file}: ${(error as Error).message}`);
-  }
-}
+  });

@@ -24,6 +24,8 @@ export class ControllerClock {
   private promptAt = -Infinity;
   /** Messages keep coming late: if the clock is slow and not the link, every end is off. */
   doubtful = false;
+  /** That of the latest message. */
+  lagMs = 0;
 
   note(lagMs: number, receivedAt: number) {
     if (receivedAt - this.windowStart > WINDOW_MS) {
@@ -31,6 +33,7 @@ export class ControllerClock {
       this.leastBefore = this.leastNow;
       this.leastNow = Infinity;
     }
+    this.lagMs = lagMs;
     this.leastNow = Math.min(this.leastNow, lagMs);
     if (lagMs <= TOLERANCE_MS) this.promptAt = receivedAt;
     this.doubtful = receivedAt - this.promptAt > PROMPT_WITHIN_MS;

@@ -1,4 +1,5 @@
 import { UNKNOWN_AFTER_MS } from '@tla/core';
+import { MAX_GROUPS } from '../../limits.ts';
 import {
   unknownReading,
   type Arrival,
@@ -8,10 +9,14 @@ import {
 import { Rejection, type RejectionReason } from '../decode/rejection.ts';
 import { ControllerClock, refuseLag } from './controllerClock.ts';
 
-/** `at` is the last moment at which the reading was known to hold. */
 export interface Held {
   reading: GroupReading;
+  /** The last moment at which the reading was known to hold. */
   at: number;
+  /** That of the message which gave the reading. */
+  revision?: number;
+  /** No message has listed the group. */
+  implied?: boolean;
 }
 
 /** What a message proved, on the server's clock. Even one that is rejected may prove something. */
@@ -20,10 +25,8 @@ export interface Update {
   rejection?: Rejection;
 }
 
-const UNKNOWN_GROUP = 0;
-export const ALWAYS_GREEN_GROUP = 255;
-
 function shifted(reading: GroupReading, byMs: number): GroupReading {
+  if (byMs === 0) return reading;
   const shift = (time: number | null) => (time === null ? null : time + byMs);
   const { minEnd, maxEnd, likelyEnd } = reading;
   return { ...reading, minEnd: shift(minEnd), maxEnd: shift(maxEnd), likelyEnd: shift(likelyEnd) };
@@ -39,12 +42,13 @@ const rejected = (reason: RejectionReason, detail: string): Update => ({
 const sameContent = (a: SpatMessage, b: SpatMessage) =>
   a.revision === b.revision &&
   a.condition === b.condition &&
+  String(a.enabledLanes) === String(b.enabledLanes) &&
   JSON.stringify(a.readings) === JSON.stringify(b.readings);
 
 /** What one crossing's SPaT messages prove about its lights, and until when. */
 export class CrossingState {
   readonly groups = new Map<number, Held>();
-  private readonly clock = new ControllerClock();
+  readonly clock = new ControllerClock();
   /** The latest message that was accepted. */
   last: SpatMessage | null = null;
   /** The newest evidence, on the server's clock. */
@@ -53,6 +57,10 @@ export class CrossingState {
   /** The colours may hold while the timing does not. */
   get timingHolds() {
     return this.last?.condition === 'normal' && !this.clock.doubtful;
+  }
+
+  get enabledLanes() {
+    return this.last?.enabledLanes ?? [];
   }
 
   take(spat: SpatMessage, { receivedAt, retained }: Arrival): Update {
@@ -91,37 +99,35 @@ export class CrossingState {
     return { readings: this.accept(spat, at, toOurClock) };
   }
 
-  /** The first moment after `now` at which a group turns unknown for want of news. */
-  nextExpiry(now: number) {
-    let expiry = Infinity;
-    for (const { at } of this.groups.values()) {
-      if (isFresh(at, now)) expiry = Math.min(expiry, at + UNKNOWN_AFTER_MS);
-    }
-    return expiry;
-  }
-
   private accept(spat: SpatMessage, at: number, toOurClock: number) {
     const down = spat.condition === 'down';
     const readings = new Map<number, GroupReading>();
-    if (down) for (const group of this.groups.keys()) readings.set(group, unknownReading(group));
-    for (const reading of spat.readings) {
-      const { signalGroup, giveWay } = reading;
-      readings.set(
-        signalGroup,
-        down ? unknownReading(signalGroup, giveWay) : shifted(reading, toOurClock),
-      );
+    if (down || spat.listsAllGroups) {
+      for (const [group, { reading, implied }] of this.groups) {
+        if (!implied) readings.set(group, unknownReading(reading));
+      }
     }
-    readings.delete(UNKNOWN_GROUP);
-    readings.delete(ALWAYS_GREEN_GROUP);
+    const usable = (reading: GroupReading) =>
+      down
+        ? { ...unknownReading(reading), giveWay: reading.giveWay }
+        : shifted(reading, toOurClock);
+    for (const reading of spat.readings) {
+      if (this.hasRoomFor(reading)) readings.set(reading.signalGroup, usable(reading));
+    }
 
     this.refreshUnchanged(at);
-    for (const [group, reading] of readings) this.groups.set(group, { reading, at });
-    this.groups.set(UNKNOWN_GROUP, { reading: unknownReading(UNKNOWN_GROUP), at });
-    const alwaysGreen = {
-      ...unknownReading(ALWAYS_GREEN_GROUP),
-      ...(!down && { phase: 'green' as const }),
-    };
-    this.groups.set(ALWAYS_GREEN_GROUP, { reading: alwaysGreen, at });
+    const { revision } = spat;
+    for (const reading of spat.impliedReadings) {
+      const held = this.groups.get(reading.signalGroup);
+      if (held && !held.implied) continue;
+      this.groups.set(reading.signalGroup, {
+        reading: usable(reading),
+        at,
+        revision,
+        implied: true,
+      });
+    }
+    for (const [group, reading] of readings) this.groups.set(group, { reading, at, revision });
     this.last = spat;
     this.observedAt = at;
     return [...readings.values()];
@@ -142,11 +148,16 @@ export class CrossingState {
 
   /** A refused message still shows that its groups exist, so they can be called unknown. */
   private noteGroups({ readings }: SpatMessage, at: number) {
-    for (const { signalGroup } of readings) {
-      if (!this.groups.has(signalGroup)) {
-        this.groups.set(signalGroup, { reading: unknownReading(signalGroup), at });
+    for (const reading of readings) {
+      if (!this.groups.has(reading.signalGroup) && this.hasRoomFor(reading)) {
+        this.groups.set(reading.signalGroup, { reading: unknownReading(reading), at });
       }
     }
+  }
+
+  /** Groups that are named in words could otherwise pile up without end. */
+  private hasRoomFor({ signalGroup }: GroupReading) {
+    return this.groups.size < MAX_GROUPS || this.groups.has(signalGroup);
   }
 }
 
