@@ -24,10 +24,24 @@ program
   .action(async (file?: string) => (await import('./replay.ts')).replay(file));
 
 program
+  .command('record')
+  .description('print what the broker sends as a signal recording, until stopped')
+  .action(async () => (await import('./record.ts')).record());
+
+program
   .command('countdowns')
   .description('print the /signals answer after each SPaT message of a recording')
   .argument('[file]', 'a signal recording; standard input when absent')
   .action(async (file?: string) => (await import('./countdowns.ts')).countdowns(file));
+
+program
+  .command('check')
+  .description('report on each crossing of a recording, worst first; exit 1 if any has a fault')
+  .argument('[file]', 'a signal recording; standard input when absent')
+  .option('--geojson', 'print the approaches as a crossings file instead')
+  .action(async (file: string | undefined, options: { geojson?: boolean }) =>
+    (await import('./check/command.ts')).check(file, options),
+  );
 
 program
   .command('snapshot')
