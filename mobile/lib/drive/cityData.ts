@@ -6,7 +6,6 @@ import { now } from '@/lib/device/clock';
 import { isDemo, queryClient, watchResource, type Resource } from '@/lib/queries';
 import { hasFailed } from '@/lib/queries/freshness';
 import { resourceQuery } from '@/lib/queries/resources';
-import { useSettings } from '@/lib/stores';
 import { feedStanding } from './drives';
 
 const GUIDING_RESOURCES = ['crossings', 'zones', 'alerts'] as const;
@@ -31,6 +30,7 @@ function feedCity() {
 
 /** Polls the city's slow feeds into the core, until the returned function is called. */
 export function watchCity() {
+  feedStanding({ type: 'clock', at: now(), time: new Date().toISOString() });
   const stops = [
     watchResource('crossings', (resource) => {
       crossings = resource;
@@ -54,15 +54,6 @@ function feedAlerts({ answer }: Resource<Alert>) {
   feedStanding({ type: 'alerts', at: now(), answer });
 }
 
-export function watchSettings() {
-  const feed = () => {
-    const { vehicle, units, alertKinds } = useSettings.getState();
-    feedStanding({ type: 'settings', at: now(), vehicle, units, alertKinds });
-  };
-  useSettings.subscribe(feed);
-  feed();
-}
-
 /** Off screen the queries' own timers do not run, so the drive loop calls this. */
 export function refreshCity() {
   for (const name of GUIDING_RESOURCES) {
@@ -74,8 +65,6 @@ const failedQueries = {
   type: 'active',
   predicate: ({ state }: Query) => hasFailed(state),
 } as const;
-
-export const cityUnreachable = () => queryClient.getQueryCache().findAll(failedQueries).length > 0;
 
 /** For when the network comes or goes, so that no list stays "Live" until its next poll. */
 export const recheckCity = () => void queryClient.invalidateQueries();
