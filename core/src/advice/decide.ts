@@ -2,7 +2,7 @@ import { HANDLING, kmhToMps, REACTION_SECONDS, stoppingDistanceM } from '../mode
 import { endBounds } from '../signals/timing.ts';
 import { arrivesAfter, speedToArriveByMps } from './arrival.ts';
 import { awaitGreen } from './awaitGreen.ts';
-import { arrowOnly, NO_DECISION, type Decision, type Situation } from './decision.ts';
+import { arrowOnly, NO_DECISION, saysStop, type Decision, type Situation } from './decision.ts';
 import { bandBetween } from './figures.ts';
 import { CLOSING_SECONDS, currentGreen } from './greens.ts';
 
@@ -17,8 +17,8 @@ export function decide(situation: Situation): Decision {
   // A speed that meets one signal's green can meet the other's red.
   const { timing, alternatives } = situation.light;
   const signalsDiffer = alternatives.some(({ phase }) => phase !== timing.phase);
-  const promisesGreen = decision.arrow === 'green' || decision.band !== null;
-  if (!signalsDiffer || !promisesGreen) return decision;
+  if (!signalsDiffer) return decision;
+  if (saysStop(decision.advice)) return { ...decision, reason: 'signalsDiffer' };
   return arrowOnly(timing.phase === 'red' ? 'red' : 'amber', 'signalsDiffer');
 }
 

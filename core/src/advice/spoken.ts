@@ -2,7 +2,7 @@ import { kmhToMps, REACTION_SECONDS } from '../model/driver.ts';
 import type { Advising } from './advise.ts';
 import { arrivesBefore, speedToWaitMps } from './arrival.ts';
 import type { Card, Silence } from './card.ts';
-import { givesLowerEnd, saysStop, type Situation } from './decision.ts';
+import { saysStop, type Situation } from './decision.ts';
 import { figureBelow, figureToMps, STEP } from './figures.ts';
 import { currentGreen, greenAimedAt, nextGreen } from './greens.ts';
 import { secondsUntilClear } from './waiting.ts';
@@ -50,10 +50,9 @@ function figureToSay({ band, reason }: Card, situation: Situation) {
 }
 
 function adviceToSay(card: Card, situation: Situation | null): SpokenAdvice | null {
-  if (!situation || card.countdownStale) return null;
-  if (saysStop(card.advice)) return { kind: 'prepareToStop' };
-  const speed = givesLowerEnd(card) ? null : figureToSay(card, situation);
-  if (speed === null) return null;
+  if (!situation || !card.advice || card.countdownStale) return null;
+  const speed = figureToSay(card, situation);
+  if (speed === null) return card.arrow === 'green' ? null : { kind: 'prepareToStop' };
   // A figure above the present speed would be heard as leave to speed up.
   const presentMps = Math.min(situation.speedMps, kmhToMps(situation.light.limitKmh));
   const holdsBack = figureToMps(speed, situation.units) < presentMps;

@@ -10,14 +10,15 @@ export interface Shown {
   warierAt: number;
   /** When the vehicle was first expected at the line. */
   firstArrivalAt: number;
-  /** The farthest that the expected arrival has been from that since. */
-  waverSeconds: number;
+  /** The expected arrival has moved since. Until it does, there is no noise to allow for. */
+  wavers: boolean;
 }
 
 /** No change is undone sooner than this. */
 const DWELL_MS = 3_000;
-/** The hysteresis is as wide as the expected arrival has wavered, up to this. */
-const MOST_SPARE_SECONDS = 1;
+/** The hysteresis: bolder advice must still hold with this much less green at each end. */
+const SPARE_SECONDS = 1;
+const WAVER_MS = 100;
 /** What two GPS speeds in a row can differ by while the vehicle's own is steady. */
 const SPEED_NOISE_MPS = kmhToMps(4);
 
@@ -60,13 +61,14 @@ function boldestOf(a: Decision, b: Decision): Decision {
 /** `fresh`, but in no respect bolder than `limit`. */
 function noBolderThan(limit: Decision, fresh: Decision): Decision {
   if (courseRank(limit) > courseRank(fresh)) return fresh;
+  const warier = arrowRank(limit) < arrowRank(fresh) ? limit : fresh;
+  const arrow = warier.arrow ?? limit.arrow;
   if (courseRank(limit) < courseRank(fresh)) {
+    if (limit.advice) return { ...limit, arrow };
     return arrowRank(fresh) < arrowRank(limit) ? fresh : limit;
   }
-  const warier = arrowRank(limit) < arrowRank(fresh) ? limit : fresh;
   if (!limit.band || !fresh.band) return warier;
 
-  const { arrow } = warier;
   const from = Math.max(limit.band.from, fresh.band.from);
   const to = Math.min(limit.band.to, fresh.band.to);
   if (from > to) return { ...fresh, arrow };
@@ -85,9 +87,9 @@ function withinNoise(last: Decision, situation: Situation) {
 }
 
 function settle(shown: Shown, situation: Situation, at: number) {
-  const { decision: last, bolderAt, warierAt, waverSeconds } = shown;
+  const { decision: last, bolderAt, warierAt, wavers } = shown;
   const fresh = plan(situation);
-  const spare = plan({ ...situation, spareSeconds: Math.min(waverSeconds, MOST_SPARE_SECONDS) });
+  const spare = wavers ? plan({ ...situation, spareSeconds: SPARE_SECONDS }) : fresh;
   const limit = at - warierAt < DWELL_MS ? last : boldestOf(last, spare);
 
   // Figures for the next green cannot be checked against a decision about this one.
@@ -106,14 +108,14 @@ export function holdSteady(shown: Shown | null, situation: Situation, at: number
   const arrivalAt = at + (situation.light.distanceM / situation.speedMps) * 1000;
   if (!shown) {
     const unchanged = { bolderAt: -Infinity, warierAt: -Infinity };
-    return { decision: plan(situation), firstArrivalAt: arrivalAt, waverSeconds: 0, ...unchanged };
+    return { decision: plan(situation), firstArrivalAt: arrivalAt, wavers: false, ...unchanged };
   }
-  const { firstArrivalAt, waverSeconds } = shown;
+  const { firstArrivalAt, wavers } = shown;
   const decision = settle(shown, situation, at);
   return {
     decision,
     firstArrivalAt,
-    waverSeconds: Math.max(waverSeconds, Math.abs(arrivalAt - firstArrivalAt) / 1000),
+    wavers: wavers || Math.abs(arrivalAt - firstArrivalAt) > WAVER_MS,
     bolderAt: isBolder(decision, shown.decision) ? at : shown.bolderAt,
     warierAt: isBolder(shown.decision, decision) ? at : shown.warierAt,
   };

@@ -147,6 +147,22 @@ describe('on amber and red', () => {
   });
 });
 
+describe('A18: a driver who must speed up for the next green', () => {
+  const short = { greenSeconds: 12 };
+
+  test('is given "at least" alone only if the limit itself arrives after the margin', () => {
+    expect(said(30, light('red', 10, 200, short))).toBe('amber ≥ 35');
+    expect(said(20, light('red', 20, 250, short))).toBe('amber 30–40');
+    expect(said(25, light('red', 13, 200, { ...short, marginSeconds: 2 }))).toBe('amber 35–45');
+  });
+
+  test('keeps the lower end once they are on course', () => {
+    const ahead = light('red', 20, 250, short);
+    expect(said(36, ahead)).toBe('green ≤ 40');
+    expect(said(36, ahead, { previous: decideAt(20, ahead) })).toBe('green 30–40');
+  });
+});
+
 describe('vehicles', () => {
   test('a heavier vehicle is given longer to gather speed', () => {
     const green = light('green', 16, 150);

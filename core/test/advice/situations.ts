@@ -42,7 +42,7 @@ export function decide(situation: Situation) {
     decision: previous,
     bolderAt: -Infinity,
     warierAt: -Infinity,
-    waverSeconds: 5,
+    wavers: true,
   };
   return holdSteady(shown, situation, 0).decision;
 }

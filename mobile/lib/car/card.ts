@@ -1,5 +1,5 @@
 import type { Guidance } from '@tla/core';
-import { arrowLines, asksForMore } from '@/constants/arrows';
+import { ARROW_LINES, arrowShape } from '@/constants/arrows';
 import { colors, roadColors, signalColor } from '@/constants/theme';
 import { locationProblem, type DriveSnapshot } from '@/lib/drive/driveStore';
 import { i18n } from '@/lib/i18n';
@@ -24,7 +24,7 @@ function signalImage(guidance: Guidance) {
   const { phase, arrow, countdownStale } = guidance;
   const signal = lamps(phase, signalColor(phase ?? 'unknown', countdownStale));
   if (!arrow) return signal;
-  const shape = arrowLines(arrow, asksForMore(guidance)).map(besideLamps);
+  const shape = ARROW_LINES[arrowShape(guidance)].map(besideLamps);
   return [...signal, line(signalColor(arrow, countdownStale), 9, ...shape)];
 }
 

@@ -28,13 +28,13 @@ function unadvised({ reason, phase, arrow }: Guidance) {
   if (reason === 'signalsDiffer') return ['signalsDiffer', 'checkLane'] as const;
   if (reason === 'tooCloseToStop') return ['changing', 'watch'] as const;
   if (phase !== 'green') return [arrow === 'green' ? 'pass' : 'wait', null] as const;
-  if (arrow === 'green') return ['isGreen', 'checkCrossing'] as const;
-  return ['slowTraffic', 'watch'] as const;
+  return ['isGreen', arrow === 'green' ? 'checkCrossing' : 'mayChange'] as const;
 }
 
 function adviceHint({ reason, arrow, advice, phase, bothEnds, forFollowingLight }: Guidance) {
   if (reason === 'greenEnds' || reason === 'redOnArrival' || reason === 'noSureGreen')
     return reason;
+  if (reason === 'signalsDiffer') return 'checkLane';
   if (forFollowingLight) return 'followingLight';
   if (arrow === 'green') return 'pass';
   if (reason === 'nextGreen' && phase === 'green') return 'nextGreen';
@@ -98,13 +98,14 @@ export function signalSpoken({ phase, countdownS, countdownStale, giveWay }: Sig
   ]);
 }
 
-/** "Bus, Taxi" for a reserved signal, and nothing for one that is for all traffic. */
-export const reservedWords = (vehicles: TurnSignal['vehicles']) =>
+const reservedWords = (vehicles: TurnSignal['vehicles']) =>
   sentence(vehicles.map((vehicle) => i18n.t(`drive.reserved.${vehicle}`)));
 
 /** Another signal at the stop line, for a screen reader: "Bus, Straight on: Red, 12 seconds". */
-export const turnSpoken = (turn: TurnSignal) =>
-  `${sentence([reservedWords(turn.vehicles), movementWords(turn.movements)])}: ${signalSpoken(turn)}`;
+export function turnSpoken(turn: TurnSignal) {
+  const lane = sentence([reservedWords(turn.vehicles), movementWords(turn.movements)]);
+  return lane ? `${lane}: ${signalSpoken(turn)}` : signalSpoken(turn);
+}
 
 export const headlineSpoken = (guidance: Guidance) => message(guidance, 'spoken')[0];
 

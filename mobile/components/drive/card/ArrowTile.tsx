@@ -3,20 +3,19 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { arrowLines } from '@/constants/arrows';
+import { ARROW_LINES, type ArrowShape } from '@/constants/arrows';
 import { colors, signalColor } from '@/constants/theme';
 
 const COLOUR_CHANGE_MS = 150;
 
 interface Props {
   arrow: Arrow;
-  /** The advice is to gather speed. */
-  faster: boolean;
+  shape: ArrowShape;
   delayed: boolean;
   size: number;
 }
 
-export const ArrowTile = memo(function ArrowTile({ arrow, faster, delayed, size }: Props) {
+export const ArrowTile = memo(function ArrowTile({ arrow, shape, delayed, size }: Props) {
   const { t } = useTranslation();
   const fill = signalColor(arrow, delayed);
   const colour = useAnimatedStyle(() => ({
@@ -31,9 +30,7 @@ export const ArrowTile = memo(function ArrowTile({ arrow, faster, delayed, size 
     >
       <Svg width={size * 0.75} height={size * 0.75} viewBox="0 0 48 48">
         <Path
-          d={arrowLines(arrow, faster)
-            .map((line) => `M${line.join(' ')}`)
-            .join(' ')}
+          d={ARROW_LINES[shape].map((line) => `M${line.join(' ')}`).join(' ')}
           stroke={colors.screen}
           strokeWidth={6.5}
           strokeLinecap="round"

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { asksForMore } from '@/constants/arrows';
+import { arrowShape } from '@/constants/arrows';
 import { colors, rounded, spacing } from '@/constants/theme';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
 import { cardWords, headlineSpoken } from '@/lib/wording/card';
@@ -42,7 +42,8 @@ function cardView({ guidance }: DriveSnapshot) {
     ...{ phase, countdownS, countdownStale, arrow, advice, band, silence, turns, units },
     spoken: headlineSpoken(guidance),
     approach,
-    faster: asksForMore(guidance),
+    shape: arrowShape(guidance),
+    locked: guidance.locked,
     // The demo's car has no phone whose mount a driver could mend.
     gpsOnly: sensor !== 'inUse' && position?.simulated === false,
     speed: position && Math.round(kmhToUnits(position.speedKmh, units)),
@@ -56,6 +57,8 @@ export const GuidanceCard = memo(function GuidanceCard({ scale, narrow, short }:
   const fit = narrow ? 'narrow' : 'roomy';
   const tile = TILE_SIZES[fit] * scale;
   const instructs = view.advice !== null || silence === 'giveWay';
+  // Too slow for any advised speed, the tabs are back and take the band's room.
+  const bandFits = view.locked || !short;
 
   const silenceIcon = silence && (
     <Icon name={SILENCE_ICONS[silence]} size={40 * scale} color={colors.soft} />
@@ -109,13 +112,13 @@ export const GuidanceCard = memo(function GuidanceCard({ scale, narrow, short }:
                 narrow={narrow}
               />
               {arrow ? (
-                <ArrowTile arrow={arrow} faster={view.faster} delayed={delayed} size={tile} />
+                <ArrowTile arrow={arrow} shape={view.shape} delayed={delayed} size={tile} />
               ) : (
                 silenceIcon
               )}
             </View>
             {words}
-            {limit !== null && speed !== null && (
+            {bandFits && limit !== null && speed !== null && (
               <SpeedBand
                 band={view.band}
                 speed={speed}
@@ -143,7 +146,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.hairline,
   },
-  packed: { paddingVertical: spacing.tight, gap: 0 },
+  packed: { paddingVertical: spacing.tight, gap: spacing.hair / 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.between },
   grow: { flex: 1 },
 });

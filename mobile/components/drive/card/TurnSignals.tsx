@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { colors, roadColors, rounded, signalColor, spacing } from '@/constants/theme';
-import { reservedWords, turnSpoken } from '@/lib/wording/card';
+import { useSettings } from '@/lib/stores';
+import { turnSpoken } from '@/lib/wording/card';
 import { CardScale, CardText } from './CardText';
 import { SignalHead } from './SignalHead';
 
@@ -28,13 +29,15 @@ export function MovementIcons(props: { movements: Movement[]; size: number; colo
   );
 }
 
-/** Says whom a signal is reserved for, like the plate over a bus lane. */
+/** Marks a signal as reserved for the driver's kind of vehicle, like the plate over a bus lane. */
 export function ReservedPlate({ vehicles }: Pick<TurnSignal, 'vehicles'>) {
-  if (vehicles.length === 0) return null;
+  const own = useSettings((settings) => vehicles.find((vehicle) => vehicle === settings.vehicle));
+  const { t } = useTranslation();
+  if (!own) return null;
   return (
     <View style={styles.plate}>
       <CardText variant="title" style={styles.capitals}>
-        {reservedWords(vehicles)}
+        {t(`drive.reserved.${own}`)}
       </CardText>
     </View>
   );
