@@ -1,25 +1,14 @@
 import { signalsAnswerSchema } from '@tla/core';
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
-import { gzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import { T0 } from '../../server/test/support/feed.ts';
-import { testFolder } from '../../server/test/support/live.ts';
 import { group, mapMessage, spatMessage } from '../../server/test/support/messages.ts';
 import { until } from '../../server/test/support/processes.ts';
+import { etsiUper } from '../../server/test/uper/encode.ts';
 import { command, getJson } from './commands.ts';
+import { line, recording } from './recordingFiles.ts';
 
-const line = (second: number, message: unknown) =>
-  JSON.stringify({ receivedAt: new Date(T0 + second * 1000), message });
 const spat = (id: number, second: number, phase: string) =>
   spatMessage(id, T0 + second * 1000, [group(1, phase, T0 + 30_000)]);
-
-function recording(lines: string[], name = 'signals.jsonl') {
-  const file = path.join(testFolder(), name);
-  const text = `${lines.join('\n')}\n`;
-  writeFileSync(file, name.endsWith('.gz') ? gzipSync(text) : text);
-  return file;
-}
 
 describe('countdowns', () => {
   const both = {
@@ -69,7 +58,24 @@ describe('countdowns', () => {
     );
   });
 
+  test('reads UPER lines as their JSON twins, past one that is cut short', async () => {
+    const messages = [mapMessage(1), spat(1, 0, 'green')];
+    const binary = [Buffer.from([2, 4, 0]), ...messages.map(etsiUper)].map((bytes) =>
+      JSON.stringify({ receivedAt: new Date(T0), uper: bytes.toString('hex') }),
+    );
+    const runs = [binary, messages.map((message) => line(0, message))].map((twin) =>
+      command(['countdowns', recording(twin)]),
+    );
+    expect(await Promise.all(runs.map(({ exited }) => exited))).toEqual([0, 0]);
+    expect(runs[0]!.output).toEqual({
+      stdout: runs[1]!.output.stdout,
+      stderr: expect.stringContaining('1 malformed'),
+    });
+    expect(runs[0]!.output.stdout).toContain('"phase":"green"');
+  });
+
   test.each([
+    ['{"receivedAt":"2026-03-10T10:20:00Z","uper":"02x4"}', /line 3: uper: expected pairs of hex/],
     ['{"receivedAt":', /line 3: .*JSON/],
     ['{"receivedAt":"yesterday","message":{}}', /line 3: receivedAt/],
     ['{"receivedAt":"2026-03-10T10:20:00Z"}', /line 3: message/],

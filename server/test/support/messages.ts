@@ -88,7 +88,7 @@ export function mapMessage(
   return { map: { layerID, intersections: [intersection] } };
 }
 
-const mark = (time?: number) =>
+export const mark = (time?: number) =>
   time === undefined ? undefined : Math.floor((time % 3_600_000) / 100);
 
 /** Ends are epoch milliseconds. With one end given, the window has no width. */
