@@ -1,4 +1,4 @@
-import type { RequestListener } from 'node:http';
+import type { RequestListener, ServerResponse } from 'node:http';
 import type { SignalSource } from '../backend.ts';
 import { MAX_IDS_PER_REQUEST } from '../limits.ts';
 import { SIGNALS_HEADERS } from './routes/signals.ts';
@@ -10,24 +10,36 @@ const HEADER_LIST = Object.entries({
   ...SIGNALS_HEADERS,
 }).flat();
 
+/** `end(text)` would add an empty second chunk, and with it a copy of the text for `writev`. */
+function send(response: ServerResponse, text: string) {
+  response.writeHead(200, [...HEADER_LIST, 'content-length', text.length]).cork();
+  response.write(text, 'latin1');
+  response.uncork();
+  response.end();
+}
+
 /**
  * Answers a driver's once-a-second request ahead of Fastify, which saves a good part of its cost.
  * Anything unusual, a failure too, goes on to `routes`.
  */
 export function withFastPath(source: SignalSource, routes: RequestListener): RequestListener {
-  function answer(url = '') {
-    const ids = PLAIN_REQUEST.exec(url)?.[1]?.split(',');
-    if (!ids || ids.length > MAX_IDS_PER_REQUEST) return null;
-    try {
-      return signalsText(source, ids, Date.now());
-    } catch {
-      return null;
+  const waiting: { ids: string[]; response: ServerResponse }[] = [];
+
+  // Reading a turn's requests and then writing all their answers is cheaper than alternating.
+  function answerWaiting() {
+    for (const { ids, response } of waiting.splice(0)) {
+      try {
+        send(response, signalsText(source, ids, Date.now()));
+      } catch {
+        routes(response.req, response);
+      }
     }
   }
 
   return (request, response) => {
-    const text = request.method === 'GET' ? answer(request.url) : null;
-    if (text === null) return routes(request, response);
-    response.writeHead(200, [...HEADER_LIST, 'content-length', text.length]).end(text, 'latin1');
+    const ids = request.method === 'GET' && PLAIN_REQUEST.exec(request.url!)?.[1]?.split(',');
+    if (!ids || ids.length > MAX_IDS_PER_REQUEST) return routes(request, response);
+    if (waiting.length === 0) setImmediate(answerWaiting);
+    waiting.push({ ids, response });
   };
 }
