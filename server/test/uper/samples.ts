@@ -81,3 +81,5 @@ export const DAMAGES = {
     );
   },
 } satisfies Record<string, (bytes: Buffer, random: Random) => Buffer>;
+
+export type Damage = keyof typeof DAMAGES;
