@@ -36,8 +36,10 @@ function measure(backend: Backend) {
   counter('signal_messages', 'Signal messages received.').inc(report.messages);
   const reasons = counter('signal_messages_rejected', 'Signal messages not used.', 'reason');
   for (const [reason, count] of Object.entries(report.rejected)) reasons.inc({ reason }, count);
-  gauge('crossings', 'Crossings that a MAP describes.').set(report.crossings);
+  gauge('crossings', 'Crossings from a MAP or the crossings file.').set(report.crossings);
   gauge('crossings_silent', 'Crossings silent for 10 s.').set(report.silentCrossings.length);
+  const faults = gauge('crossing_faults', 'Crossings that have each kind of fault.', 'kind');
+  for (const { kind } of report.faults) faults.inc({ kind });
 
   const { readings, shown, right } = report.countdowns;
   counter('countdown_readings', 'Red and green readings whose phase has ended.').inc(readings);
