@@ -14,7 +14,7 @@ export function command(args: string[], env: object = {}) {
 export const getJson = async (url: string): Promise<any> => (await fetch(url)).json();
 
 /** The JSON lines that a command prints for `input`. Throws if the command fails. */
-export async function printedFor(args: string[], input: string): Promise<any[]> {
+export async function printedFor(args: string[], input = ''): Promise<any[]> {
   const { child, exited, output } = command(args);
   child.stdin.end(input);
   if ((await exited) !== 0) throw new Error(output.stderr);
