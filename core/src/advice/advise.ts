@@ -75,10 +75,10 @@ function adviceSpeedMps({ speedMps, measuredMps }: Estimate) {
 }
 
 /** Advice starts afresh at a new light, in new units, and when the light turns green. */
-function stillShown({ card, situation, shown }: Advising, signal: ApproachSignal, units: Units) {
-  const turnedGreen = signal.phase === 'green' && card.phase !== 'green';
-  const sameLight = card.approach?.id === signal.approach.id;
-  return sameLight && situation?.units === units && !turnedGreen ? shown : null;
+function stillShown(last: Advising, { phase, approach }: Card, units: Units) {
+  const turnedGreen = phase === 'green' && last.card.phase !== 'green';
+  const sameLight = approach?.id === last.card.approach?.id;
+  return sameLight && last.situation?.units === units && !turnedGreen ? last.shown : null;
 }
 
 const turnSignal = (signal: ApproachSignal): TurnSignal => ({
@@ -88,35 +88,14 @@ const turnSignal = (signal: ApproachSignal): TurnSignal => ({
   vehicles: isReserved(signal.approach) ? signal.approach.vehicles : [],
 });
 
-/** Decides what the card says of the next light. */
-export function advise(last: Advising, road: RoadAhead): Advising {
-  const { at, estimate, match, uncovered, vehicle, units } = road;
-  if (!estimate || estimate.weak) return NOT_ADVISING;
-  const speedMps = adviceSpeedMps(estimate);
-  const traffic = updateTraffic(last.traffic, speedMps, at);
-  const silent = (card: Card) => ({ ...NOT_ADVISING, card, traffic });
-  if (uncovered) return silent(silentCard('uncovered', uncovered));
-  if (!match || estimate.headingDeg === null) return silent(silentCard('noCrossing'));
-  const { lead, own, turns } = signalsAhead(match, road.signalsAt);
-  const { crossing } = lead.line;
-  if (!crossing.centralized) return silent(silentCard('uncovered', crossing));
+type SignalsAhead = ReturnType<typeof signalsAhead>;
 
+/** The lamps, with no decision yet. */
+function signalCard({ lead, own, turns }: SignalsAhead, light: LightAhead): Card {
   const [signal, ...alternatives] = own;
   const { phase, countdownS, countdownStale } = viewOf(signal);
-  const light = lightAhead(road, lead, own);
-  const silence = silenceOf(signal);
-  let { situation, shown } = NOT_ADVISING;
-  let decision = silence || phase === 'unknown' ? NO_DECISION : arrowOnly(phase, 'queue');
-  if (!silence && !traffic.standing) {
-    const before = stillShown(last, signal, units);
-    const following = followingLight(road, match);
-    const previous = before?.decision ?? null;
-    situation = { light, following, speedMps, vehicle, units, spareSeconds: 0, previous };
-    shown = holdSteady(before, situation, at);
-    decision = allowForTraffic(shown.decision, traffic);
-  }
-  const card = {
-    crossing,
+  return {
+    crossing: lead.line.crossing,
     approach: signal.approach,
     distanceM: light.distanceM,
     phase,
@@ -125,8 +104,35 @@ export function advise(last: Advising, road: RoadAhead): Advising {
     changeDueAt: signal.changeDueAt,
     turns: [...alternatives, ...turns].map(turnSignal),
     limitKmh: light.limitKmh,
-    silence: silence ?? (decision.arrow ? null : 'unsure'),
-    ...decision,
+    silence: silenceOf(signal),
+    ...NO_DECISION,
   };
-  return { card, traffic, situation, shown };
+}
+
+/** Decides what the card says of the next light. */
+export function advise(last: Advising, road: RoadAhead): Advising {
+  const { at, estimate, match, uncovered, vehicle, units } = road;
+  if (!estimate || estimate.weak) return NOT_ADVISING;
+  const speedMps = adviceSpeedMps(estimate);
+  const traffic = updateTraffic(last.traffic, speedMps, at);
+  const unadvised = (card: Card) => ({ ...NOT_ADVISING, card, traffic });
+  if (uncovered) return unadvised(silentCard('uncovered', uncovered));
+  if (!match || estimate.headingDeg === null) return unadvised(silentCard('noCrossing'));
+
+  const ahead = signalsAhead(match, road.signalsAt);
+  const { crossing } = ahead.lead.line;
+  if (!crossing.centralized) return unadvised(silentCard('uncovered', crossing));
+  const light = lightAhead(road, ahead.lead, ahead.own);
+  const card = signalCard(ahead, light);
+  if (card.silence || card.phase === 'unknown') return unadvised(card);
+  if (traffic.standing) return unadvised({ ...card, ...arrowOnly(card.phase, 'queue') });
+
+  const before = stillShown(last, card, units);
+  const following = followingLight(road, match);
+  const previous = before?.decision ?? null;
+  const situation = { light, following, speedMps, vehicle, units, spareSeconds: 0, previous };
+  const shown = holdSteady(before, situation, at);
+  const decision = allowForTraffic(shown.decision, traffic);
+  const silence = decision.arrow ? null : 'unsure';
+  return { card: { ...card, ...decision, silence }, traffic, situation, shown };
 }

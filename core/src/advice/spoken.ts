@@ -22,12 +22,17 @@ export interface DueRemark {
   corrects: boolean;
 }
 
+/** Advice that the driver may still be acting on, and their speed when it was given. */
+interface InForce {
+  advice: SpokenAdvice;
+  speedMps: number;
+}
+
 /** What has been said of the next light. */
 export interface Spoken {
   crossingId: string | null;
   count: number;
-  /** The advice that the driver may still be acting on, and their speed when it was given. */
-  inForce: { advice: SpokenAdvice; speedMps: number } | null;
+  inForce: InForce | null;
 }
 
 export const NOTHING_SPOKEN: Spoken = { crossingId: null, count: 0, inForce: null };
@@ -54,8 +59,7 @@ function adviceToSay(card: Card, situation: Situation | null): SpokenAdvice | nu
   const speed = figureToSay(card, situation);
   if (speed === null) return card.arrow === 'green' ? null : { kind: 'prepareToStop' };
   // A figure above the present speed would be heard as leave to speed up.
-  const presentMps = Math.min(situation.speedMps, kmhToMps(situation.light.limitKmh));
-  const holdsBack = figureToMps(speed, situation.units) < presentMps;
+  const holdsBack = figureToMps(speed, situation.units) < situation.speedMps;
   const atLimit = speed === figureBelow(kmhToMps(situation.light.limitKmh), situation.units);
   if (!holdsBack || atLimit) return null;
   return { kind: 'atMost', speed, forFollowingLight: card.forFollowingLight };
@@ -70,37 +74,44 @@ function meetsGreen(speed: number, { light, units }: Situation) {
   });
 }
 
-function stillHolds({ advice, speedMps }: NonNullable<Spoken['inForce']>, advising: Advising) {
-  const { card, situation } = advising;
+function stillHolds({ advice, speedMps }: InForce, { card, situation }: Advising) {
   if (!situation || card.countdownStale) return false;
-  if (advice.kind === 'atMost')
-    return !saysStop(card.advice) && meetsGreen(advice.speed, situation);
+  if (advice.kind === 'atMost') {
+    if (saysStop(card.advice) || card.reason === 'signalsDiffer') return false;
+    if (advice.forFollowingLight && !situation.following) return false;
+    return meetsGreen(advice.speed, situation);
+  }
   // Slowing for a red often ends in meeting its green, and then the advice was right.
   const heeded = situation.speedMps < speedMps - figureToMps(STEP, situation.units);
   return heeded || (card.arrow !== 'green' && card.silence === null);
 }
 
 /** Forgets a light that is behind, and advice that a standstill has ended. */
-export function followLight(spoken: Spoken, { card, traffic }: Advising): Spoken {
-  const crossingId = card.crossing?.id ?? null;
-  if (crossingId !== spoken.crossingId && card.silence !== 'weakPosition') {
-    return { ...NOTHING_SPOKEN, crossingId };
-  }
-  return traffic.crawling && spoken.inForce ? { ...spoken, inForce: null } : spoken;
+export function followLight(spoken: Spoken, { card, traffic }: Advising, passed = false): Spoken {
+  const crossingId = card.crossing?.id ?? spoken.crossingId;
+  const inForce = traffic.crawling ? null : spoken.inForce;
+  const over = passed || (crossingId !== spoken.crossingId && !inForce);
+  return over ? { ...NOTHING_SPOKEN, crossingId } : { ...spoken, inForce };
+}
+
+function whyWithdrawn({ silence, countdownStale }: Card): Withdrawal['why'] {
+  if (countdownStale) return 'delayed';
+  return silence === null || silence === 'noCrossing' ? 'changed' : silence;
 }
 
 /** What a driver who only listens should hear now. */
-export function remarkDue({ count, inForce }: Spoken, advising: Advising): DueRemark | null {
+export function remarkDue(spoken: Spoken, advising: Advising): DueRemark | null {
+  const { crossingId, count, inForce } = spoken;
   const { card, situation } = advising;
-  const advice = adviceToSay(card, situation);
+  const sameLight = card.crossing?.id === crossingId;
+  const advice = sameLight ? adviceToSay(card, situation) : null;
   const inTime = situation && !arrivesBefore(HEEDED_AFTER_SECONDS, situation);
   const mayAdvise = count < MOST_REMARKS_A_LIGHT && inTime;
   if (!inForce) return advice && mayAdvise ? { remark: advice, corrects: false } : null;
-  if (stillHolds(inForce, advising)) return null;
+  if (sameLight && stillHolds(inForce, advising)) return null;
 
   if (advice && (mayAdvise || saysStop(advice))) return { remark: advice, corrects: true };
-  const why = card.countdownStale ? 'delayed' : (card.silence ?? 'changed');
-  return { remark: { kind: 'withdrawn', why }, corrects: true };
+  return { remark: { kind: 'withdrawn', why: whyWithdrawn(card) }, corrects: true };
 }
 
 export const afterSaying = (spoken: Spoken, remark: Remark, { situation }: Advising): Spoken => ({
