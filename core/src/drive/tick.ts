@@ -63,7 +63,7 @@ export function tick(state: DriveState, at: number): DriveState {
 
   const zoneBanner = updateZoneBanner(state.zoneBanner, zone, at);
   const claims = { warnedAt: warnings.lastAt, zone: zoneOnShow(zoneBanner, at), alertsAhead };
-  const spoken = followLight(state.spoken, advising);
+  const spoken = followLight(state.spoken, advising, passed !== null);
   const due = state.spokenAdvice ? remarkDue(spoken, advising) : null;
   const { notice, speak, speakAdvice, voice } = chooseNotice(
     { advice: due, ...claims },
