@@ -92,6 +92,7 @@ export function CityMap({ data, size, covered, guiding, touchable, inSight }: Pr
       initialCamera={home}
       padding={padding}
       touchable={touchable}
+      inSight={inSight}
       zones={zones}
       roads={roads}
       cover={followedVehicle}

@@ -19,7 +19,7 @@ import type { MapSurfaceProps } from './surface';
 const GLIDE_MS = 500;
 
 export function MapSurface(props: MapSurfaceProps) {
-  const { padding, touchable, zones, roads, cover, children } = props;
+  const { padding, touchable, inSight, zones, roads, cover, children } = props;
   const { t } = useTranslation();
   const container = useRef<HTMLDivElement>(null);
   const [loaded, setLoaded] = useState<ContextType<typeof LoadedMap>>(null);
@@ -101,7 +101,13 @@ export function MapSurface(props: MapSurfaceProps) {
       <div
         ref={container}
         inert={!touchable}
-        style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}
+        // A browser would go on waiting for each frame of a covered map, and hold up the tab over it.
+        style={{
+          contentVisibility: inSight ? 'visible' : 'hidden',
+          position: 'absolute',
+          inset: 0,
+          isolation: 'isolate',
+        }}
       />
       {failed && (
         <View style={[styles.failure, { left, right, bottom }]}>

@@ -11,6 +11,8 @@ export interface MapSurfaceProps {
   initialCamera: Camera;
   padding: EdgeInsets;
   touchable: boolean;
+  /** False while another tab lies over it. */
+  inSight: boolean;
   zones: Zone[];
   /** Roads that the bundled streets lack. Google has its own. */
   roads: Place[][];
