@@ -47,6 +47,34 @@ test('a marker shows its countdown and opens its approaches, and its chip hides 
   await expect(page.getByRole('button', { name: /^Cruce c1/ })).toBeHidden();
 });
 
+test('of markers that overlap, the one under the finger opens', async ({ page, city, site }) => {
+  const junction = standInCrossing();
+  city.crossings = [junction, standInCrossing('c2', beforeLine(0, 40))];
+  city.alerts = [{ ...works('Gran Vía', 0), lat: junction.lat, lon: junction.lon }];
+  await page.goto(site);
+  await acceptNotice(page);
+
+  for (const title of ['Cruce c1', 'Cruce c2', 'Road works']) {
+    const marker = page.getByRole('button', { name: new RegExp(`^${title}:`) });
+    const { x, y, width } = (await marker.boundingBox())!;
+    await page.mouse.click(x + width / 2, y + width / 2);
+    await page.getByRole('dialog', { name: title }).getByRole('button', { name: 'Close' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});
+
+test("the row in an alert's sheet leads back to the one map", async ({ page, city, site }) => {
+  city.alerts = [works('Gran Vía', -200)];
+  await page.goto(site);
+  await acceptNotice(page);
+  for (let round = 0; round < 3; round++) {
+    await page.getByRole('button', { name: 'Road works: Gran Vía' }).click();
+    await page.getByRole('dialog').getByText('Road works · Gran Vía').click();
+  }
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.locator('canvas')).toHaveCount(1);
+});
+
 test('at speed the lists close, and only mute answers a tap', async ({ page, city, driver }) => {
   city.show('green', 40);
   await driver.open();

@@ -21,7 +21,7 @@ interface Props {
   insets: EdgeInsets;
   /** Show the card, and follow the vehicle. */
   guiding: boolean;
-  /** The map answers taps and drags. */
+  /** The map answers taps and drags, and the tabs are on show. */
   touchable: boolean;
   footer: ReactNode;
 }
@@ -36,7 +36,10 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
   const { beside, scale, bannerScale, narrow, short, cramped, cardWidth, covered } = cockpitLayout(
     size,
     insets,
+    touchable,
   );
+  const lit = useDrive((drive) => drive.guidance.phase !== null);
+  const roomForChips = !(cramped && guiding && lit);
 
   // The location banner then gives the true cause, where the card would blame the GPS signal.
   const unplaced = useDrive(
@@ -60,19 +63,19 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
       style={styles.screen}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout)}
     >
-      <CityMap
-        data={data}
-        size={size}
-        covered={guiding ? { ...insets, ...covered } : insets}
-        guiding={guiding}
-        touchable={touchable}
-        inSight={inSight}
-      />
-      <View style={[styles.overlay, edges, beside && styles.across]}>
-        {beside && card}
-        <CardScale value={guiding ? bannerScale : 1}>
+      <CardScale value={guiding ? bannerScale : 1}>
+        <CityMap
+          data={data}
+          size={size}
+          covered={guiding ? { ...insets, ...covered } : insets}
+          guiding={guiding}
+          touchable={touchable}
+          inSight={inSight}
+        />
+        <View style={[styles.overlay, edges, beside && styles.across]}>
+          {beside && card}
           <View style={styles.overMap}>
-            {touchable && <LayerChips data={data} />}
+            {touchable && roomForChips && <LayerChips data={data} />}
             <NoticeBanner narrow={narrow} />
             <View style={styles.status}>
               <View style={styles.chips}>
@@ -83,9 +86,9 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
             <LocationBanner cramped={cramped} />
             <View style={styles.footer}>{footer}</View>
           </View>
-        </CardScale>
-        {!beside && card}
-      </View>
+          {!beside && card}
+        </View>
+      </CardScale>
       <RedFlash />
     </View>
   );

@@ -14,11 +14,17 @@ export function DestinationCard() {
   if (!destination) return null;
   return (
     <View testID="destination" style={styles.card}>
-      <IconButton icon="close" label={t('drive.removePin')} onPress={dropPicked} />
-      <Text variant="title" numberOfLines={3} style={styles.name}>
-        {destination.name}
-      </Text>
-      <Button label={t('pages.parking.navigate')} onPress={() => void openInMaps(destination)} />
+      <View style={styles.heading}>
+        <Text variant="header" numberOfLines={2} style={styles.name}>
+          {destination.name}
+        </Text>
+        <IconButton icon="close" label={t('drive.removePin')} onPress={dropPicked} />
+      </View>
+      <Button
+        icon="navigation-variant"
+        label={t('pages.parking.navigate')}
+        onPress={() => void openInMaps(destination)}
+      />
     </View>
   );
 }
@@ -27,7 +33,8 @@ const styles = StyleSheet.create({
   card: {
     ...rounded('chip'),
     flexDirection: 'row',
-    alignItems: 'center',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignSelf: 'flex-end',
     gap: spacing.hair,
     width: '100%',
@@ -37,5 +44,12 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  name: { flex: 1 },
+  heading: {
+    flexGrow: 1,
+    flexBasis: 180,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.tight,
+  },
+  name: { flex: 1, minWidth: 0 },
 });

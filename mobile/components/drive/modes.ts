@@ -2,6 +2,7 @@ import { kmhToMps, MOVING_MPS } from '@tla/core';
 import { useSegments } from 'expo-router';
 import { useState } from 'react';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
+import { usePicked } from '@/lib/map/focus';
 
 /** The distraction lock: tabs, chips, lists and forms are put away, and only mute takes a tap. */
 export const useLocked = () => useDrive((drive) => drive.guidance.locked);
@@ -17,12 +18,16 @@ const hasCard = ({ guidance: { locked, session, parked, crossing }, demoRunning 
 const needsCard = ({ guidance: { locked, standing, position }, demoRunning }: DriveSnapshot) =>
   locked || demoRunning || (!standing && kmhToMps(position?.speedKmh ?? 0) > MOVING_MPS);
 
-/** The card can be put away at a standstill, and comes back when the vehicle moves off. */
+/**
+ * At a standstill the card can be put away, and makes room for a place picked from a list.
+ * It comes back when the vehicle moves off.
+ */
 export function useCard() {
   const [away, setAway] = useState(false);
+  const picked = usePicked(({ alertId, destination }) => Boolean(alertId ?? destination));
   const needed = useDrive(needsCard);
   if (away && needed) setAway(false);
-  const shown = useDrive(hasCard) && !away;
+  const shown = useDrive(hasCard) && (needed || !(away || picked));
   const standing = useDrive((drive) => drive.guidance.standing);
   return { shown, putAway: shown && standing && !needed ? () => setAway(true) : undefined };
 }

@@ -2,7 +2,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState, type ContextType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { CardText } from '@/components/drive/card/CardText';
 import { colors, mapColors, spacing } from '@/constants/theme';
 import { ZOOM } from '@/lib/map/camera';
 import {
@@ -111,9 +111,9 @@ export function MapSurface(props: MapSurfaceProps) {
       />
       {failed && (
         <View style={[styles.failure, { left, right, bottom }]}>
-          <Text variant="header" color={colors.soft} style={styles.centred}>
+          <CardText variant="header" color={colors.soft} style={styles.centred}>
             {t('drive.noMap')}
-          </Text>
+          </CardText>
         </View>
       )}
       {loaded && <LoadedMap value={loaded}>{children}</LoadedMap>}

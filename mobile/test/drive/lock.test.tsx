@@ -62,3 +62,17 @@ it('lets the card be put away at a standstill, and brings it back on driving off
   await goOn(159, [4, 8, 9]);
   expect(screen.getByTestId('countdown')).toBeOnTheScreen();
 });
+
+it('makes room for a place picked at a standstill, until the vehicle moves off', async () => {
+  backend.play(['red', 900]);
+  await launchApp();
+  await driveTo(163, 12);
+  await standAt(160, 3);
+  const airport = { lat: 42.22, lon: -8.63, name: 'Aeroporto' };
+  await happen(() => require('@/lib/map/focus').showOnMap(airport));
+  expect(screen.queryByTestId('guidance-card')).toBeNull();
+
+  await goOn(160, [6, 12, 18]);
+  expect(screen.getByTestId('countdown')).toBeOnTheScreen();
+  expect(screen.queryByText('Aeroporto')).toBeNull();
+});

@@ -54,7 +54,7 @@ export const map = translated(
     },
     hideCard: 'Ocultar la tarjeta',
     removePin: 'Quitar el marcador',
-    stopToRead: 'La información se abre cuando te detengas',
+    stopToRead: 'Detente para consultar el tráfico',
     startDemo: 'Iniciar ruta de demo',
     demoDrive: 'Ruta de demo',
     endDemo: 'Terminar',
