@@ -42,6 +42,7 @@ for (const viewport of [
       const [name] = snapshot.crossings.map(({ name }) => name).sort((a, b) => b.length - a.length);
       const [approach] = standInCrossing().approaches;
       city.crossings = [
+        standInCrossing('c2', beforeLine(-200)),
         {
           ...standInCrossing(),
           name,

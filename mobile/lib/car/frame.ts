@@ -3,17 +3,14 @@ import type { DriveSnapshot } from '@/lib/drive/driveStore';
 import { i18n } from '@/lib/i18n';
 import { useSettings } from '@/lib/stores';
 import type { CarFrame } from '@/modules/car';
+import { missingDataWords } from '@/lib/wording/freshness';
 import { noticeWords, type NoticeWords } from '@/lib/wording/notice';
 import { carCard, unlitCard } from './card';
 import { mapStrokes } from './map';
 
-function bannerWords({ guidance, liveDataUnavailable }: DriveSnapshot): NoticeWords | null {
+function bannerWords({ guidance, missingData }: DriveSnapshot): NoticeWords | null {
   const { notice, units } = guidance;
-  if (!notice) {
-    return liveDataUnavailable
-      ? { title: i18n.t('drive.liveDataUnavailable'), detail: null }
-      : null;
-  }
+  if (!notice) return missingDataWords(missingData);
   // The card carries the warning, and on a small screen a banner would cover it.
   if (notice.kind === 'warning') return null;
   const words = noticeWords(notice, units);

@@ -8,7 +8,7 @@ import {
   type Place,
 } from '@tla/core';
 import { snapshot } from '@tla/city/snapshot';
-import { mapColors, signalColors } from '@/constants/theme';
+import { mapColors, signalColor } from '@/constants/theme';
 import type { Stroke } from '@/modules/car';
 import { disc, line } from './strokes';
 
@@ -55,11 +55,11 @@ function streetsNear(origin: Place) {
   );
 }
 
-/** The light and the road still to drive to it. Both are grey on delayed data. */
+/** The light and the road still to drive to it. */
 function nextLight(guidance: Guidance, project: ReturnType<typeof projection>) {
   const { approach, distanceM, phase, arrow, countdownStale } = guidance;
   if (!approach) return [];
-  const color = (signal: typeof phase) => signalColors[(!countdownStale && signal) || 'unknown'];
+  const color = (signal: typeof phase) => signalColor(signal ?? 'unknown', countdownStale);
   const stopLine = project(stopLineOf(approach));
   const lamp = [disc(mapColors.casing, 10, ...stopLine), disc(color(phase), 7, ...stopLine)];
   if (!arrow || !distanceM) return lamp;
