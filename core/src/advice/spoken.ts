@@ -87,7 +87,7 @@ function stillHolds({ advice, speedMps }: InForce, { card, situation }: Advising
 }
 
 /** Forgets a light that is behind, and advice that a standstill has ended. */
-export function followLight(spoken: Spoken, { card, traffic }: Advising, passed = false): Spoken {
+export function followLight(spoken: Spoken, { card, traffic }: Advising, passed: boolean): Spoken {
   const crossingId = card.crossing?.id ?? spoken.crossingId;
   const inForce = traffic.crawling ? null : spoken.inForce;
   const over = passed || (crossingId !== spoken.crossingId && !inForce);
