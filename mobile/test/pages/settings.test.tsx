@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { putFile, putSample, storedRows } from '../storage/device';
-import { backend, driveTo, gps, killApp } from '../support/phone';
+import { backend, driveTo, gps, killApp, wait } from '../support/phone';
+import { vehicleAt } from '../support/vehicle';
 import { answerDialog, open, press, launchAt } from './fixtures';
 
 test('every setting can be changed, and is kept', async () => {
@@ -8,7 +9,8 @@ test('every setting can be changed, and is kept', async () => {
   for (const name of ['Tone', 'Voice', 'Keep screen awake', 'Trip logging', 'Road works']) {
     await press(name, 'switch');
   }
-  await press('Bus', 'radio');
+  await press('Taxi', 'radio');
+  await press('Always', 'radio');
   await press('mph', 'radio');
 
   killApp();
@@ -20,7 +22,8 @@ test('every setting can be changed, and is kept', async () => {
     keepAwake: false,
     logTrips: false,
     alertKinds: ['jam', 'accident', 'closure'],
-    vehicle: 'bus',
+    vehicle: 'taxi',
+    spokenAdvice: 'always',
     units: 'mph',
   });
 });
@@ -37,6 +40,33 @@ test('background guidance is on only with the permission for it', async () => {
   expect(toggle()).toBeChecked();
   await press('Background guidance', 'switch');
   expect(toggle()).not.toBeChecked();
+});
+
+test('First launch offers spoken advice once background guidance is chosen', async () => {
+  gps.background = 'undetermined';
+  await launchAt('/', null);
+  expect(screen.queryByText('Spoken advice')).toBeNull();
+  await press('Guide in the background', 'switch');
+  expect(screen.getByRole('radio', { name: 'Off' })).toBeChecked();
+  await press('Off screen', 'radio');
+  await press('Accept and allow location');
+  expect(require('@/lib/stores').useSettings.getState()).toMatchObject({
+    backgroundGuidance: true,
+    spokenAdvice: 'offScreen',
+  });
+});
+
+test('says why the motion sensor is not in use, and what to do', async () => {
+  gps.permission = 'denied';
+  await launchAt('/settings');
+  expect(screen.getByText('Motion sensor not in use')).toBeOnTheScreen();
+  expect(screen.getByText(/Allow precise location first/)).toBeOnTheScreen();
+
+  gps.permission = 'granted';
+  await wait(4);
+  expect(screen.getByText(/^This device gives no readings/)).toBeOnTheScreen();
+  await vehicleAt(500).hold(2);
+  expect(screen.getByText(/^It is learning how the device is mounted/)).toBeOnTheScreen();
 });
 
 test('Clear data asks first, then returns to First launch', async () => {

@@ -14,9 +14,9 @@ export async function putFile(bytes?: Uint8Array) {
   disk.files.set(PATH, new Database(bytes));
 }
 
-export async function putSample() {
+export async function putSample(name = 'format-1.sql') {
   await putFile();
-  storedFile().exec(readFileSync(path.join(__dirname, 'format-1.sql'), 'utf8'));
+  storedFile().exec(readFileSync(path.join(__dirname, name), 'utf8'));
 }
 
 export const storedRows = (where = 'TRUE'): string[][] =>
