@@ -24,12 +24,14 @@ test('the app bundles for iOS and Android', { timeout: 600_000 }, async () => {
       phoneMap: holds('RNMapsMapView'),
       browserMap: holds('maplibregl'),
       carDisplay: holds('onBeat'),
+      ownAccelerometer: holds('BackgroundAccelerometer'),
     }).toEqual({
       platform,
       driveScreen: true,
       phoneMap: true,
       browserMap: false,
       carDisplay: true,
+      ownAccelerometer: platform === 'android',
     });
     expect(assets.map(({ ext }: any) => ext)).toEqual(expect.arrayContaining(['ttf', 'wav']));
   }

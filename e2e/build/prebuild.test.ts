@@ -69,7 +69,7 @@ describe.each([
   });
 
   test.each(SEARCH_PATHS)(
-    `%s ${car ? 'links' : 'leaves out'} the car module`,
+    `%s ${car ? 'links' : 'leaves out'} the car module, beside the others`,
     async (platform, file, pattern) => {
       const cwd = path.join(app, path.dirname(file));
       const searchPaths = read(file).match(pattern)?.slice(1) ?? [];
@@ -77,6 +77,7 @@ describe.each([
       const { modules } = JSON.parse(await expo('autolinking', args, cwd));
       const names = modules.map(({ packageName }: any) => packageName);
       expect(names).toContain('expo-location');
+      expect(names.includes('android-device')).toBe(platform === 'android');
       expect(names.includes('car-display')).toBe(car);
     },
   );
