@@ -1,12 +1,14 @@
 import { bearingDeg, distanceM, turnDeg, type Place } from '../geo/plane.ts';
+import { MOVING_MPS } from '../model/driver.ts';
+import { FASTEST_MPS, type Fix } from './fix.ts';
 
-export interface PastFix extends Place {
-  takenAt: number;
-}
+type Course = Pick<Fix, 'speedMps' | 'headingDeg'>;
 
-interface Course {
-  speedMps: number | null;
-  headingDeg: number | null;
+/** A fix's speed and heading, with what the phone did not know derived from the positions. */
+export interface FullCourse extends Course {
+  speedDerived: boolean;
+  /** The step from the last position is nearer to this speed than to the one expected. */
+  borneOut: boolean;
 }
 
 const UNKNOWN: Course = { speedMps: null, headingDeg: null };
@@ -14,25 +16,21 @@ const STANDING: Course = { speedMps: 0, headingDeg: null };
 const LEAST_ERROR_M = 2;
 /** Two fixes this far apart in time and this close on the ground show a vehicle at rest. */
 const AT_REST = { seconds: 2, metres: 2.5 };
+const NORTHWARD_DEG = 20;
 
 /** The vaguer the fixes, the longer it takes to tell a crawl from their error. */
-export const trailMs = (accuracyM: number) => (Math.max(5, accuracyM) + 1.5) * 1000;
+const trailMs = (accuracyM: number) => (Math.max(5, accuracyM) + 1.5) * 1000;
 
-/**
- * Speed and heading from earlier fixes, newest first, going back far enough to outweigh their error.
- * `standingAt` is where the vehicle has been standing, if it has.
- */
-export function deriveCourse(
-  trail: readonly PastFix[],
-  now: PastFix,
-  accuracyM: number,
-  standingAt: Place | null,
-): Course {
+const speedBetween = (from: Fix, to: Fix) =>
+  (1000 * distanceM(from, to)) / (to.takenAt - from.takenAt);
+
+/** Goes back far enough along the trail to outweigh the fixes' error. */
+function deriveCourse(trail: readonly Fix[], now: Fix, standingAt: Place | null): Course {
   const [last, oldest] = [trail[0], trail.at(-1)];
   if (!last || !oldest) return UNKNOWN;
-  const errorM = Math.max(accuracyM, LEAST_ERROR_M);
+  const errorM = Math.max(now.accuracyM, LEAST_ERROR_M);
   const apart = (a: Place, b: Place) => distanceM(a, b) > 2 * errorM;
-  const secondsFrom = ({ takenAt }: PastFix) => (now.takenAt - takenAt) / 1000;
+  const secondsFrom = ({ takenAt }: Fix) => (now.takenAt - takenAt) / 1000;
   // One stray fix is wander. Setting off takes two.
   if (standingAt && !(apart(standingAt, now) && apart(standingAt, last))) return STANDING;
 
@@ -42,16 +40,41 @@ export function deriveCourse(
   const justStarted = !earlier && distanceM(oldest, now) > errorM;
   const from = trail.find((past) => apart(past, now)) ?? (justStarted ? oldest : null);
   if (!from) return secondsFrom(oldest) >= errorM ? STANDING : UNKNOWN;
-  return { speedMps: distanceM(from, now) / secondsFrom(from), headingDeg: bearingDeg(from, now) };
+  const speedMps = speedBetween(from, now);
+  return speedMps > FASTEST_MPS ? UNKNOWN : { speedMps, headingDeg: bearingDeg(from, now) };
 }
 
-const TIGHTEST_RADIUS_M = 5;
-const HARDEST_CORNERING_MPS2 = 6;
-const HEADING_ERROR_DEG = 30;
+/**
+ * Phones also give 0 for a speed or heading that they do not know, so a 0 is checked against the
+ * `earlier` fixes, newest first. `standingAt` is where the vehicle has been standing, if it has.
+ */
+export function completeCourse(
+  fix: Fix,
+  earlier: readonly Fix[],
+  standingAt: Place | null,
+  expectedMps: number,
+): FullCourse {
+  const trail = earlier.filter(
+    ({ takenAt }) => takenAt < fix.takenAt && fix.takenAt - takenAt <= trailMs(fix.accuracyM),
+  );
+  const [last, oldest] = [trail[0], trail.at(-1)];
+  const derived = deriveCourse(trail, fix, standingAt);
+  const stepMps = last ? speedBetween(last, fix) : expectedMps;
+  const isBorneOut = (mps: number) => Math.abs(stepMps - mps) < Math.abs(stepMps - expectedMps);
 
-/** Whether a vehicle at this speed can have turned from one heading to the other. */
-export function canTurn(fromDeg: number, toDeg: number, speedMps: number, seconds: number) {
-  const radiansASecond = Math.min(speedMps / TIGHTEST_RADIUS_M, HARDEST_CORNERING_MPS2 / speedMps);
-  const mostDeg = HEADING_ERROR_DEG + (radiansASecond * seconds * 180) / Math.PI;
-  return Math.abs(turnDeg(fromDeg, toDeg)) <= mostDeg;
+  const stops = !standingAt && (expectedMps <= MOVING_MPS || isBorneOut(0));
+  const falseZero = fix.speedMps === 0 && (derived.speedMps ?? 0) > MOVING_MPS && !stops;
+  const speedDerived = falseZero || fix.speedMps === null;
+  const speedMps = speedDerived ? derived.speedMps : fix.speedMps;
+
+  const bearingsDeg = [derived.headingDeg ?? 0, oldest ? bearingDeg(oldest, fix) : 0];
+  const falseNorth =
+    fix.headingDeg === 0 && bearingsDeg.every((deg) => Math.abs(turnDeg(0, deg)) > NORTHWARD_DEG);
+  const headingDeg = falseNorth ? derived.headingDeg : (fix.headingDeg ?? derived.headingDeg);
+  return {
+    speedMps,
+    headingDeg,
+    speedDerived,
+    borneOut: speedMps !== null && isBorneOut(speedMps),
+  };
 }

@@ -1,13 +1,19 @@
 import { movePlace, type Place } from '../geo/plane.ts';
 import { MOVING_MPS } from '../model/driver.ts';
-import { brakingAt, type Braking } from './braking.ts';
-import { feltMps2, type Accelerometer } from './accelerometer.ts';
-import { clearMps2, updateSpeedFilter } from './speedFilter.ts';
-import { WORST_ACCURACY_M, type Track } from './track.ts';
+import { aidedMotionAt, type Aided } from './aiding.ts';
+import { motionAt } from './filter.ts';
+import { isAccurate } from './fix.ts';
+import { NOISE } from './noise.ts';
+import { isStanding, type Track } from './track.ts';
 
 /** The vehicle at this moment, carried forward from when the last fix was taken. */
-export interface Estimate extends Place, Braking {
+export interface Estimate extends Place {
   speedMps: number;
+  /** Positive when slowing down. */
+  brakingMps2: number;
+  brakingSdMps2: number;
+  /** Braking is read from the accelerometer, so it shows as soon as it begins. */
+  sensorInUse: boolean;
   headingDeg: number | null;
   headingSure: boolean;
   simulated: boolean;
@@ -31,38 +37,52 @@ const LOST_MOVING_MS = 3_000;
 const LOST_STANDING_MS = 120_000;
 /** A fix is usually under a second old on arrival. A cached one can be far older. */
 const ALLOWED_LAG_MS = 1_500;
-const STANDING = updateSpeedFilter(null, 0, 0);
+/** With no sensor to tell, a vehicle is taken to have left this long into a green. */
+const LOST_ON_GREEN_MS = 4_000;
+/** Dead reckoning that has gone this far from a standstill is no longer noise. */
+const MOVED_OFF_M = 4;
+/** Dead reckoning knows no turns, so through a long tunnel it would leave the road far behind. */
+const FARTHEST_CARRY_M = 150;
 
-export function carryForward(track: Track, accelerometer: Accelerometer, at: number): Estimate {
-  const speed = track.speed ?? STANDING;
-  const silentMs = at - Math.min(track.receivedAt, track.takenAt + ALLOWED_LAG_MS);
-  const lost =
-    track.speed === null ||
-    silentMs >= (speed.speedMps > MOVING_MPS ? LOST_MOVING_MS : LOST_STANDING_MS);
-
-  const carriedMs = Math.max(0, Math.min(at - track.takenAt, LOST_MOVING_MS + ALLOWED_LAG_MS));
-  const mps2 = clearMps2(feltMps2(accelerometer, track.takenAt, at) ?? speed.mps2);
+/** `aided` is null unless the accelerometer is in use. `greenAt` is when the light turned green. */
+export function carryForward(
+  track: Track,
+  aided: Aided | null,
+  greenAt: number | null,
+  at: number,
+): Estimate {
+  const { fix, accepted, heading, measuredMps } = track;
   // Noise must not roll a standing vehicle over the line.
-  const carried = speed.speedMps > MOVING_MPS / 2 ? carriedMs / 1000 : 0;
-  const seconds = mps2 < 0 ? Math.min(carried, speed.speedMps / -mps2) : carried;
-  const speedMps = Math.max(0, speed.speedMps + mps2 * seconds);
-  const metres = ((speed.speedMps + speedMps) / 2) * seconds;
-  const place = track.headingDeg === null ? track : movePlace(track, track.headingDeg, metres);
+  const longestCarryMs = isStanding(track) ? 0 : LOST_MOVING_MS + ALLOWED_LAG_MS;
+  const { alongM, speedMps, accelerationMps2 } = aided
+    ? aidedMotionAt(aided, at)
+    : motionAt(track.filter, Math.min(at, fix.takenAt + longestCarryMs));
+  const carriedM = Math.min(alongM.value - accepted.alongM, FARTHEST_CARRY_M);
+  const place = heading.deg === null ? accepted : movePlace(accepted, heading.deg, carriedM);
+
+  const silentMs = at - Math.min(fix.receivedAt, fix.takenAt + ALLOWED_LAG_MS);
+  const movedOff = aided
+    ? carriedM > MOVED_OFF_M
+    : Math.min(silentMs, at - (greenAt ?? at)) >= LOST_ON_GREEN_MS;
+  const moving = track.speedMps > MOVING_MPS || movedOff;
+  const lost = measuredMps === null || silentMs >= (moving ? LOST_MOVING_MS : LOST_STANDING_MS);
 
   return {
     lat: place.lat,
     lon: place.lon,
     speedMps,
-    ...brakingAt(speed, accelerometer, at),
-    headingDeg: track.headingDeg,
-    headingSure: track.headingSure,
-    simulated: track.simulated,
-    measuredMps: speed.measuredMps,
-    accuracyM: track.accuracyM,
-    positionSdM: track.accuracyM / Math.SQRT2,
-    lastFix: track,
+    brakingMps2: -accelerationMps2.value,
+    brakingSdMps2: accelerationMps2.sd,
+    sensorInUse: aided !== null,
+    headingDeg: heading.deg,
+    headingSure: heading.sure,
+    simulated: fix.simulated,
+    measuredMps: measuredMps ?? 0,
+    accuracyM: fix.accuracyM,
+    positionSdM: Math.hypot(alongM.sd, fix.accuracyM * NOISE.fix.driftShare),
+    lastFix: accepted,
     odometerM: track.odometerM,
     lost,
-    weak: lost || track.accuracyM > WORST_ACCURACY_M,
+    weak: lost || !isAccurate(fix),
   };
 }

@@ -1,124 +1,137 @@
-import type { EventOf } from '../model/events.ts';
 import { bearingDeg, distanceM, movePlace, turnDeg, type Place } from '../geo/plane.ts';
 import { MOVING_MPS } from '../model/driver.ts';
-import { canTurn, deriveCourse, trailMs, type PastFix } from './course.ts';
-import { feltMps2, type Accelerometer, type SpeedChange } from './accelerometer.ts';
-import { updateSpeedFilter, type SpeedFilter } from './speedFilter.ts';
+import { completeCourse, type FullCourse } from './course.ts';
+import {
+  applyFix,
+  laggedSpeedMps,
+  motionAt,
+  predict,
+  startFilter,
+  type Filter,
+  type FixMeasurement,
+} from './filter.ts';
+import { FASTEST_MPS, isAccurate, type Fix } from './fix.ts';
+import { NO_HEADING, updateHeading, type Heading } from './heading.ts';
+import { jitterM, measurePosition, measureSpeed, speedFits } from './screening.ts';
 
-/** What the fixes so far say of the vehicle, as of the last one. */
-export interface Track extends PastFix {
-  receivedAt: number;
-  accuracyM: number;
-  simulated: boolean;
-  speed: SpeedFilter | null;
-  /** The last heading seen in motion. */
-  headingDeg: number | null;
-  /** False until the vehicle has moved: a standing phone's heading means little. */
-  headingSure: boolean;
-  doubtedDeg: number | null;
-  trail: readonly PastFix[];
+/** What the fixes alone say of the vehicle, as of the last one. */
+export interface Track {
+  fix: Fix;
+  /** That fix's speed, given or derived. */
+  measuredMps: number | null;
+  speedFitted: boolean;
+  /** How many times running the phone has sent that very speed again. */
+  repeats: number;
+  /** What the filter took from that fix. Null when it started afresh from it. */
+  measurement: FixMeasurement | null;
+  filter: Filter;
+  speedMps: number;
+  /** The filtered place at the last fix whose position was accepted. */
+  accepted: Place & { takenAt: number; alongM: number };
+  heading: Heading;
+  /** Accurate fixes that were accepted, newest first. */
+  trail: readonly Fix[];
   odometerM: number;
 }
 
-export const WORST_ACCURACY_M = 30;
-const USUAL_ACCURACY_M = 5;
-const FASTEST_MPS = 100;
 const STANDING_MPS = 0.6;
-/** A standing vehicle's fixes wander this far, so each moves it only a little. */
-const WANDER_M = 30;
+const LONGEST_GAP_MS = 5_000;
+const TRAIL_FIXES = 40;
+/** A standing vehicle's fixes wander to every side, so each moves it only a little. */
 const WANDER_SHARE = 0.2;
-const TURNING_DEG = 6;
 
-const known = (value: number | null | undefined, most: number) =>
-  value != null && value >= 0 && value <= most ? value : null;
+export const isStanding = ({ measuredMps, speedMps }: Track) =>
+  measuredMps !== null && speedMps < STANDING_MPS;
 
-/** An impossible turn is believed only when the next fix repeats it. */
-function headingsAfter(
-  track: Track | null,
-  headingDeg: number | null,
-  speedMps: number,
-  seconds: number,
-) {
-  const kept = {
-    headingDeg: track?.headingDeg ?? null,
-    headingSure: track?.headingSure ?? false,
-    doubtedDeg: null,
-  };
-  if (headingDeg === null) return kept;
-  // Phones give 0 for no heading, so it does not replace one that they did give.
-  const first = kept.headingDeg === null || (!kept.headingSure && headingDeg !== 0);
-  if (speedMps <= MOVING_MPS) return first ? { ...kept, headingDeg } : kept;
+/** The way that the vehicle has come, once a fix's position is accepted. */
+function extendPath(track: Track | null, fix: Fix, { headingDeg, speedMps }: FullCourse) {
+  const { heading: before = NO_HEADING, trail = [], odometerM = 0 } = track ?? {};
+  const seconds = (fix.takenAt - (track?.accepted ?? fix).takenAt) / 1000;
+  const heading = updateHeading(before, headingDeg, speedMps ?? 0, seconds);
+  if (!isAccurate(fix)) return { heading, trail, odometerM };
 
-  const followsFrom = (earlierDeg: number | null) =>
-    earlierDeg !== null && canTurn(earlierDeg, headingDeg, speedMps, seconds);
-  const believed =
-    !track?.headingSure || followsFrom(track.headingDeg) || followsFrom(track.doubtedDeg);
-  return believed
-    ? { headingDeg, headingSure: true, doubtedDeg: null }
-    : { ...kept, doubtedDeg: headingDeg };
-}
-
-function settle(previous: Place, place: Place): Place {
-  const metres = distanceM(previous, place);
-  if (metres > WANDER_M) return place;
-  return movePlace(previous, bearingDeg(previous, place), metres * WANDER_SHARE);
-}
-
-export function addFix(
-  track: Track | null,
-  fix: EventOf<'fix'>,
-  accelerometer: Accelerometer,
-): Track | null {
-  const takenAt = Math.min(fix.takenAt ?? fix.at, fix.at);
-  if (!Number.isFinite(fix.lat + fix.lon + takenAt)) return track;
-  if (track && takenAt < track.takenAt) return track;
-
-  const past = { lat: fix.lat, lon: fix.lon, takenAt };
-  const accuracyM = known(fix.accuracyM, Infinity) ?? USUAL_ACCURACY_M;
-  const accurate = accuracyM <= WORST_ACCURACY_M;
-  const trail = (track?.trail ?? []).filter(
-    (earlier) => earlier.takenAt < takenAt && takenAt - earlier.takenAt <= trailMs(accuracyM),
-  );
-  const standingAt = track?.speed && track.speed.speedMps < STANDING_MPS ? track : null;
-  const derived = deriveCourse(trail, past, accuracyM, standingAt);
-  const measuredMps = known(fix.speedMs, FASTEST_MPS) ?? known(derived.speedMps, FASTEST_MPS);
-  const heading = known(fix.headingDeg, 360) ?? derived.headingDeg;
-  const seconds = track ? (takenAt - track.takenAt) / 1000 : 0;
-  const felt = track && feltMps2(accelerometer, track.takenAt, takenAt);
-  const speed =
-    measuredMps === null
-      ? null
-      : updateSpeedFilter(track?.speed ?? null, measuredMps, seconds, felt);
-
-  const moving = measuredMps !== null && measuredMps > MOVING_MPS;
-  const stillStanding = standingAt && speed && speed.speedMps < STANDING_MPS;
-  const place = stillStanding ? settle(standingAt, past) : past;
-  const from = track?.trail[0];
-  const stepM = from && moving && accurate ? distanceM(from, place) : 0;
-  // A jump that no vehicle could make is a glitch, not distance driven.
-  const drivenM = from && stepM <= (FASTEST_MPS * (takenAt - from.takenAt)) / 1000 ? stepM : 0;
-
+  const [last = fix] = trail;
+  const stepM = (speedMps ?? 0) > MOVING_MPS ? distanceM(last, fix) : 0;
+  const drivable = stepM <= (FASTEST_MPS * (fix.takenAt - last.takenAt)) / 1000;
   return {
-    lat: place.lat,
-    lon: place.lon,
-    takenAt,
-    receivedAt: fix.at,
-    accuracyM,
-    simulated: fix.simulated ?? false,
-    speed,
-    ...headingsAfter(track, heading, measuredMps ?? 0, seconds),
-    trail: accurate ? [past, ...trail.slice(0, 40)] : (track?.trail ?? []),
-    odometerM: (track?.odometerM ?? 0) + drivenM,
+    heading,
+    trail: [fix, ...trail.slice(0, TRAIL_FIXES)],
+    odometerM: odometerM + (drivable ? stepM : 0),
   };
 }
 
-export function speedChange(before: Track, after: Track): SpeedChange | null {
-  const seconds = (after.takenAt - before.takenAt) / 1000;
-  if (!before.speed || !after.speed || seconds <= 0) return null;
+function restart(track: Track | null, fix: Fix, course: FullCourse): Track {
+  const { lat, lon, takenAt } = fix;
+  const alongM = { value: 0, sd: jitterM(fix) };
   return {
-    from: before.takenAt,
-    to: after.takenAt,
-    mps2: (after.speed.measuredMps - before.speed.measuredMps) / seconds,
-    turning: Math.abs(turnDeg(before.headingDeg ?? 0, after.headingDeg ?? 0)) > TURNING_DEG,
+    fix,
+    measuredMps: course.speedMps,
+    speedFitted: true,
+    repeats: 0,
+    measurement: null,
+    filter: startFilter({ takenAt, alongM, speedMps: measureSpeed(course) }, track?.filter),
+    speedMps: course.speedMps ?? 0,
+    accepted: { lat, lon, takenAt, alongM: alongM.value },
+    ...extendPath(track, fix, course),
   };
+}
+
+/** Whether the track is recent and good enough to judge a fix by. */
+function leadsTo({ fix: last, measuredMps }: Track, fix: Fix) {
+  const gapMs = fix.takenAt - last.takenAt;
+  const recovered = isAccurate(fix) && !isAccurate(last);
+  return gapMs > 0 && gapMs <= LONGEST_GAP_MS && measuredMps !== null && !recovered;
+}
+
+/** The direction of the step to a fix: on a bend, half way between the headings at its ends. */
+function roadDegTo(fix: Fix, track: Track, heading: Heading) {
+  const toDeg = heading.deg ?? bearingDeg(track.accepted, fix);
+  return toDeg - (track.heading.sure ? turnDeg(track.heading.deg ?? toDeg, toDeg) / 2 : 0);
+}
+
+const settle = (from: Place, to: Place) =>
+  movePlace(from, bearingDeg(from, to), distanceM(from, to) * WANDER_SHARE);
+
+/** One speed or position that does not fit is rejected. Two in a row mean the filter is wrong. */
+export function addFix(track: Track | null, fix: Fix): Track {
+  if (!track) return restart(null, fix, completeCourse(fix, [], null, 0));
+  const { takenAt } = fix;
+  const predicted = predict(track.filter, takenAt);
+  const standingAt = isStanding(track) ? track.accepted : null;
+  const course = completeCourse(fix, track.trail, standingAt, laggedSpeedMps(predicted));
+  const speed = measureSpeed(course);
+  if (!speed || !leadsTo(track, fix)) return restart(track, fix, course);
+
+  const path = extendPath(track, fix, course);
+  const roadDeg = roadDegTo(fix, track, path.heading);
+  const alongM = measurePosition(predicted, track.accepted, roadDeg, fix);
+  // A speed that was derived from a jump is no better than the jump.
+  const jumpDerived = !alongM && course.speedDerived;
+  const speedFitted = !jumpDerived && speedFits(predicted, speed);
+  const speedIsWrong = !speedFitted && !jumpDerived && (course.borneOut || !track.speedFitted);
+  const placeIsWrong = !alongM && track.measurement?.alongM === null;
+  if (speedIsWrong || placeIsWrong) return restart(track, fix, course);
+
+  // A phone with no new speed sends the last one again. Only a second repeat says that it holds.
+  const repeats = fix.speedMps && fix.speedMps === track.fix.speedMps ? track.repeats + 1 : 0;
+  const measurement = { takenAt, alongM, speedMps: speedFitted && repeats !== 1 ? speed : null };
+  const filter = applyFix(predicted, measurement);
+  const motion = motionAt(filter, takenAt);
+  const next = {
+    ...track,
+    fix,
+    measuredMps: speed.value,
+    speedFitted,
+    repeats,
+    measurement,
+    filter,
+    speedMps: motion.speedMps,
+  };
+  if (!alongM) return next;
+
+  const place =
+    standingAt && isStanding(next)
+      ? settle(standingAt, fix)
+      : movePlace(fix, roadDeg, motion.alongM.value - alongM.value);
+  return { ...next, ...path, accepted: { ...place, takenAt, alongM: motion.alongM.value } };
 }

@@ -1,58 +1,111 @@
-import type { DriveEvent } from '../model/events.ts';
-import type { Mount, SensorStatus } from '../model/sensing.ts';
 import {
-  addSample,
-  checkAgainstGps,
-  feltMps2,
-  NO_ACCELEROMETER,
-  type Accelerometer,
-} from './accelerometer.ts';
+  addAcceleration,
+  addManoeuvre,
+  isTrusted,
+  restoreMount,
+  statusOf,
+  UNCALIBRATED,
+  type Calibration,
+} from '../calibration/calibration.ts';
+import type { DriveEvent, EventOf } from '../model/events.ts';
+import type { Phase } from '../model/signal.ts';
+import { aidWithFix, aidWithReading, startAiding, type Aided } from './aiding.ts';
 import { carryForward, type Estimate } from './estimate.ts';
-import { addFix, speedChange, type Track } from './track.ts';
+import { lagMs } from './filter.ts';
+import { isNews, readFix } from './fix.ts';
+import { addFix, type Track } from './track.ts';
+import { manoeuvreBetween, velocityOf, type Velocity } from './velocity.ts';
 
 export interface Tracking {
+  calibration: Calibration;
   track: Track | null;
-  accelerometer: Accelerometer;
-  mount: Mount | null;
+  /** The last that GPS measured. */
+  velocity: Velocity | null;
+  /** Null while the accelerometer is not trusted. */
+  aided: Aided | null;
+  /** The light ahead as last shown, and when it was seen to turn green. */
+  light: { phase: Phase; greenAt: number | null } | null;
 }
 
-export const NO_TRACKING: Tracking = { track: null, accelerometer: NO_ACCELEROMETER, mount: null };
+export const NO_TRACKING: Tracking = {
+  calibration: UNCALIBRATED,
+  track: null,
+  velocity: null,
+  aided: null,
+  light: null,
+};
+
+function aidedAfterFix(aided: Aided | null, track: Track, calibration: Calibration) {
+  if (!isTrusted(calibration, track.fix.takenAt)) return null;
+  return aided && track.measurement
+    ? aidWithFix(aided, track.measurement, calibration)
+    : startAiding(track.filter, calibration);
+}
+
+function feedFix(tracking: Tracking, event: EventOf<'fix'>): Tracking {
+  const fix = readFix(event);
+  if (!fix || (tracking.track && !isNews(fix, tracking.track.fix))) return tracking;
+  const track = addFix(tracking.track, fix);
+
+  const velocity = velocityOf(track);
+  const manoeuvre = manoeuvreBetween(tracking.velocity, velocity, lagMs(track.filter));
+  const calibration = manoeuvre
+    ? addManoeuvre(tracking.calibration, manoeuvre)
+    : tracking.calibration;
+  return {
+    calibration,
+    track,
+    velocity: manoeuvre ? velocity : (tracking.velocity ?? velocity),
+    aided: aidedAfterFix(tracking.aided, track, calibration),
+    light: tracking.light,
+  };
+}
+
+function feedSample(tracking: Tracking, event: EventOf<'acceleration' | 'motion'>): Tracking {
+  const { track, aided } = tracking;
+  const calibration = addAcceleration(tracking.calibration, event);
+  const reading = calibration.readings.recent.at(-1);
+  if (!reading || reading === tracking.calibration.readings.recent.at(-1)) {
+    return { ...tracking, calibration };
+  }
+  if (!track || !isTrusted(calibration, event.at)) return { ...tracking, calibration, aided: null };
+  const next = aided
+    ? aidWithReading(aided, reading, calibration)
+    : startAiding(track.filter, calibration);
+  return { ...tracking, calibration, aided: next };
+}
 
 export function feedTracking(tracking: Tracking, event: DriveEvent): Tracking {
-  const { accelerometer } = tracking;
   switch (event.type) {
-    case 'fix': {
-      const track = addFix(tracking.track, event, accelerometer);
-      const change = tracking.track && track && speedChange(tracking.track, track);
-      return {
-        ...tracking,
-        track,
-        accelerometer: change ? checkAgainstGps(accelerometer, change) : accelerometer,
-      };
-    }
-    case 'motion': {
-      const sample = { at: event.at, reading: [event.forwardMs2, 0, 0] as const };
-      return { ...tracking, accelerometer: addSample(accelerometer, sample, true) };
-    }
-    case 'acceleration': {
-      const sample = { at: event.at, reading: [event.x, event.y, event.z] as const };
-      return { ...tracking, accelerometer: addSample(accelerometer, sample, false) };
-    }
+    case 'fix':
+      return feedFix(tracking, event);
+    case 'motion':
+    case 'acceleration':
+      return feedSample(tracking, event);
     case 'mount':
-      return { ...tracking, mount: { gravity: event.gravity, forward: event.forward } };
+      return { ...tracking, calibration: restoreMount(tracking.calibration, event) };
     default:
       return tracking;
   }
 }
 
-/** Null before the first fix. */
-export const estimateAt = ({ track, accelerometer }: Tracking, at: number): Estimate | null =>
-  track && carryForward(track, accelerometer, at);
-
-export function sensorStatus({ accelerometer }: Tracking, at: number): SensorStatus {
-  if (at - (accelerometer.samples.at(-1)?.at ?? -Infinity) > 500) return 'noReadings';
-  return feltMps2(accelerometer, at - 500, at) === null ? 'calibrating' : 'inUse';
+/** Once its light turns green, a vehicle that stood there may be gone, though no fix says so. */
+export function noteLight(tracking: Tracking, phase: Phase | null, at: number): Tracking {
+  const { light } = tracking;
+  if (phase === null || phase === light?.phase) return tracking;
+  return { ...tracking, light: { phase, greenAt: light && phase === 'green' ? at : null } };
 }
 
+export const sensorStatus = (tracking: Tracking, at: number) => statusOf(tracking.calibration, at);
+
 /** The calibration to keep for the next drive. It is a new object only when it is worth saving. */
-export const mountToSave = (tracking: Tracking) => tracking.mount;
+export const mountToSave = (tracking: Tracking) => tracking.calibration.saved;
+
+/** Null before the first fix. */
+export function estimateAt(
+  { calibration, track, aided, light }: Tracking,
+  at: number,
+): Estimate | null {
+  const inUse = isTrusted(calibration, at) ? aided : null;
+  return track && carryForward(track, inUse, light?.greenAt ?? null, at);
+}

@@ -2,7 +2,7 @@ import { distanceM } from '../geo/plane.ts';
 import type { Match } from '../matching/match.ts';
 import { goesStraight, type StopLine } from '../matching/stopLines.ts';
 import type { Vehicle } from '../model/driver.ts';
-import type { SignalsAt } from '../signals/lineSignals.ts';
+import { signalsOnRoad, type SignalsAt } from '../signals/lineSignals.ts';
 import type { Estimate } from '../tracking/estimate.ts';
 import { redOnArrival, risksRed } from './redRisk.ts';
 
@@ -31,15 +31,12 @@ interface Approaching {
   passed: StopLine | null;
   signalsAt: SignalsAt;
   vehicle: Vehicle;
-  told: { lineId: string; toldToStopAt: number | null } | null;
 }
 
 const USUAL_STEP_MS = 100;
 const LONGEST_STEP_MS = 1_200;
 const STEP_MEMORY_MS = 2_500;
 const PASS_OVER_M = 40;
-/** Long enough for a driver to have glanced at the card. */
-const FOREWARNING_MS = 3_000;
 
 /** On a locked phone ticks come in bunches, a second apart, so the last gap alone would mislead. */
 function updateStepGap({ stepGap }: Warnings, previousAt: number, at: number) {
@@ -48,23 +45,14 @@ function updateStepGap({ stepGap }: Warnings, previousAt: number, at: number) {
   return ms >= stepGap.ms || at - stepGap.at > STEP_MEMORY_MS ? { ms, at } : stepGap;
 }
 
-const wasForewarned = (told: Approaching['told'], line: StopLine, at: number) =>
-  told?.lineId === line.id && at - (told.toldToStopAt ?? at) >= FOREWARNING_MS;
-
 /** The covered line to watch: the next one, or the one after when the next will not stop the vehicle. */
-function lineAtRisk(
-  { at, estimate, match, signalsAt, vehicle, told }: Approaching,
-  stepSeconds: number,
-) {
+function lineAtRisk({ at, estimate, match, signalsAt, vehicle }: Approaching, stepSeconds: number) {
   if (!estimate || !match) return null;
   const roadEnds = match.line.crossing.centralized && !match.line.approaches.some(goesStraight);
   for (const { line, distanceM } of match.beyond && !roadEnds ? [match, match.beyond] : [match]) {
     if (!line.crossing.centralized) continue;
-    const signals = signalsAt(line);
-    const forewarned = wasForewarned(told, line, at);
-    if (risksRed({ distanceM, forewarned, ...signals }, estimate, vehicle, stepSeconds)) {
-      return line;
-    }
+    const signals = line === match.line ? signalsOnRoad(match, signalsAt) : signalsAt(line);
+    if (risksRed({ distanceM, ...signals }, estimate, vehicle, stepSeconds)) return line;
     if (distanceM > 0 && redOnArrival(signals.own[0], distanceM / estimate.speedMps)) return null;
   }
   return null;

@@ -19,3 +19,8 @@ export const minus = (a: Vector, b: Vector) => addScaled(a, b, -1);
 
 /** Moves `share` of the way from a to b. */
 export const toward = (a: Vector, b: Vector, share: number) => addScaled(a, minus(b, a), share);
+
+export const unit = (a: Vector) => scaled(a, 1 / magnitude(a));
+
+/** The part of `a` at right angles to the unit vector `axis`. */
+export const across = (a: Vector, axis: Vector) => addScaled(a, axis, -dot(a, axis));
