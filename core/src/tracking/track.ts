@@ -98,19 +98,22 @@ export function addFix(track: Track | null, fix: Fix): Track {
   const { takenAt } = fix;
   const predicted = predict(track.filter, takenAt);
   const standingAt = isStanding(track) ? track.accepted : null;
-  const course = completeCourse(fix, track.trail, standingAt, laggedSpeedMps(predicted));
+  const expectedMps = laggedSpeedMps(predicted);
+  const course = completeCourse(fix, track.trail, standingAt, expectedMps);
   const speed = measureSpeed(course);
   if (!speed || !leadsTo(track, fix)) return restart(track, fix, course);
 
   const path = extendPath(track, fix, course);
   const roadDeg = roadDegTo(fix, track, path.heading);
   const alongM = measurePosition(predicted, track.accepted, roadDeg, fix);
-  // A speed that was derived from a jump is no better than the jump.
-  const jumpDerived = !alongM && course.speedDerived;
-  const speedFitted = !jumpDerived && speedFits(predicted, speed);
-  const speedIsWrong = !speedFitted && !jumpDerived && (course.borneOut || !track.speedFitted);
-  const placeIsWrong = !alongM && track.measurement?.alongM === null;
-  if (speedIsWrong || placeIsWrong) return restart(track, fix, course);
+  if (!alongM && track.measurement?.alongM === null) {
+    // The jump itself was not driven, so no speed, heading or distance is taken across it.
+    const trail = [track.fix];
+    return restart({ ...track, trail }, fix, completeCourse(fix, trail, null, expectedMps));
+  }
+  const speedFitted = (alongM !== null || !course.speedDerived) && speedFits(predicted, speed);
+  const confirmed = course.speedDerived ? alongM !== null : course.borneOut || !track.speedFitted;
+  if (!speedFitted && confirmed) return restart(track, fix, course);
 
   // A phone with no new speed sends the last one again. Only a second repeat says that it holds.
   const repeats = fix.speedMps && fix.speedMps === track.fix.speedMps ? track.repeats + 1 : 0;

@@ -46,7 +46,7 @@ function updateStepGap({ stepGap }: Warnings, previousAt: number, at: number) {
 }
 
 /** The covered line to watch: the next one, or the one after when the next will not stop the vehicle. */
-function lineAtRisk({ at, estimate, match, signalsAt, vehicle }: Approaching, stepSeconds: number) {
+function lineAtRisk({ estimate, match, signalsAt, vehicle }: Approaching, stepSeconds: number) {
   if (!estimate || !match) return null;
   const roadEnds = match.line.crossing.centralized && !match.line.approaches.some(goesStraight);
   for (const { line, distanceM } of match.beyond && !roadEnds ? [match, match.beyond] : [match]) {
