@@ -1,5 +1,4 @@
 import { advise } from '../advice/advise.ts';
-import { saysStop } from '../advice/decision.ts';
 import { afterSaying, followLight, remarkDue } from '../advice/spoken.ts';
 import { updateMatching } from '../matching/match.ts';
 import { pointAhead } from '../matching/roadAhead.ts';
@@ -13,7 +12,7 @@ import { isLocked, isParked, isStanding, updateSession } from '../session/sessio
 import { updateTrip } from '../session/trip.ts';
 import { isBarred, signalsOf, type SignalsAt } from '../signals/lineSignals.ts';
 import { awaitSignals, isCutOff } from '../signals/reception.ts';
-import { estimateAt, mountToSave, sensorStatus } from '../tracking/tracking.ts';
+import { estimateAt, mountToSave, noteLight, sensorStatus } from '../tracking/tracking.ts';
 import { updateWarnings } from '../warning/warnings.ts';
 import type { Effect } from './guidance.ts';
 import type { DriveState } from './state.ts';
@@ -58,7 +57,6 @@ export function tick(state: DriveState, at: number): DriveState {
     passed,
     signalsAt,
     vehicle,
-    told: state.passage,
   });
 
   const zoneBanner = updateZoneBanner(state.zoneBanner, zone, at);
@@ -76,11 +74,9 @@ export function tick(state: DriveState, at: number): DriveState {
   const outcomes = outcomeOf(state.passage, passed);
   if (warnedOf) outcomes.push({ kind: 'redWarning', crossingId: warnedOf.crossing.id });
   const passage = updatePassage(passed ? null : state.passage, {
-    at,
     estimate,
     match,
     phase: card.phase,
-    toldToStop: saysStop(card.advice),
     onTrip: state.trip !== null,
   });
   const passedLight = passed?.crossing.centralized ?? false;
@@ -93,6 +89,7 @@ export function tick(state: DriveState, at: number): DriveState {
 
   return {
     ...state,
+    tracking: noteLight(state.tracking, card.phase, at),
     matching,
     reception,
     advising,

@@ -16,24 +16,20 @@ export interface Passage {
   stopped: boolean;
   /** As last seen before the line. */
   green: boolean;
-  /** Since when the card has been telling the driver to stop. */
-  toldToStopAt: number | null;
 }
 
 interface Nearing {
-  at: number;
   estimate: Estimate | null;
   match: Match | null;
   /** Null unless the light is covered. */
   phase: Phase | null;
-  toldToStop: boolean;
   /** Standing before a trip began is not a stop at a light. */
   onTrip: boolean;
 }
 
 export function updatePassage(
   passage: Passage | null,
-  { at, match, estimate, phase, toldToStop, onTrip }: Nearing,
+  { match, estimate, phase, onTrip }: Nearing,
 ) {
   if (!match || !estimate) return passage;
   const earlier = passage?.lineId === match.line.id ? passage : null;
@@ -42,7 +38,6 @@ export function updatePassage(
     lineId: match.line.id,
     stopped: onTrip && (waiting || (earlier?.stopped ?? false)),
     green: match.distanceM > 0 || !earlier ? phase === 'green' : earlier.green,
-    toldToStopAt: toldToStop ? (earlier?.toldToStopAt ?? at) : null,
   };
 }
 
