@@ -31,8 +31,11 @@ const serverOffsetMs = ({ at, answer }: EventOf<'signals' | 'alerts'>) =>
 export function feedSurroundings(known: Surroundings, event: DriveEvent): Surroundings {
   switch (event.type) {
     case 'city': {
-      const demo = isDemoOrigin(event.zonesOrigin ?? 'live');
-      return { ...known, zones: indexZones(event.zones, event, demo) };
+      const { zones, timeZone, holidays, zonesOrigin = 'live' } = event;
+      return {
+        ...known,
+        zones: indexZones(zones, { timeZone, holidays }, isDemoOrigin(zonesOrigin)),
+      };
     }
     case 'settings':
       return { ...known, alertKinds: event.alertKinds ?? known.alertKinds };

@@ -9,7 +9,7 @@ import { CardSlice } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { colors, signalColors, spacing } from '@/constants/theme';
+import { colors, signalColor, spacing } from '@/constants/theme';
 import { useDrive } from '@/lib/drive/driveStore';
 import { signalView, watchCrossings } from '@/lib/drive/loop';
 import { useCrossings } from '@/lib/queries';
@@ -46,10 +46,7 @@ function ApproachRow({ approach }: { approach: Approach }) {
       trailing={
         <>
           <View style={styles.state}>
-            <Text
-              variant="header"
-              color={countdownStale ? colors.muted : signalColors[giveWay ? 'amber' : phase]}
-            >
+            <Text variant="header" color={signalColor(giveWay ? 'amber' : phase, countdownStale)}>
               {giveWay ? t('drive.silence.giveWay.words') : t(`drive.phase.${phase}`)}
             </Text>
             {countdownS !== null && (
@@ -62,7 +59,7 @@ function ApproachRow({ approach }: { approach: Approach }) {
               </Text>
             )}
           </View>
-          <SignalHead phase={phase} giveWay={giveWay} lampSize={11} />
+          <SignalHead phase={phase} giveWay={giveWay} delayed={countdownStale} lampSize={11} />
         </>
       }
     />

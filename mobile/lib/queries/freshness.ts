@@ -27,23 +27,30 @@ export const isWaiting = ({ origin, updatedAt, items, sources }: Answer<unknown>
   items.length === 0 &&
   !sources?.some(({ state }) => state === 'ok' || state === 'stale');
 
-/** The one judgement behind every pill and banner. `failing` raises the banner. */
-export function judge(
-  polling: Polling,
-  periodMs: number,
-): { freshness: Freshness; failing: boolean } {
+export interface Judgement {
+  freshness: Freshness;
+  /** The backend or a source behind the list is down, which raises the banner. */
+  failing: boolean;
+  /** The last request failed. */
+  unreachable: boolean;
+}
+
+/** The one judgement behind every pill and banner. */
+export function judge(polling: Polling, periodMs: number): Judgement {
   const { data, dataUpdatedAt } = polling;
   const unreachable = hasFailed(polling);
-  if (!data) return { freshness: unreachable ? 'failed' : 'loading', failing: unreachable };
-  if (data.origin === 'none') return { freshness: 'off', failing: false };
-
   // An overdue copy says nothing of how its source is doing now.
   const overdue = Date.now() - dataUpdatedAt > MISSED_POLLS * periodMs;
-  const failing = unreachable || (data.stale && !overdue);
-  if (isWaiting(data)) return { freshness: 'failed', failing };
-  if (failing || overdue) return { freshness: 'stale', failing };
-  const partial = data.sources?.some(({ state }) => state === 'off');
-  return { freshness: partial ? 'partial' : 'fresh', failing };
+  const failing = data?.origin !== 'none' && (unreachable || (!!data?.stale && !overdue));
+
+  function freshness(): Freshness {
+    if (!data) return unreachable ? 'failed' : 'loading';
+    if (data.origin === 'none') return 'off';
+    if (isWaiting(data)) return 'failed';
+    if (failing || overdue) return 'stale';
+    return data.sources?.some(({ state }) => state === 'off') ? 'partial' : 'fresh';
+  }
+  return { freshness: freshness(), failing, unreachable };
 }
 
 /** A restarted backend has nothing from a source that is down, so what the app had from it stays. */

@@ -2,7 +2,7 @@ import { QueryObserver, useQuery } from '@tanstack/react-query';
 import { isDemoOrigin, type Answer, type Origin } from '@tla/core';
 import { shallow, useShallow } from 'zustand/shallow';
 import { queryClient } from './client';
-import { hasFailed, judge, type Freshness, type Polling } from './freshness';
+import { judge, type Judgement, type Polling } from './freshness';
 import { missingParts } from './missingData';
 import {
   resourceQuery,
@@ -12,17 +12,12 @@ import {
   type ResourceName,
 } from './resources';
 
-export interface Resource<Item> {
+export interface Resource<Item> extends Judgement {
   name: ResourceName;
   /** The same array until its content changes. */
   items: Item[];
   origin: Origin;
   updatedAt: string | null;
-  freshness: Freshness;
-  /** The backend or a source behind the list is down. */
-  failing: boolean;
-  /** The last request failed. */
-  unreachable: boolean;
   /** The backend's last answer, if there has been one. */
   answer: Answer<Item> | undefined;
 }
@@ -43,7 +38,6 @@ function resourceFrom<Name extends ResourceName>(
     origin: answer?.origin ?? (fallback ? 'simulated' : 'none'),
     updatedAt: answer?.updatedAt ?? null,
     ...judge(result, periodMs),
-    unreachable: hasFailed(result),
     answer,
   };
 }
@@ -52,7 +46,7 @@ export const isDemo = ({ origin }: Resource<unknown>) => isDemoOrigin(origin);
 
 /** For the banner of a page that shows these. */
 export const missingFrom = (resources: Resource<unknown>[]) =>
-  resources.flatMap(({ name, failing, answer }) => (failing ? missingParts(name, answer) : []));
+  resources.filter(({ failing }) => failing).flatMap(missingParts);
 
 /** Polls while mounted, unless `watching` is false. */
 export function useResource<Name extends ResourceName>(name: Name, watching = true) {

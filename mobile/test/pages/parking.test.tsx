@@ -20,16 +20,19 @@ test('check 8: a car park without figures is listed as "No data"', async () => {
   expect(row('p3').getByText('42 free')).toBeOnTheScreen();
 });
 
-test('distances are from the vehicle, or said to be from the centre', async () => {
-  backend.carParks = [carPark('near', 'Near', beforeLine(2800))];
-  await launchAt('/parking');
-  expect(screen.getByText(/from the city centre/)).toBeOnTheScreen();
-  await fixAt(3000, 0);
-  await wait(1);
+test.each(['/parking', '/car-park/near'])(
+  'at %s, distances are from the vehicle, or said to be from the centre',
+  async (route) => {
+    backend.carParks = [carPark('near', 'Near', beforeLine(2800))];
+    await launchAt(route);
+    expect(screen.getByText(/from the city centre/)).toBeOnTheScreen();
+    await fixAt(3000, 0);
+    await wait(1);
 
-  expect(screen.queryByText(/from the city centre/)).toBeNull();
-  expect(row('near').getByText('200 m')).toBeOnTheScreen();
-});
+    expect(screen.queryByText(/from the city centre/)).toBeNull();
+    expect(row('near').getByText('200 m')).toBeOnTheScreen();
+  },
+);
 
 test('a figure turns grey after 15 minutes, with no new answer', async () => {
   backend.carParks = [carPark('p1', 'Areal', { updatedAt: minutesAgo(14.8) })];

@@ -1,17 +1,11 @@
 import { zoneSchema, type LatLon, type Zone } from '@tla/core';
-import { readFile, stat } from 'node:fs/promises';
 import { z } from 'zod';
 import type { Log } from '../log.ts';
 import { fixedFeed, soundHealth } from '../feedHealth.ts';
-import {
-  positionSchema,
-  propertiesSchema,
-  readFeatures,
-  speedLimitSchema,
-} from '../input/geoJson.ts';
+import { readFeatureFile } from '../input/featureFile.ts';
+import { positionSchema, propertiesSchema, speedLimitSchema } from '../input/geoJson.ts';
 import { readRows, toInstant } from '../input/reading.ts';
 
-const MAX_BYTES = 16e6;
 const DEFAULT_LIMIT_KMH = 30;
 
 /** GeoJSON closes a ring by repeating its first corner. */
@@ -42,8 +36,8 @@ const featureSchema = z.object({
   ]),
 });
 
-function readZones(geoJson: string) {
-  const { rows, skipped } = readRows(readFeatures(geoJson), featureSchema, 'feature');
+function readZones(features: unknown[]) {
+  const { rows, skipped } = readRows(features, featureSchema, 'feature');
   const taken = new Set<string>();
   const uniqueId = (wanted: string) => {
     let id = wanted;
@@ -64,18 +58,13 @@ function readZones(geoJson: string) {
 }
 
 /** Reads the file once. One that cannot be read at all is a mistake in the settings, and throws. */
-export async function zonesFromFile(file: string, log: Log) {
-  try {
-    const { size, mtimeMs } = await stat(file);
-    if (size > MAX_BYTES) throw new Error(`it is over the limit of ${MAX_BYTES / 1e6} MB`);
-    const { zones, skipped } = readZones(new TextDecoder().decode(await readFile(file)));
+export const zonesFromFile = (file: string, log: Log) =>
+  readFeatureFile('ZONES_FILE', file, (features, modifiedAt) => {
+    const { zones, skipped } = readZones(features);
     for (const cause of skipped) log.warn({ feed: 'zones', cause }, 'skipped a zone');
     return fixedFeed(zones, {
-      ...soundHealth('live', toInstant(mtimeMs)),
+      ...soundHealth('live', toInstant(modifiedAt)),
       rejected: skipped.length,
       lastError: skipped[0] ?? null,
     });
-  } catch (error) {
-    throw new Error(`ZONES_FILE ${file}: ${(error as Error).message}`);
-  }
-}
+  });
