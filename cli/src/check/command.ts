@@ -1,14 +1,17 @@
-import { isFault, RecordingCheck } from '@tla/server';
+import { isFault, RecordingCheck, toFeatures, type RecordedMessage } from '@tla/server';
 import { readRecording, replaySource, unusedMessages } from '../recordings.ts';
 import { reportText } from './reportText.ts';
 
 const PROGRESS_EVERY_MS = 2_000;
 
-async function checkWithProgress(file: string | undefined, recording: RecordingCheck) {
+async function readWithProgress(
+  file: string | undefined,
+  take: (recorded: RecordedMessage) => void,
+) {
   let messages = 0;
   let shownAt = performance.now();
   for await (const batch of readRecording(file)) {
-    for (const recorded of batch) recording.take(recorded);
+    batch.forEach(take);
     messages += batch.length;
     const last = batch.at(-1);
     if (!last || performance.now() - shownAt < PROGRESS_EVERY_MS) continue;
@@ -18,15 +21,18 @@ async function checkWithProgress(file: string | undefined, recording: RecordingC
 }
 
 /** One feature a line, as QGIS writes it. */
-const collectionText = (features: object[]) =>
-  `{"type":"FeatureCollection","features":[\n${features.map((feature) => JSON.stringify(feature)).join(',\n')}\n]}`;
+async function printCrossingsFile(file: string | undefined) {
+  const { pipeline } = await replaySource();
+  await readWithProgress(file, (recorded) => pipeline.takeLayouts(recorded.message, recorded));
+  const lines = toFeatures(pipeline.layouts).map((feature) => JSON.stringify(feature));
+  if (lines.length === 0) console.error('The recording has no MAP with an approach.');
+  console.log(`{"type":"FeatureCollection","features":[\n${lines.join(',\n')}\n]}`);
+}
 
-export async function check(file: string | undefined, { geojson }: { geojson?: boolean }) {
+async function printReport(file: string | undefined) {
   const source = await replaySource();
   const recording = new RecordingCheck(source);
-  await checkWithProgress(file, recording);
-  if (geojson) return console.log(collectionText(recording.features()));
-
+  await readWithProgress(file, (recorded) => recording.take(recorded));
   const reports = recording.reports();
   const unused = unusedMessages(source);
   if (reports.length === 0) {
@@ -37,3 +43,6 @@ export async function check(file: string | undefined, { geojson }: { geojson?: b
   console.log(reportText(reports, unused));
   if (reports.some(({ findings }) => findings.some(isFault))) process.exitCode = 1;
 }
+
+export const check = (file: string | undefined, { geojson }: { geojson?: boolean }) =>
+  geojson ? printCrossingsFile(file) : printReport(file);

@@ -71,6 +71,8 @@ export class CrossingSignals {
   private signalsAt(layout: Layout, now: number) {
     const { state } = this;
     const withheld = this.checks.withheld(state, layout, now);
+    // Most groups share this time, and formatting one is slow.
+    const newest = state.last && toInstant(state.observedAt);
     const signals: SignalState[] = [];
     for (const group of layout.groups) {
       const { signalGroup } = group;
@@ -83,7 +85,7 @@ export class CrossingSignals {
         approachId: group.approach.id,
         phase,
         ...(phase === 'unknown' || held.implied ? NO_TIMING : this.timing(signalGroup, held.at)),
-        observedAt: toInstant(held.at),
+        observedAt: newest && held.at === state.observedAt ? newest : toInstant(held.at),
         ...(giveWay && { giveWay }),
         ...(dark && { dark }),
         signalGroup,

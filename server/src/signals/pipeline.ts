@@ -41,6 +41,13 @@ export class SignalPipeline {
     return receipt;
   }
 
+  /** As `take`, where only the layouts are wanted. It spares the forecast's time. */
+  takeLayouts(sent: unknown, arrival: Arrival) {
+    for (const message of this.decoder.decode(sent, arrival)) {
+      if ('part' in message) this.takeDecoded(message, arrival);
+    }
+  }
+
   /** Starts a crossing from what an earlier run had learned. */
   resume(crossingId: string, learned: unknown) {
     this.crossing(crossingId).restart(learned);

@@ -2,7 +2,6 @@ import type { CrossingFindings } from './checks/findings.ts';
 import { nameOfGroup } from './decode/message.ts';
 import type { RecordedMessage } from './decode/recording.ts';
 import { GroupScorer, type ForecastScore } from './forecast/index.ts';
-import { toFeatures } from './layout/drawing/toFeatures.ts';
 import type { PipelineSource } from './source.ts';
 
 export interface CrossingReport extends CrossingFindings {
@@ -36,12 +35,6 @@ export class RecordingCheck {
       });
       return { crossingId, name: layout?.crossing.name ?? '', findings, scores };
     });
-  }
-
-  /** The approaches, as the features of a crossings file. */
-  features() {
-    const { byId, drawing } = this.source.pipeline.layouts;
-    return toFeatures(byId, drawing);
   }
 
   private score(crossingId: string, at: number) {

@@ -59,6 +59,15 @@ test.each([
   expect(phases()).not.toContain('green');
 });
 
+test.each(['2026-03-10T11:20:00+01:00', '2026-03-10T11:20:00.000+0100', '2026-03-10 11:20:00+01'])(
+  'the time %s is read',
+  (at) => {
+    const { send, state } = feedDrawn(drawnNorthbound());
+    send({ ...plainMessage(1, T0, { 1: 'red' }), at });
+    expect(state(T0)).toMatchObject({ phase: 'red', observedAt: '2026-03-10T10:20:00.000Z' });
+  },
+);
+
 test('ever new group names do not pile up', () => {
   const { send, source, phases } = feedDrawn(drawnNorthbound());
   for (let at = T0; at <= T0 + 300; at += 1)

@@ -10,6 +10,7 @@ import {
   restrictionListSchema,
 } from './laneUsers.ts';
 import type { ComputedShape, Lane, MapPart, Shape } from './message.ts';
+import { crossingNameSchema } from './names.ts';
 import { parseIntersection } from './parseIntersection.ts';
 import { malformed, Rejection } from './rejection.ts';
 import { signalGroupSchema } from './spat.ts';
@@ -36,7 +37,7 @@ const movementsSchema = bitString(Object.keys(MOVEMENTS) as (keyof typeof MOVEME
 
 /** "Unknown" (8191) and a limit written in the wrong unit both fall outside what a street has. */
 const limitSchema = z
-  .array(z.object({ type: z.unknown(), speed: z.number() }))
+  .array(z.object({ type: z.unknown().optional(), speed: z.number() }))
   .transform((limits) =>
     limits
       .filter(({ type }) => VEHICLE_MAX_SPEED.has(type))
@@ -102,7 +103,7 @@ const laneSchema = z.object({
 });
 
 const intersectionSchema = z.object({
-  name: z.string().trim().optional(),
+  name: crossingNameSchema.optional(),
   revision: z.int().optional(),
   refPoint: z.object({ lat: z.number(), long: z.number() }),
   speedLimits: limitSchema,

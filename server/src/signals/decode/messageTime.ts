@@ -10,10 +10,16 @@ const LAST_MILLISECOND = 60_999;
 /** This mark means over an hour away, the next means unknown, and the rest are out of range. */
 const FIRST_UNUSABLE_MARK = 36_000;
 
-/** An ISO 8601 time with its zone, as epoch milliseconds. Databases write a space for the T. */
+const SHORT_OFFSET = /([+-]\d\d)(\d\d)?$/;
+
+/** A time with its zone, as epoch milliseconds. Databases write `2027-01-06 10:00:00+01`. */
 export const epochSchema = z
   .string()
-  .transform((text) => text.replace(' ', 'T'))
+  .transform((text) =>
+    text
+      .replace(' ', 'T')
+      .replace(SHORT_OFFSET, (_, hours, minutes = '00') => `${hours}:${minutes}`),
+  )
   .pipe(instantSchema)
   .transform(Date.parse);
 

@@ -2,7 +2,7 @@ import { crc32 } from 'node:zlib';
 import { z } from 'zod';
 import type { GroupId } from './message.ts';
 
-/** How a plain message and the crossings file name things. The two must agree. */
+/** How messages and the crossings file name things. The two must agree. */
 
 const DIGITS = /^\d{1,9}$/;
 /** Above any group that is named in digits. */
@@ -32,3 +32,8 @@ export function groupNamed(name: string): GroupId {
 }
 
 export const groupIdSchema = nameSchema.transform(groupNamed);
+
+/** What drivers read, on one line. Fixed-width fields come padded with NULs. */
+export const crossingNameSchema = z
+  .string()
+  .transform((name) => name.replace(/[\s\p{Cc}]+/gu, ' ').trim());

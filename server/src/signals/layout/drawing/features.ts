@@ -2,7 +2,7 @@ import { distanceM, movementSchema, reservedApproachSchema, type Place } from '@
 import { z } from 'zod';
 import { positionSchema, propertiesSchema, speedLimitSchema } from '../../../input/geoJson.ts';
 import { figure } from '../../../input/reading.ts';
-import { crossingIdSchema, groupIdSchema } from '../../decode/names.ts';
+import { crossingIdSchema, crossingNameSchema, groupIdSchema } from '../../decode/names.ts';
 
 /** The features of a crossings file, as QGIS saves them and as people fill them in. */
 
@@ -47,7 +47,7 @@ const flagSchema = z.preprocess(
 export const crossingFeatureSchema = z.object({
   properties: propertiesSchema({
     crossing: crossingIdSchema,
-    name: z.coerce.string().trim().optional(),
+    name: z.coerce.string().pipe(crossingNameSchema).optional(),
     off: flagSchema.default(false),
   }),
   geometry: z

@@ -1,7 +1,7 @@
 import type { Place } from '@tla/core';
 import { nameOfGroup } from '../../decode/message.ts';
 import type { Layout } from '../layout.ts';
-import type { Drawing } from './drawing.ts';
+import type { Layouts } from '../layouts.ts';
 
 const feature = (crossingId: string, properties: object, geometry: object | null) => ({
   type: 'Feature',
@@ -30,10 +30,10 @@ const approachFeatures = ({ crossing, groups, switchedOff = false }: Layout) =>
   );
 
 /** The features of a crossings file that reads back as these layouts. */
-export function toFeatures(layouts: ReadonlyMap<string, Layout>, { switchedOff }: Drawing) {
-  const offWithNoLine = [...switchedOff].filter(([id]) => !layouts.get(id)?.groups.length);
+export function toFeatures({ byId, drawing }: Layouts) {
+  const offWithNoLine = [...drawing.switchedOff].filter(([id]) => !byId.get(id)?.groups.length);
   return [
-    ...[...layouts.values()].flatMap(approachFeatures),
+    ...[...byId.values()].flatMap(approachFeatures),
     ...offWithNoLine.map(([id, { name, place }]) =>
       feature(id, { name, off: true }, place ? pointAt(place) : null),
     ),
