@@ -23,7 +23,7 @@ export const device = translated(
         noLocation: 'It works together with your position. Allow precise location first.',
         prompt: 'The browser needs your permission. Tap here to allow it.',
         denied:
-          'Motion access was refused. Allow it in the site’s settings, or close and reopen Safari to be asked again.',
+          'Motion access was refused. Allow it in the site’s settings. Safari asks again once it has been closed.',
       },
     },
     report: {
@@ -49,8 +49,8 @@ export const device = translated(
       closed: 'La app se cerró. Ábrela para reanudar el guiado.',
     },
     sensor: {
-      inUse: 'Sensor de movimiento en uso',
-      notInUse: 'Sensor de movimiento sin usar',
+      inUse: 'Sensor de movimiento activo',
+      notInUse: 'Sensor de movimiento inactivo',
       about: {
         inUse: 'Nota cuándo frenas y así evita avisos innecesarios.',
         calibrating:
@@ -61,7 +61,7 @@ export const device = translated(
         noLocation: 'Funciona junto con tu posición. Permite antes la ubicación precisa.',
         prompt: 'El navegador necesita tu permiso. Toca aquí para darlo.',
         denied:
-          'Se denegó el acceso al movimiento. Permítelo en los ajustes del sitio, o cierra y abre Safari para que vuelva a preguntar.',
+          'Se denegó el acceso al movimiento. Permítelo en los ajustes del sitio. Safari vuelve a preguntar después de cerrarlo.',
       },
     },
     report: {
