@@ -94,6 +94,15 @@ describe('F1', () => {
     send(spatMessage(1, T0, [...sent.map((colour) => group(1, colour)), group(2, 'red')]));
     expect([phases(), faults()]).toEqual([[phase, 'red'], named]);
   });
+
+  test('a crossing that one message lists twice keeps only the colours that agree', () => {
+    const { send, phases } = feedWith();
+    const intersections = [['red', 'red'], NORTH_GOES].flatMap(
+      (shown) => colours(T0, shown).spat.intersections,
+    );
+    send({ spat: { intersections } });
+    expect(phases()).toEqual(['unknown', 'red']);
+  });
 });
 
 describe('F2', () => {

@@ -89,6 +89,15 @@ describe('F4: a phase ends when the colour changes', () => {
     ).toMatchObject({ phase: 'green', minEnd: second(25), maxEnd: second(27) });
   });
 
+  test("but not across the gap to the next cycle's green", () => {
+    expect(
+      reading(
+        event('green', { start: -5, min: 10, max: 10 }),
+        event('green', { start: 55, min: 70, max: 70 }),
+      ).maxEnd,
+    ).toBe(second(10));
+  });
+
   test('from red into red with amber', () => {
     expect(
       reading(event('red', { min: 18, max: 18 }), event(RED_AMBER, { min: 20, max: 20 })),

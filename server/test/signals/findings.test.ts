@@ -112,6 +112,24 @@ test.each([
     () => feedDrawn(drawnNorthbound(), drawnLine({ crossing: 1, group: 2 }, westwards)),
     ['2'],
   ],
+  [
+    'a sound MAP whose reference point is up one road',
+    () =>
+      feedWith(
+        mapMessage(1, [
+          northbound(1, 100, leadsTo([21, 1])),
+          lane(
+            2,
+            [
+              [90, 0],
+              [0, 0],
+            ],
+            leadsTo([22, 2]),
+          ),
+        ]),
+      ),
+    undefined,
+  ],
   ['a sound drawing', () => feedDrawn(drawnNorthbound(), drawnEastbound()), undefined],
   [
     'one road with a short bay',

@@ -21,5 +21,7 @@ export function conflictingGreens(state: CrossingState, { groups }: Layout, now:
       isOpen(group, state.enabledLanes)
     );
   });
-  return going.filter((group) => going.some((other) => cross(group, other)));
+  return going
+    .filter((group) => going.some((other) => cross(group, other)))
+    .map(({ signalGroup }) => signalGroup);
 }

@@ -1,6 +1,6 @@
-import { distanceM, stopLineOf, type Approach, type Place } from '@tla/core';
+import { distanceM, stopLineOf, type Place } from '@tla/core';
 import { nameOfGroup, type GroupId } from '../decode/message.ts';
-import type { Layout } from '../layout/layout.ts';
+import type { GroupApproach, Layout } from '../layout/layout.ts';
 import { isFresh, type CrossingState } from '../state/crossingState.ts';
 import type { Evidence, FindingKind } from './findings.ts';
 import { inSeconds } from './timeliness.ts';
@@ -8,19 +8,19 @@ import { inSeconds } from './timeliness.ts';
 /** A short lane inside a large junction may lead this far from its centre and still be right. */
 const LEADS_AWAY_M = 15;
 
-function leadsAway(approach: Approach, centre: Place) {
-  const [lat, lon] = approach.path![0]!;
+function leadsAway({ approach }: GroupApproach, centre: Place) {
+  const [lat, lon] = approach.path[0]!;
   return distanceM(centre, stopLineOf(approach)) - distanceM(centre, { lat, lon }) > LEADS_AWAY_M;
 }
 
 const about = (kind: FindingKind, groups: readonly GroupId[]): Evidence[] =>
   groups.length > 0 ? [{ kind, groups: [...new Set(groups.map(nameOfGroup))] }] : [];
 
-function layoutEvidence({ crossing, groups }: Layout): Evidence[] {
+function layoutEvidence({ junction, groups }: Layout): Evidence[] {
   if (groups.length === 0) return [{ kind: 'noApproaches' }];
   return about(
     'drawnBackwards',
-    groups.filter(({ approach }) => leadsAway(approach, crossing)),
+    groups.filter((group) => leadsAway(group, junction)),
   );
 }
 

@@ -57,13 +57,12 @@ export class CrossingChecks {
 
   /** The groups whose colour must not be shown at `now`, each with the reason. */
   withheld(state: CrossingState, layout: Layout | undefined, now: number) {
-    const conflicting = layout ? conflictingGreens(state, layout, now) : [];
+    const conflicting = layout && conflictingGreens(state, layout, now);
     const faultOf = (held: Held): FindingKind | null => {
       if (this.sharedId.suspected) return 'sharedId';
       if (layout && this.revisions.disagree(held, layout)) return 'revisionMismatch';
       if (this.frozenGreens.has(held.reading)) return 'frozenGreen';
-      if (conflicting.some(({ signalGroup }) => signalGroup === held.reading.signalGroup))
-        return 'conflictingGreens';
+      if (conflicting?.includes(held.reading.signalGroup)) return 'conflictingGreens';
       return now >= lateGreenLapsesAt(held.reading, state) ? 'lateGreen' : null;
     };
     const withheld: Withheld = new Map();
@@ -104,8 +103,7 @@ export class CrossingChecks {
     for (const group of readings) {
       const { oddity, minEnd, maxEnd } = group;
       if (oddity) log.note(oddity, at, { group });
-      if (minEnd !== null && maxEnd !== null && minEnd > maxEnd)
-        log.note('endsCrossed', at, { group });
+      if ((minEnd ?? -Infinity) > (maxEnd ?? Infinity)) log.note('endsCrossed', at, { group });
     }
   }
 }

@@ -36,7 +36,7 @@ const KINDS = {
     "A MAP's lane starts at the stop line, and a line in the crossings file ends there. Reverse them.",
   ),
   noLayout: fault(
-    'There is a SPaT but no MAP, so no driver sees these lights.',
+    'There are SPaT or plain messages but no MAP, so no driver sees these lights.',
     'Subscribe to the topic of its MAP, or draw the crossing in CROSSINGS_FILE.',
   ),
   noApproaches: fault(

@@ -2,6 +2,7 @@ import { MAX_CROSSINGS } from '../../limits.ts';
 import { entryAsJson, openMessage, type Entry } from './envelope.ts';
 import { readMap } from './map.ts';
 import type { Arrival, MapMessage, SignalMessage } from './message.ts';
+import { reconciled } from './oncePerGroup.ts';
 import { readPayload } from './payload.ts';
 import { readPlain } from './plain.ts';
 import { failed, Rejection } from './rejection.ts';
@@ -15,6 +16,7 @@ export interface Unreadable {
 }
 
 const unnamed = (rejection: Rejection): Unreadable => ({ kind: null, crossingId: null, rejection });
+const isSpat = (entry: SignalMessage | Unreadable) => 'readings' in entry;
 
 /** Turns whatever a feed sends into `SignalMessage`s. No later stage knows a dialect. */
 export class Decoder {
@@ -25,13 +27,15 @@ export class Decoder {
   decode(sent: unknown, arrival: Arrival): (SignalMessage | Unreadable)[] {
     const value = sent instanceof Uint8Array ? readPayload(sent) : sent;
     if (value instanceof Rejection) return [unnamed(value)];
-    return openMessage(value).map((entry) => {
+    const entries = openMessage(value).map((entry): SignalMessage | Unreadable => {
       if (entry instanceof Rejection) return unnamed(entry);
       const message = this.read(entry, arrival);
       if (!(message instanceof Rejection)) return message;
       const kind = entry.kind === 'map' ? 'map' : 'spat';
       return { kind, crossingId: entry.crossingId, rejection: message };
     });
+    const spats = entries.filter(isSpat);
+    return entries.map((entry) => (isSpat(entry) ? reconciled(entry, spats) : entry));
   }
 
   private read(entry: Entry, arrival: Arrival) {

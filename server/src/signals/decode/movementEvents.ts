@@ -52,6 +52,11 @@ function fromNowOn(events: MovementEvent[], at: number): MovementEvent[] {
   return followsRed ? [redUntil(next.start), ...coming] : [];
 }
 
+/** A gap between two events hides another colour, except before red with amber. */
+const continues = (before: MovementEvent, event: MovementEvent) =>
+  sameColour(before.aspect, event.aspect) &&
+  (event.aspect.preGreen || !isDated(event) || !hasEnded(before, event.start));
+
 /** The ends of a colour that goes on from one event into the next. */
 function carriedOn(first: Ends, next: Ends): Ends {
   const chances = [first.likelyConfidence, next.likelyConfidence].filter(
@@ -80,11 +85,14 @@ export function presentReading(
   if (!present) return { ...unknownReading({ signalGroup }), oddity: 'noEventInForce' };
 
   const { aspect } = present;
-  const change = ahead.findIndex((event) => !sameColour(event.aspect, aspect));
+  const change = ahead.findIndex(
+    (event, index) => index > 0 && !continues(ahead[index - 1]!, event),
+  );
   const run = change < 0 ? ahead : ahead.slice(0, change);
   const ends = run.slice(1).reduce<Ends>(carriedOn, present);
   const following = ahead[run.length];
-  const startsOnCue = following !== undefined && following.start === ends.minEnd;
+  const reachesGreen = run.at(-1)!.aspect.preGreen || following?.aspect.phase === 'green';
+  const nextStartsAtMinEnd = following?.start === ends.minEnd;
   return {
     signalGroup,
     phase: aspect.phase,
@@ -92,10 +100,9 @@ export function presentReading(
     giveWay: aspect.giveWay,
     dark: aspect.dark,
     preGreen: aspect.preGreen,
-    timedToGreen:
-      !aspect.preGreen && (run.at(-1)!.aspect.preGreen || following?.aspect.phase === 'green'),
+    timedToGreen: aspect === ASPECTS.red && reachesGreen,
     minEnd: ends.minEnd,
-    maxEnd: ends.maxEnd ?? (startsOnCue ? ends.minEnd : null),
+    maxEnd: ends.maxEnd ?? (nextStartsAtMinEnd ? ends.minEnd : null),
     likelyEnd: ends.likelyEnd,
     likelyConfidence: ends.likelyConfidence,
     oddity: aspect.oddity ?? (present === events[0] ? undefined : 'eventsOutOfOrder'),

@@ -1,5 +1,5 @@
 import { sameColour } from './aspects.ts';
-import { unknownReading, type GroupReading } from './message.ts';
+import { unknownReading, type GroupReading, type SpatMessage } from './message.ts';
 
 function agreed(first: GroupReading, second: GroupReading): GroupReading {
   if (!sameColour(first, second)) return { ...unknownReading(first), oddity: 'groupSentTwice' };
@@ -15,4 +15,13 @@ export function oncePerGroup(readings: readonly GroupReading[]) {
     byGroup.set(reading.signalGroup, earlier ? agreed(earlier, reading) : reading);
   }
   return [...byGroup.values()];
+}
+
+/** The same for a crossing that one message lists twice: `spat` is one of its `entries`. */
+export function reconciled(spat: SpatMessage, entries: readonly SpatMessage[]): SpatMessage {
+  const twins = entries.filter(
+    ({ crossingId, at }) => at === spat.at && crossingId === spat.crossingId,
+  );
+  if (twins.length === 1) return spat;
+  return { ...spat, readings: oncePerGroup(twins.flatMap(({ readings }) => readings)) };
 }

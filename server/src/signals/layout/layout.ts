@@ -10,9 +10,10 @@ import {
   type Point,
 } from '@tla/core';
 import type { GroupId, ReservedFor, Shape } from '../decode/message.ts';
+import { junctionOf } from './junction.ts';
 
 export interface GroupApproach extends GroupId {
-  approach: Approach;
+  approach: Approach & { path: LatLon[] };
   reservedFor: ReservedFor;
   /** Where it has no permanent lane. It is open while the SPaT enables one of these. */
   revocableLanes: number[] | undefined;
@@ -23,6 +24,8 @@ export interface Layout {
   crossing: Crossing;
   /** In the order of their signal groups. */
   groups: GroupApproach[];
+  /** Where its approaches meet. A MAP's reference point can lie 80 m from there. */
+  junction: Place;
   /** That of its MAP. A drawn crossing has none. */
   revision?: number;
   /** The groups that its MAP gives to pedestrians, cyclists and others who are not guided. */
@@ -46,7 +49,7 @@ interface Course {
 export function approachAlong(
   { shape, outwardDeg, limitKmh, movements }: Course,
   plane: Plane,
-): Omit<Approach, 'id' | 'crossingId'> {
+): Omit<GroupApproach['approach'], 'id' | 'crossingId'> {
   const toLatLon = (point: Point): LatLon => {
     const { lat, lon } = plane.toPlace(point);
     return [rounded(lat, 7), rounded(turnDeg(0, lon), 7)];
@@ -82,7 +85,8 @@ export function layoutOf(
     approaches: groups.flatMap(({ approach, reservedFor }) => (reservedFor ? [] : approach)),
     ...(reservedApproaches.length > 0 && { reservedApproaches }),
   };
-  return { crossing, groups };
+  const paths = groups.map(({ approach }) => approach.path.map(([lat, lon]) => ({ lat, lon })));
+  return { crossing, groups, junction: junctionOf([[centre], ...paths]) };
 }
 
 export const isOpen = ({ revocableLanes }: GroupApproach, enabledLanes: readonly number[]) =>

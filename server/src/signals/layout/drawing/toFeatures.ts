@@ -25,7 +25,7 @@ const approachFeatures = ({ crossing, groups, switchedOff = false }: Layout) =>
         revocable: revocableLanes?.join(';') ?? null,
         off: switchedOff,
       },
-      { type: 'LineString', coordinates: approach.path!.map(([lat, lon]) => [lon, lat]) },
+      { type: 'LineString', coordinates: approach.path.map(([lat, lon]) => [lon, lat]) },
     ),
   );
 
