@@ -11,8 +11,8 @@ const utf8 = new TextDecoder();
 
 /** JSON is kept as it was written, on one line. Anything else is kept byte for byte. */
 function payloadField(payload: Buffer) {
-  const text = utf8.decode(payload);
-  return !isUper(payload) && isJson(text)
+  const text = !isUper(payload) && utf8.decode(payload);
+  return text && isJson(text)
     ? `"message":${text.replace(/[\r\n][\r\n\t ]*/g, '')}`
     : `"uper":"${payload.toString('hex')}"`;
 }

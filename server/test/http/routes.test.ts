@@ -187,6 +187,15 @@ describe('slow feeds', () => {
     expect((await get('/alerts', { 'if-none-match': etag })).json().stale).toBe(true);
   });
 
+  test("a change in one source's state is a new answer", async () => {
+    const { get, city } = await start();
+    const { etag } = (await get('/alerts')).headers;
+    const sources = [{ name: 'incidents', state: 'waiting', updatedAt: null } as const];
+    const copy = city.alerts.read();
+    vi.spyOn(city.alerts, 'read').mockReturnValue({ ...copy, sources });
+    expect((await get('/alerts', { 'if-none-match': etag })).json().sources).toEqual(sources);
+  });
+
   test('a long answer is compressed', async () => {
     const { rawPayload } = await (await start()).get('/crossings', { 'accept-encoding': 'gzip' });
     expect(JSON.parse(String(gunzipSync(rawPayload))).items).toHaveLength(3);
@@ -312,6 +321,14 @@ test('/status and /metrics tell the truth about a feed that has stopped', async 
       'tla_countdowns_shown_total 0',
     ]),
   );
+});
+
+test("/status and /metrics name a crossing's fault", async () => {
+  const { get, send } = await start();
+  send(spatMessage(2, T0 + 1, [group(1, 'green'), group(1, 'red'), group(2, 'red')]));
+  const { faults } = (await get('/status')).json().signalFeed;
+  expect(faults).toMatchObject([{ crossingId: 'c2', problem: expect.any(String) }]);
+  expect((await get('/metrics')).body).toContain(`tla_crossing_faults{kind="${faults[0].kind}"} 1`);
 });
 
 describe('the web app', () => {

@@ -17,7 +17,8 @@ const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/;
 const compress = promisify(gzip);
 
 export function signalsRoute(app: FastifyInstance, source: SignalSource) {
-  // However many maps are browsed, the whole city is built by one job at a time.
+  // However many maps are browsed, the whole city is built by one job at a time. It is compressed
+  // here too, since @fastify/compress would do that again for each of them.
   const wholeCity = inTurns(async () => {
     const plain = Buffer.from(signalsText(source, null, Date.now()));
     return { plain, gzipped: await compress(plain, { level: constants.Z_BEST_SPEED }) };
