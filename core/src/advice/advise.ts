@@ -69,9 +69,13 @@ function followingLight(road: RoadAhead, { after, distanceM }: Match) {
   return lightAhead(road, { line: after.line, distanceM: distanceM + after.distanceM }, own);
 }
 
-/** Braking carried forward overshoots once it ends, so only a fix may say that the vehicle crawls. */
-function adviceSpeedMps({ speedMps, measuredMps }: Estimate) {
-  return Math.max(speedMps, Math.min(measuredMps, SLOWEST_ADVICE_MPS));
+/** On GPS alone, braking is carried on after it has ended. Only this much of it is believed. */
+const UNCONFIRMED_SLOWING_MPS = 1.5;
+
+function adviceSpeedMps({ speedMps, measuredMps, sensorInUse }: Estimate) {
+  // Only a fix may say that the vehicle crawls.
+  const leastMps = Math.min(measuredMps, SLOWEST_ADVICE_MPS);
+  return Math.max(speedMps, leastMps, sensorInUse ? 0 : measuredMps - UNCONFIRMED_SLOWING_MPS);
 }
 
 /** Advice starts afresh at a new light, in new units, and when the light turns green. */

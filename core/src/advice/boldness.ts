@@ -3,7 +3,8 @@ import { givesLowerEnd, type Decision, type SpeedBand } from './decision.ts';
 /** A partial order on decisions: by arrow, by course of action, and by the ends that are worded. */
 
 /** No arrow claims as little as an amber one. */
-const arrowRank = ({ arrow }: Decision) => ['red', 'amber', 'green'].indexOf(arrow ?? 'amber');
+export const arrowRank = ({ arrow }: Decision) =>
+  ['red', 'amber', 'green'].indexOf(arrow ?? 'amber');
 
 /** What the words ask for, from the most careful to the boldest. */
 const COURSES = ['stop', 'prepareToStop', 'noSureGreen', 'none', 'nextGreen', 'thisGreen'];

@@ -1,3 +1,4 @@
+import type { Units } from '../model/driver.ts';
 import { evenSpeedMps } from './arrival.ts';
 import { decide } from './decide.ts';
 import type { Decision, Situation } from './decision.ts';
@@ -10,13 +11,11 @@ import { secondsUntilClear } from './waiting.ts';
 const UNUSED_GREEN_SECONDS = 7;
 
 /** The figure on show stays until the speed is half a step outside what it stands for. */
-function steadyFigureBelow(speedMps: number, { previous, units }: Situation) {
-  if (previous?.advice?.kind !== 'atMost') return figureBelow(speedMps, units);
-  const shown = previous.advice.speed;
-  // A driver who is on course is not called back for a guess that has moved a little.
-  const lowest = shown - (previous.arrow === 'green' ? STEP : STEP / 2);
+function steadyFigureBelow(speedMps: number, shown: number | null, units: Units) {
   const holds =
-    speedMps > figureToMps(lowest, units) && speedMps < figureToMps(shown + STEP * 1.5, units);
+    shown !== null &&
+    speedMps > figureToMps(shown - STEP / 2, units) &&
+    speedMps < figureToMps(shown + STEP * 1.5, units);
   return holds ? shown : figureBelow(speedMps, units);
 }
 
@@ -25,7 +24,7 @@ function steadyFigureBelow(speedMps: number, { previous, units }: Situation) {
  * It only ever narrows the band, so planned advice is never less careful than plain advice.
  */
 export function plan(situation: Situation): Decision {
-  const { light, speedMps, units, spareSeconds } = situation;
+  const { light, speedMps, units, spareSeconds, previous } = situation;
   const decision = decide(situation);
   const { arrow, advice, band, reason } = decision;
   const waiting = reason === 'nextGreen';
@@ -33,12 +32,17 @@ export function plan(situation: Situation): Decision {
   const green = greenAimedAt(reason, light, spareSeconds);
   if (!light.timing.plannable || !band || !green || hurrying) return decision;
 
-  const queueMps = evenSpeedMps(light.distanceM, waiting ? secondsUntilClear(green, light) : 0);
+  const shown = previous?.advice?.kind === 'atMost' ? previous.advice.speed : null;
+  // The queue is a guess, and a driver who is already on course is not called back for it.
+  const queueMps = Math.max(
+    evenSpeedMps(light.distanceM, waiting ? secondsUntilClear(green, light) : 0),
+    previous?.arrow === 'green' ? figureToMps(shown ?? 0, units) : 0,
+  );
   const followingMps = speedForFollowingMps(green, situation);
   const to = Math.max(
     band.from,
     figureAbove(evenSpeedMps(light.distanceM, green.closesIn - UNUSED_GREEN_SECONDS), units),
-    steadyFigureBelow(Math.min(queueMps, followingMps), situation),
+    steadyFigureBelow(Math.min(queueMps, followingMps), shown, units),
   );
   if (to >= band.to) return decision;
 

@@ -1,14 +1,18 @@
 import { kmhToMps } from '../model/driver.ts';
-import { boldestOf, courseRank, isBolder, noBolderThan } from './boldness.ts';
+import { arrowRank, boldestOf, courseRank, isBolder, noBolderThan } from './boldness.ts';
 import { decide } from './decide.ts';
 import type { Decision, Situation } from './decision.ts';
 import { plan } from './plan.ts';
 
-/** The decision on show, with when its arrow or words last became bolder, and more careful. */
+/** The decision on show, and what is needed to keep it there. */
 export interface Shown {
   decision: Decision;
+  /** When its arrow or words last became bolder. */
   bolderAt: number;
+  /** When they last became more careful. */
   warierAt: number;
+  /** When no bolder arrow was last called for. */
+  arrowRightAt: number;
   /** When the vehicle was first expected at the line. */
   firstArrivalAt: number;
   /** The expected arrival has moved since. Until it does, there is no noise to allow for. */
@@ -17,34 +21,29 @@ export interface Shown {
 
 /** No change is undone sooner than this. */
 const DWELL_MS = 3_000;
+/** An estimate overshoots as braking ends, so a bolder arrow waits for further fixes to agree. */
+const CONFIRMATION_MS = 1_500;
 /** The hysteresis: bolder advice must still hold with this much less green at each end. */
 const SPARE_SECONDS = 1;
 const WAVER_MS = 100;
-/** What two GPS speeds in a row can differ by while the vehicle's own is steady. */
-const SPEED_NOISE_MPS = kmhToMps(4);
+/** How far out a GPS speed can be while the vehicle's own is steady. */
+const SPEED_ERRORS_MPS = [-2, 2, -4, 4].map(kmhToMps);
 
 /** The last decision, if the next light alone allows it at some speed that GPS cannot rule out. */
 function withinNoise(last: Decision, situation: Situation) {
-  return [situation.speedMps - SPEED_NOISE_MPS, situation.speedMps + SPEED_NOISE_MPS]
-    .map((speedMps) => decide({ ...situation, speedMps }))
+  return SPEED_ERRORS_MPS.map((error) =>
+    decide({ ...situation, speedMps: situation.speedMps + error }),
+  )
     .filter((allowed) => !last.band || allowed.reason === last.reason)
     .map((allowed) => noBolderThan(last, allowed))
     .find((kept) => !isBolder(last, kept));
 }
 
-/** The last decision, clamped between the one that has time to spare and the plain one. */
-function settle(shown: Shown, situation: Situation, at: number) {
-  const { decision: last, bolderAt, warierAt, wavers } = shown;
-  const fresh = plan(situation);
-  const spare = wavers ? plan({ ...situation, spareSeconds: SPARE_SECONDS }) : fresh;
-  const limit = at - warierAt < DWELL_MS ? last : boldestOf(last, spare);
-
+function restrain(limit: Decision, fresh: Decision, spare: Decision) {
   // Figures for the next green cannot be checked against a decision about this one.
-  const otherGreen = limit.band && courseRank(limit) < courseRank(fresh);
-  if (otherGreen && courseRank(limit) < courseRank(spare)) return spare;
-  const next = noBolderThan(limit, otherGreen ? spare : fresh);
-  const undoes = at - bolderAt < DWELL_MS && isBolder(last, next);
-  return (undoes && withinNoise(last, situation)) || next;
+  const isSameGreen = (other: Decision) => !limit.band || courseRank(limit) >= courseRank(other);
+  const basis = [fresh, spare].find(isSameGreen);
+  return basis ? noBolderThan(limit, basis) : spare;
 }
 
 /**
@@ -52,18 +51,28 @@ function settle(shown: Shown, situation: Situation, at: number) {
  * spare. Noise undoes neither change within the dwell time.
  */
 export function holdSteady(shown: Shown | null, situation: Situation, at: number): Shown {
+  const fresh = plan(situation);
   const arrivalAt = at + (situation.light.distanceM / situation.speedMps) * 1000;
   if (!shown) {
-    const unchanged = { bolderAt: -Infinity, warierAt: -Infinity };
-    return { decision: plan(situation), firstArrivalAt: arrivalAt, wavers: false, ...unchanged };
+    const unchanged = { bolderAt: -Infinity, warierAt: -Infinity, wavers: false };
+    return { decision: fresh, arrowRightAt: at, firstArrivalAt: arrivalAt, ...unchanged };
   }
-  const { firstArrivalAt, wavers } = shown;
-  const decision = settle(shown, situation, at);
+  const { decision: last, bolderAt, warierAt, firstArrivalAt } = shown;
+  const wavers = shown.wavers || Math.abs(arrivalAt - firstArrivalAt) > WAVER_MS;
+  const spare = wavers ? plan({ ...situation, spareSeconds: SPARE_SECONDS }) : fresh;
+  const bolderArrow = arrowRank(fresh) > arrowRank(last);
+  const unconfirmed = wavers && bolderArrow && at - shown.arrowRightAt < CONFIRMATION_MS;
+  const waits = unconfirmed || at - warierAt < DWELL_MS;
+
+  const next = restrain(waits ? last : boldestOf(last, spare), fresh, spare);
+  const undoes = at - bolderAt < DWELL_MS && isBolder(last, next);
+  const decision = (undoes && withinNoise(last, situation)) || next;
   return {
     decision,
+    bolderAt: isBolder(decision, last) ? at : bolderAt,
+    warierAt: isBolder(last, decision) ? at : warierAt,
+    arrowRightAt: bolderArrow ? shown.arrowRightAt : at,
     firstArrivalAt,
-    wavers: wavers || Math.abs(arrivalAt - firstArrivalAt) > WAVER_MS,
-    bolderAt: isBolder(decision, shown.decision) ? at : shown.bolderAt,
-    warierAt: isBolder(shown.decision, decision) ? at : shown.warierAt,
+    wavers,
   };
 }

@@ -50,7 +50,6 @@ export const NO_SIGNAL: AgedSignal = {
   giveWay: false,
   gap: 'noData',
   late: false,
-  awaitingGreen: false,
   shownSeconds: null,
   redUntilSeconds: Infinity,
   changeDueAt: null,
@@ -77,7 +76,7 @@ function ageWindow(state: SignalState, ageSeconds: number): EndBounds | null {
 function countDown(signal: AgedSignal, seconds: number, shownSeconds = seconds): AgedSignal {
   return seconds + signal.marginSeconds > 0
     ? { ...signal, secondsLeft: Math.max(0, seconds), shownSeconds }
-    : { ...signal, secondsToGreen: null, window: null, awaitingGreen: signal.phase === 'red' };
+    : { ...signal, secondsToGreen: null, window: null };
 }
 
 /** A sure green or amber has run out, and goes on to amber and red without waiting for the feed. */

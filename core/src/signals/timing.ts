@@ -28,8 +28,6 @@ export interface SignalTiming {
   gap: 'noData' | 'stale' | null;
   /** The evidence is over 3 s old. */
   late: boolean;
-  /** A red whose countdown ran out, with no word since. It may already be green. */
-  awaitingGreen: boolean;
 }
 
 /** What is sure of the phase's end: its countdown, or else its window. */

@@ -24,7 +24,7 @@ export const FEEDS = {
     }),
 };
 
-/** A driver obeys the card from 295 m out to the stop line, with a phone's GPS error. */
+/** From 295 m out, at some point of a cycle. */
 export function obey(seed: number, feed: keyof typeof FEEDS, settings = {}) {
   const random = seededRandom(seed);
   const plan = {
@@ -33,14 +33,19 @@ export function obey(seed: number, feed: keyof typeof FEEDS, settings = {}) {
     greenSeconds: Math.round(random.between(12, 40)),
   };
   const road = new Road().send({ type: 'settings', ...settings });
-  const [gps, driver, fixes] = [phoneGps(random), followAdvice(), []];
-  road.place(295, random.between(30, 50));
+  road.feed = (now) => [FEEDS[feed](signalAt(plan, now), now)];
+  const gps = phoneGps(random);
+  return obeyToTheLine(road.place(295, random.between(30, 50)), gps);
+}
 
+/** A driver obeys the card, and the lamp that the road's feed reports. */
+export function obeyToTheLine(road: Road, gps) {
+  const [driver, fixes] = [followAdvice(), []];
   for (; road.metres > 0 && road.at < 200_000; road.wait(STEP_SECONDS * 1000)) {
     const { at, metres, speedMps } = road;
-    const truth = signalAt(plan, road.now);
+    const [signal] = road.feed(road.now);
     if (at % 1000 === 0) {
-      road.answer([FEEDS[feed](truth, road.now)]);
+      road.answer([signal]);
       fixes.push(gps(at, { ...beforeLine(metres), speedMps, headingDeg: 0 }));
     }
     while (fixes[0]?.at <= at) road.send({ ...fixes.shift(), at });
@@ -49,7 +54,7 @@ export function obey(seed: number, feed: keyof typeof FEEDS, settings = {}) {
       LIMIT_MPS,
       speedMps + STEP_SECONDS,
       driver({ at, advice, units, speedMps, lineM: metres }, STEP_SECONDS),
-      truth.phase === 'green' ? Infinity : brakeForLine(speedMps, metres, STEP_SECONDS),
+      signal.phase === 'green' ? Infinity : brakeForLine(speedMps, metres, STEP_SECONDS),
     );
     road.metres -= road.speedMps * STEP_SECONDS;
   }

@@ -42,6 +42,7 @@ export function decide(situation: Situation) {
     decision: previous,
     bolderAt: -Infinity,
     warierAt: -Infinity,
+    arrowRightAt: -Infinity,
     wavers: true,
   };
   return holdSteady(shown, situation, 0).decision;
