@@ -86,7 +86,7 @@ export function layoutOf(
     ...(reservedApproaches.length > 0 && { reservedApproaches }),
   };
   const paths = groups.map(({ approach }) => approach.path.map(([lat, lon]) => ({ lat, lon })));
-  return { crossing, groups, junction: junctionOf([[centre], ...paths]) };
+  return { crossing, groups, junction: junctionOf(paths, centre) };
 }
 
 export const isOpen = ({ revocableLanes }: GroupApproach, enabledLanes: readonly number[]) =>

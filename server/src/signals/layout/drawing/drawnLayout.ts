@@ -29,7 +29,8 @@ export function drawnLayout(
       revocableLanes: revocable.length > 0 ? revocable : undefined,
     };
   });
-  const centre = junctionOf(features.map(({ geometry }) => geometry));
+  const paths = features.map(({ geometry }) => geometry);
+  const centre = junctionOf(paths, paths[0]!.at(-1)!);
   return layoutOf(
     crossingId,
     name,
