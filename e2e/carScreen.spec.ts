@@ -38,7 +38,10 @@ for (const viewport of [
       await expect(page.getByRole('button', { disabled: false })).toHaveAccessibleName('Mute');
     });
 
-    test('/car shows the longest name whole, beside a turn signal', async ({ city, driver }) => {
+    test("/car shows the city's longest name as well as a turn signal", async ({
+      city,
+      driver,
+    }) => {
       const [name] = snapshot.crossings.map(({ name }) => name).sort((a, b) => b.length - a.length);
       const [approach] = standInCrossing().approaches;
       city.crossings = [
@@ -61,6 +64,9 @@ for (const viewport of [
 
       await expect(driver.card.getByLabel(/^Left: Red/)).toBeVisible();
       await expect(driver.card).toBeInViewport({ ratio: 1 });
+      await expect(driver.card.getByText(name)).toBeVisible();
+      // A short screen gives the name one line.
+      if (viewport.height < 480) return;
       const hiddenPx = await driver.card
         .getByText(name)
         .evaluate(

@@ -6,6 +6,7 @@ import { LayerChips } from '@/components/map/LayerChips';
 import { colors, spacing } from '@/constants/theme';
 import { locationProblem, useDrive } from '@/lib/drive/driveStore';
 import type { Size } from '@/lib/map/camera';
+import { useAnyPicked } from '@/lib/map/focus';
 import { useMapData } from '@/lib/map/useMapData';
 import { CardScale } from './card/CardText';
 import { GuidanceCard } from './card/GuidanceCard';
@@ -21,7 +22,7 @@ interface Props {
   insets: EdgeInsets;
   /** Show the card, and follow the vehicle. */
   guiding: boolean;
-  /** The map answers taps and drags, and the tabs are on show. */
+  /** The map answers taps and drags. */
   touchable: boolean;
   footer: ReactNode;
 }
@@ -36,10 +37,10 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
   const { beside, scale, bannerScale, narrow, short, cramped, cardWidth, covered } = cockpitLayout(
     size,
     insets,
-    touchable,
   );
   const lit = useDrive((drive) => drive.guidance.phase !== null);
   const roomForChips = !(cramped && guiding && lit);
+  const roomForNotice = !useAnyPicked() || guiding;
 
   // The location banner then gives the true cause, where the card would blame the GPS signal.
   const unplaced = useDrive(
@@ -76,7 +77,7 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
           {beside && card}
           <View style={styles.overMap}>
             {touchable && roomForChips && <LayerChips data={data} />}
-            <NoticeBanner narrow={narrow} />
+            {roomForNotice && <NoticeBanner narrow={narrow} />}
             <View style={styles.status}>
               <View style={styles.chips}>
                 <StatusChips demoLayers={data.demo} />

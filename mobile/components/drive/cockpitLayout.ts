@@ -3,10 +3,10 @@ import { spacing } from '@/constants/theme';
 import type { Size } from '@/lib/map/camera';
 
 /** The card at scale 1. */
-const CARD = { width: 366, roomyWidth: 332, height: 270, shortHeight: 310, heightWithTurns: 336 };
+const CARD = { width: 366, roomyWidth: 332, height: 270, heightWithTurns: 336 };
 const MIN_WIDTH_BESIDE = 700;
 const ROOMY_HEIGHT = 640;
-const SCALE = { least: 0.75, most: 1.75 };
+const MAX_SCALE = 1.75;
 const SHARE_BESIDE = 0.52;
 
 export const MARGIN = spacing.between;
@@ -26,19 +26,15 @@ export interface CockpitLayout {
   covered: { left: number; bottom: number };
 }
 
-/** Where the card goes and how large it is. Only the tabs can squeeze it below its size on a phone. */
-export function cockpitLayout(screen: Size, insets: EdgeInsets, aboveTabs: boolean): CockpitLayout {
+/** Where the card goes and how large it is. It never shrinks below its size on a phone. */
+export function cockpitLayout(screen: Size, insets: EdgeInsets): CockpitLayout {
   const width = screen.width - insets.left - insets.right - 2 * MARGIN;
   const height = screen.height - insets.top - insets.bottom - 2 * MARGIN;
   const beside = screen.width > screen.height || screen.width >= MIN_WIDTH_BESIDE;
   const room = beside ? Math.max(300, width * SHARE_BESIDE) : width;
   const heightFit = height / CARD.heightWithTurns / (beside ? 1 : 2);
-  const leastScale = aboveTabs ? Math.max(SCALE.least, Math.min(1, height / CARD.shortHeight)) : 1;
-  const scale = Math.max(
-    leastScale,
-    Math.min(SCALE.most, Math.max(1, room / CARD.width), heightFit),
-  );
-  const cardWidth = beside ? Math.min(room, CARD.width * Math.max(1, scale)) : width;
+  const scale = Math.min(MAX_SCALE, Math.max(1, Math.min(room / CARD.width, heightFit)));
+  const cardWidth = beside ? Math.min(room, CARD.width * scale) : width;
   const bannerScale = beside
     ? Math.max(1, Math.min(scale, (width - cardWidth) / CARD.width))
     : scale;

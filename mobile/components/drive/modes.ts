@@ -2,7 +2,7 @@ import { kmhToMps, MOVING_MPS } from '@tla/core';
 import { useSegments } from 'expo-router';
 import { useState } from 'react';
 import { useDrive, type DriveSnapshot } from '@/lib/drive/driveStore';
-import { usePicked } from '@/lib/map/focus';
+import { useAnyPicked } from '@/lib/map/focus';
 
 /** The distraction lock: tabs, chips, lists and forms are put away, and only mute takes a tap. */
 export const useLocked = () => useDrive((drive) => drive.guidance.locked);
@@ -24,7 +24,7 @@ const needsCard = ({ guidance: { locked, standing, position }, demoRunning }: Dr
  */
 export function useCard() {
   const [away, setAway] = useState(false);
-  const picked = usePicked(({ alertId, destination }) => Boolean(alertId ?? destination));
+  const picked = useAnyPicked();
   const needed = useDrive(needsCard);
   if (away && needed) setAway(false);
   const shown = useDrive(hasCard) && (needed || !(away || picked));

@@ -15,6 +15,9 @@ export const useMapFocus = create<Focus>(() => ({ kind: 'vehicle' }));
 /** What was last picked from a list. It stays marked while the map is dragged. */
 export const usePicked = create<{ alertId?: string; destination?: Destination }>(() => ({}));
 
+export const useAnyPicked = () =>
+  usePicked(({ alertId, destination }) => Boolean(alertId ?? destination));
+
 export const dropPicked = () => usePicked.setState({}, true);
 
 export function returnToVehicle() {
