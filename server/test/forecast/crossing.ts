@@ -1,6 +1,7 @@
 import { seededRandom } from '@tla/sim';
 import { LightLog, measure } from '../../../bench/forecast/marks.ts';
-import { createForecast, type GroupReading } from '../../src/signals/forecast/index.ts';
+import type { GroupReading } from '../../src/signals/decode/message.ts';
+import { createForecast } from '../../src/signals/forecast/index.ts';
 
 type Aspect = 'green' | 'amber' | 'red' | 'preGreen' | 'dark' | 'flashing';
 /** The feed's timing for a state that runs from `start` to `end`. */

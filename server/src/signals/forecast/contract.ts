@@ -1,25 +1,12 @@
-import type { Phase, SignalState } from '@tla/core';
+import type { SignalState } from '@tla/core';
+import type { GroupReading } from '../decode/message.ts';
 
-/** One signal group in one SPaT message. Times are epoch milliseconds on the server's clock. */
-export interface GroupReading {
-  signalGroup: number;
-  phase: Phase;
-  /** Flashing amber. `phase` is then unknown. */
-  giveWay: boolean;
-  /** The lamps are off. `phase` is then unknown. */
-  dark?: boolean;
-  /** Red with amber: `phase` is red, and green starts when this state ends. */
-  preGreen: boolean;
-  /** Each is null when absent, unknown or out of range. `minEnd` can exceed `maxEnd`. */
-  minEnd: number | null;
-  maxEnd: number | null;
-  likelyEnd: number | null;
-  /** The chance that the feed gives `likelyEnd`. */
-  likelyConfidence?: number;
-}
+export type Colour = 'green' | 'amber' | 'red';
 
 /** A countdown is right when the light changes within this of it. */
 export const RIGHT_WITHIN_MS = 2_000;
+
+export const agree = (aMs: number, bMs: number) => Math.abs(aMs - bMs) <= RIGHT_WITHIN_MS;
 
 /** Seconds count from the moment that the forecast was asked for. */
 export type Timing = Pick<

@@ -1,29 +1,33 @@
-import type { GroupReading } from './contract.ts';
+import { SURE_CONFIDENCE } from '@tla/core';
+import type { GroupReading } from '../decode/message.ts';
 
 const TIGHT_MS = 3_000;
-/** A latest end this far before the earliest is junk, not rounding. */
-const CROSSED_MS = 1_000;
+/** A smaller difference between two of the feed's times is rounding. */
+export const ROUNDING_MS = 1_000;
 
 /** The feed's timing for the end of a colour. A tight window is closed up to its midpoint. */
-export interface FeedWindow {
-  minEnd: number | null;
-  maxEnd: number | null;
-  likelyEnd: number | null;
+export interface FeedWindow extends Pick<
+  GroupReading,
+  'minEnd' | 'maxEnd' | 'likelyEnd' | 'likelyConfidence'
+> {
   tight: boolean;
 }
 
 export const NO_WINDOW: FeedWindow = { minEnd: null, maxEnd: null, likelyEnd: null, tight: false };
 
-/** The feed times plain red to the start of red-with-amber, so `preGreenMs` is added to reach green. */
+/** A feed may time plain red to the start of red with amber, so `preGreenMs` is added to reach green. */
 export function feedWindow(reading: GroupReading, preGreenMs: number): FeedWindow {
-  const shift = reading.phase === 'red' && !reading.preGreen ? preGreenMs : 0;
-  const minEnd = reading.minEnd === null ? null : reading.minEnd + shift;
-  const maxEnd = reading.maxEnd === null ? null : reading.maxEnd + shift;
-  const likelyEnd = reading.likelyEnd === null ? null : reading.likelyEnd + shift;
-  if (minEnd === null || maxEnd === null || maxEnd - minEnd > TIGHT_MS) {
-    return { minEnd, maxEnd, likelyEnd, tight: false };
+  const { phase, preGreen, timedToGreen, likelyConfidence } = reading;
+  const shift = phase === 'red' && !preGreen && !timedToGreen ? preGreenMs : 0;
+  const shifted = (time: number | null) => (time === null ? null : time + shift);
+  const likelyEnd = (likelyConfidence ?? 1) < SURE_CONFIDENCE ? null : shifted(reading.likelyEnd);
+  let minEnd = shifted(reading.minEnd);
+  let maxEnd = shifted(reading.maxEnd);
+  let tight = false;
+  if (minEnd !== null && maxEnd !== null && maxEnd - minEnd <= TIGHT_MS) {
+    tight = maxEnd >= minEnd - ROUNDING_MS;
+    if (tight) minEnd = maxEnd = (minEnd + maxEnd) / 2;
+    else maxEnd = null;
   }
-  if (maxEnd < minEnd - CROSSED_MS) return { minEnd, maxEnd: null, likelyEnd, tight: false };
-  const midpoint = (minEnd + maxEnd) / 2;
-  return { minEnd: midpoint, maxEnd: midpoint, likelyEnd, tight: true };
+  return { minEnd, maxEnd, likelyEnd, likelyConfidence, tight };
 }

@@ -1,90 +1,101 @@
 import { z } from 'zod';
+import type { PastInterval } from './intervals.ts';
 
-export const PHASES_KEPT = 60;
-const MOMENTS_KEPT = 512;
+const PHASES_KEPT = 60;
+const INTERVALS_KEPT = 512;
 const TICK_MS = 100;
 const ABSENT = -32_768;
-/** A moment's row: its setting, how long it lasted, and the ticks from each mark to the phase's end. */
-const SETTING = 0;
-const LASTED = 1;
-const COLUMN = { from: 2, minEnd: 3, maxEnd: 4 };
-const ROW = 5;
+/** An interval's row: its phase's age, its stage, whether it was tight, then its times in ticks. */
+const [AGE, STAGE, TIGHT, START, END, MIN_END, MAX_END, LIKELY_END] = [0, 1, 2, 3, 4, 5, 6, 7];
+const COLUMNS = 8;
 
-/** A stretch of a phase over which the crossing's greens and the feed's window stood still. */
-export interface Moment {
-  /** A 15-bit digest of which groups show green, and of whether the window is tight. */
-  setting: number;
-  from: number;
-  minEnd: number | null;
-  maxEnd: number | null;
-}
-
-export type PastMoment = Moment & { until: number };
-
-/** The times of a moment that the end of its phase is measured from. */
-export type Mark = keyof typeof COLUMN;
-
-const toTicks = (ms: number) =>
-  Math.abs(ms) < -ABSENT * TICK_MS - TICK_MS ? ms / TICK_MS : ABSENT;
-
-export const savedHistorySchema = z.object({
-  phases: z.array(z.tuple([z.number(), z.number().positive()])).max(PHASES_KEPT),
-  moments: z
+/** Rows of 16-bit numbers, saved in base64. */
+export const tableSchema = (columns: number) =>
+  z
     .base64()
     .transform((text) => Uint8Array.from(Buffer.from(text, 'base64')))
-    .refine(({ length }) => length % (2 * ROW) === 0 && length <= 2 * ROW * MOMENTS_KEPT, {
-      error: 'not a table of moments',
-    })
-    .transform(({ buffer }) => new Int16Array(buffer)),
+    .refine(({ length }) => length % (2 * columns) === 0, { error: 'not a whole number of rows' })
+    .transform(({ buffer }) => new Int16Array(buffer));
+
+/** Each is a start and a length. */
+export const savedPhasesSchema = z.array(z.tuple([z.number(), z.number().positive()]));
+
+export const savedHistorySchema = z.object({
+  phases: savedPhasesSchema,
+  intervals: tableSchema(COLUMNS),
 });
 
-/** The latest whole phases of one colour of one group, newest first. */
+/** Its times count from the end of its phase. */
+export type RecalledInterval = PastInterval & { age: number };
+
+/** The latest whole phases of one colour of one group, by age: the newest is 0. */
 export class History {
   readonly starts: number[];
   readonly lengths: number[];
   /** Packed, since a city holds millions of rows. */
-  private moments: Int16Array;
+  private table: Int16Array;
 
   constructor(saved?: z.output<typeof savedHistorySchema>) {
-    this.starts = saved?.phases.map(([start]) => start) ?? [];
-    this.lengths = saved?.phases.map(([, length]) => length) ?? [];
-    this.moments = saved?.moments ?? new Int16Array();
+    const phases = saved?.phases.slice(0, PHASES_KEPT) ?? [];
+    this.starts = phases.map(([start]) => start);
+    this.lengths = phases.map(([, length]) => length);
+    this.table = saved?.intervals ?? new Int16Array();
   }
 
-  add(start: number, end: number, moments: readonly PastMoment[]) {
+  endOf(age: number) {
+    return this.starts[age]! + this.lengths[age]!;
+  }
+
+  add(start: number, end: number, intervals: readonly PastInterval[]) {
     this.starts.unshift(start);
     this.lengths.unshift(end - start);
     this.starts.splice(PHASES_KEPT);
     this.lengths.splice(PHASES_KEPT);
 
-    const toEnd = (mark: number | null) => (mark === null ? ABSENT : toTicks(end - mark));
-    const rows = moments
-      .flatMap(({ setting, from, until, minEnd, maxEnd }) => [
-        setting,
-        toTicks(until - from),
-        ...[from, minEnd, maxEnd].map(toEnd),
-      ])
-      .map(Math.round);
-    const table = new Int16Array(Math.min(rows.length + this.moments.length, ROW * MOMENTS_KEPT));
+    const ticks = (time: number | null) => {
+      const count = time === null ? ABSENT : Math.round((time - end) / TICK_MS);
+      return Math.abs(count) < -ABSENT ? count : ABSENT;
+    };
+    const rows = intervals.flatMap((interval) => {
+      const { stage, tight, start, end, minEnd, maxEnd, likelyEnd } = interval;
+      return [0, stage, Number(tight), ...[start, end, minEnd, maxEnd, likelyEnd].map(ticks)];
+    });
+    let kept = Math.min(this.table.length, INTERVALS_KEPT * COLUMNS - rows.length);
+    while (kept > 0 && this.table[kept - COLUMNS + AGE]! >= PHASES_KEPT - 1) kept -= COLUMNS;
+    const table = new Int16Array(rows.length + kept);
     table.set(rows);
-    table.set(this.moments.subarray(0, table.length - rows.length), rows.length);
-    this.moments = table;
+    table.set(this.table.subarray(0, kept), rows.length);
+    for (let row = rows.length; row < table.length; row += COLUMNS) table[row + AGE]! += 1;
+    this.table = table;
   }
 
-  /** Visits the latest moments of this setting that had the mark. Times are milliseconds. */
-  recall(setting: number, mark: Mark, visit: (toEnd: number, lasted: number, age: number) => void) {
-    const { moments } = this;
-    const column = COLUMN[mark];
-    for (let row = 0, age = 0; row < moments.length && age < PHASES_KEPT; row += ROW) {
-      if (moments[row + SETTING] !== setting || moments[row + column] === ABSENT) continue;
-      visit(moments[row + column]! * TICK_MS, moments[row + LASTED]! * TICK_MS, age++);
+  /** Newest first, of one stage or of all. */
+  intervals(stage?: number) {
+    const { table } = this;
+    const ms = (cell: number) => (table[cell] === ABSENT ? null : table[cell]! * TICK_MS);
+    const found: RecalledInterval[] = [];
+    for (let row = 0; row < table.length; row += COLUMNS) {
+      if (stage !== undefined && table[row + STAGE] !== stage) continue;
+      const age = table[row + AGE]!;
+      if (this.starts[age] === undefined) continue;
+      found.push({
+        age,
+        stage: table[row + STAGE]!,
+        tight: table[row + TIGHT] === 1,
+        start: ms(row + START),
+        end: table[row + END]! * TICK_MS,
+        minEnd: ms(row + MIN_END),
+        maxEnd: ms(row + MAX_END),
+        likelyEnd: ms(row + LIKELY_END),
+      });
     }
+    return found;
   }
 
   save(): z.input<typeof savedHistorySchema> {
     return {
-      phases: this.starts.map((start, index) => [start, this.lengths[index]!]),
-      moments: Buffer.from(this.moments.buffer).toString('base64'),
+      phases: this.starts.map((start, age) => [start, this.lengths[age]!]),
+      intervals: Buffer.from(this.table.buffer).toString('base64'),
     };
   }
 }

@@ -1,11 +1,13 @@
 import { SURE_CONFIDENCE, UNKNOWN_AFTER_MS, type Phase } from '@tla/core';
-import { RIGHT_WITHIN_MS, type ForecastScore, type Timing } from './contract.ts';
+import { agree, RIGHT_WITHIN_MS, type ForecastScore, type Timing } from './contract.ts';
 
 /** After each reading, a driver is taken to arrive this much later. */
-export const ARRIVAL_LEADS_MS = [5_000, 10_000, 15_000, 20_000];
-const LONG_COUNTDOWN_SECONDS = 10;
+const ARRIVAL_LEADS_MS = [5_000, 10_000, 15_000, 20_000];
+export const LONG_COUNTDOWN_SECONDS = 10;
 /** Calls that are due are marked once this many wait. */
 const CALLS_WAITING = 96;
+/** Countdowns are rounded to this. */
+const SAME_END_MS = 100;
 /** Past this many different ends in one phase, the oldest count as wrong. */
 const ENDS_KEPT = 256;
 
@@ -53,7 +55,7 @@ function callOf(phase: 'red' | 'green', timing: Timing, leadMs: number) {
 
 /** Marks what was said of one signal group against what its light then did, in flat memory. */
 export class GroupScorer {
-  private readonly total = emptyScore();
+  private total = emptyScore();
   private phase: Phase = 'unknown';
   private seenAt = -Infinity;
   private readings = 0;
@@ -83,10 +85,18 @@ export class GroupScorer {
     return { ...this.total };
   }
 
+  /** Gives the score, and counts afresh. What still waits to be marked goes into the next one. */
+  takeScore() {
+    const score = this.score();
+    this.total = emptyScore();
+    return score;
+  }
+
   private noteCountdown(observedAt: number, { secondsToChange }: Timing) {
     const { countdowns } = this;
     const end = observedAt + toMs(secondsToChange);
-    if (countdowns.at(-1)?.end !== end) countdowns.push({ end, shown: 0, longShown: 0 });
+    const movedMs = Math.abs(end - (countdowns.at(-1)?.end ?? Infinity));
+    if (movedMs > SAME_END_MS) countdowns.push({ end, shown: 0, longShown: 0 });
     const countdown = countdowns.at(-1)!;
     countdown.shown += 1;
     if (secondsToChange >= LONG_COUNTDOWN_SECONDS) countdown.longShown += 1;
@@ -135,7 +145,7 @@ export class GroupScorer {
     for (const { end, shown, longShown } of countdowns) {
       this.total.shown += shown;
       this.total.longShown += longShown;
-      if (Math.abs(end - trueEnd) > RIGHT_WITHIN_MS) continue;
+      if (!agree(end, trueEnd)) continue;
       this.total.right += shown;
       this.total.longRight += longShown;
     }

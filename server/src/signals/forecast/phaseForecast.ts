@@ -1,0 +1,97 @@
+import type { Risks } from './calibration.ts';
+import { remainingTime } from './combination.ts';
+import { agree, NO_TIMING, type Colour } from './contract.ts';
+import type { Cycle } from './cycle.ts';
+import type { FeedWindow } from './feedWindow.ts';
+import { studyFollowing, type Following } from './following.ts';
+import type { History } from './history.ts';
+import { Intervals } from './intervals.ts';
+import { readOutlook, timingAt, type Outlook } from './outlook.ts';
+import { TIMED_WITHIN_MS, type TrackedPhase } from './phaseTracker.ts';
+import { upsetChance } from './planChange.ts';
+import { Precedents } from './precedents.ts';
+
+/** An outlook stands for this share of the time to its earliest end, which saves most of the work. */
+const STANDS_SHARE = 0.33;
+/** Just short of the second between two messages. */
+const STANDS_AT_LEAST_MS = 900;
+
+/** The crossing, as of one message. */
+export interface CrossingMoment {
+  at: number;
+  /** The time of the message before. */
+  heardAt: number;
+  stage: number;
+  cycle: Cycle;
+  /** When one of its greens was last cut short. */
+  cutShortAt: number;
+}
+
+/** Forecasts the end of one phase, and adds the phase to the history when it ends. */
+export class PhaseForecast {
+  private readonly intervals = new Intervals();
+  private readonly history: History;
+  private readonly precedents: Precedents;
+  private readonly following: Following;
+  private outlook: Outlook | null = null;
+  private standsUntil = -Infinity;
+  /** The end that the feed's first tight window gave. */
+  private promisedEnd: number | null = null;
+
+  constructor(
+    readonly phase: TrackedPhase,
+    histories: Record<Colour, History>,
+    /** Held for the whole phase, so that its countdown does not come and go with the city's record. */
+    private readonly risks: Risks,
+  ) {
+    this.history = histories[phase.colour];
+    this.precedents = new Precedents(this.history);
+    this.following = studyFollowing(phase.colour, histories, risks.greenCall);
+  }
+
+  advance({ at, heardAt, stage, cycle, cutShortAt }: CrossingMoment, window: FeedWindow) {
+    const { phase, intervals, precedents } = this;
+    const timed = at === phase.firstSeen ? phase.timed : at - heardAt <= TIMED_WITHIN_MS;
+    if (!intervals.follow(at, stage, window, timed) && at < this.standsUntil) return;
+
+    const interval = intervals.present!;
+    const fromNow = (time: number | null) => (time === null ? null : Math.round(time - at));
+    const present = {
+      now: at,
+      cycleMs: cycle.cycleMs,
+      phaseStart: fromNow(phase.timed ? phase.firstSeen : null),
+      intervalStart: fromNow(interval.start),
+      minEnd: fromNow(interval.minEnd),
+      maxEnd: fromNow(interval.maxEnd),
+      likelyEnd: fromNow(interval.likelyEnd),
+    };
+    const remaining = remainingTime({
+      present,
+      precedents: precedents.like(interval, present),
+      window,
+      breaches: precedents.breaches(window.tight),
+      outdatedChance: Math.max(precedents.outdatedChance(at), upsetChance(at - cutShortAt)),
+    });
+    const { colour } = phase;
+    const promised = window.tight && agree((this.promisedEnd ??= window.minEnd!), window.minEnd!);
+    const settled = promised || cycle.fixedTime || colour === 'amber';
+    this.outlook = readOutlook(remaining, {
+      colour,
+      now: at,
+      window,
+      settled,
+      risks: this.risks,
+    });
+    const quietMs = this.outlook.window.earliest - at;
+    this.standsUntil = at + Math.max(STANDS_AT_LEAST_MS, quietMs * STANDS_SHARE);
+  }
+
+  timing(at: number) {
+    return this.outlook ? timingAt(this.outlook, this.following, at) : NO_TIMING;
+  }
+
+  /** Learns from a phase that was seen whole. */
+  finish(end: number) {
+    this.history.add(this.phase.firstSeen, end, this.intervals.close(end));
+  }
+}
