@@ -56,3 +56,9 @@ export function phoneAccelerometer(random: Random) {
   const mount: Mount = { gravity: inPhoneAxes(0, 0, 1), forward: inPhoneAxes(1, 0, 0) };
   return { mount, read };
 }
+
+/** The same sample from a phone that has been tipped back, or forward for a negative angle. */
+export function tipped(sample: EventOf<'acceleration'>, radians: number): EventOf<'acceleration'> {
+  const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
+  return { ...sample, y: sample.y * cos - sample.z * sin, z: sample.y * sin + sample.z * cos };
+}
