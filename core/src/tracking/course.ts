@@ -47,19 +47,21 @@ function deriveCourse(trail: readonly Fix[], now: Fix, standingAt: Place | null)
 /**
  * Phones also give 0 for a speed or heading that they do not know, so a 0 is checked against the
  * `earlier` fixes, newest first. `standingAt` is where the vehicle has been standing, if it has.
+ * With no filter to give `filteredMps`, the positions alone say what to expect.
  */
 export function completeCourse(
   fix: Fix,
   earlier: readonly Fix[],
   standingAt: Place | null,
-  expectedMps: number,
+  filteredMps?: number,
 ): FullCourse {
   const trail = earlier.filter(
     ({ takenAt }) => takenAt < fix.takenAt && fix.takenAt - takenAt <= trailMs(fix.accuracyM),
   );
   const [last, oldest] = [trail[0], trail.at(-1)];
   const derived = deriveCourse(trail, fix, standingAt);
-  const stepMps = last ? speedBetween(last, fix) : expectedMps;
+  const stepMps = last ? speedBetween(last, fix) : (filteredMps ?? 0);
+  const expectedMps = filteredMps ?? stepMps;
   const isBorneOut = (mps: number) => Math.abs(stepMps - mps) < Math.abs(stepMps - expectedMps);
 
   const stops = !standingAt && (expectedMps <= MOVING_MPS || isBorneOut(0));

@@ -3,6 +3,7 @@ import {
   correct,
   diagonal,
   propagate,
+  varianceAt,
   varianceOf,
   type Gaussian,
   type Observation,
@@ -70,7 +71,7 @@ export function startFilter(fix: FixMeasurement, earlier?: Filter): Filter {
     speedMps.sd ** 2,
     prior.accelerationMps2 ** 2,
     prior.biasMps2 ** 2,
-    earlier?.covariance[LAG]?.[LAG] ?? prior.lagSeconds ** 2,
+    earlier ? varianceAt(earlier, LAG) : prior.lagSeconds ** 2,
   ]);
   return applyFix({ at: fix.takenAt, mean, covariance }, { ...fix, speedMps: null });
 }
@@ -95,24 +96,28 @@ function extrapolate(state: Readonly<State>, seconds: number): State {
 }
 
 /** The constant-acceleration model, driven by white jerk. */
-function spread({ covariance }: Filter, t: number, speedMps: number, biasVariance: number) {
+function spread(filter: Filter, t: number, speedMps: number, biasVariance: number) {
   const { walk } = NOISE;
-  const jerk = (power: number) => walk.accelerationMps2 ** 2 * t ** power;
+  const jerk = walk.accelerationMps2 ** 2;
   const alongVariance = walk.alongM ** 2 + (walk.alongShare * speedMps) ** 2;
-  const transition = [
-    [1, t, t ** 2 / 2, 0, 0],
-    [0, 1, t, 0, 0],
-    [0, 0, 1, 0, 0],
-    [0, 0, 0, 1, 0],
-    [0, 0, 0, 0, 1],
-  ];
-  return propagate(covariance, transition, [
-    [jerk(5) / 20 + alongVariance * t, jerk(4) / 8, jerk(3) / 6, 0, 0],
-    [jerk(4) / 8, jerk(3) / 3 + walk.speedMps ** 2 * t, jerk(2) / 2, 0, 0],
-    [jerk(3) / 6, jerk(2) / 2, jerk(1), 0, 0],
-    [0, 0, 0, biasVariance * t, 0],
-    [0, 0, 0, 0, walk.lagSeconds ** 2 * t],
-  ]);
+  return propagate(
+    filter,
+    [
+      [ALONG, SPEED, t],
+      [ALONG, ACCELERATION, t ** 2 / 2],
+      [SPEED, ACCELERATION, t],
+    ],
+    [
+      [ALONG, ALONG, (jerk * t ** 5) / 20 + alongVariance * t],
+      [ALONG, SPEED, (jerk * t ** 4) / 8],
+      [ALONG, ACCELERATION, (jerk * t ** 3) / 6],
+      [SPEED, SPEED, (jerk * t ** 3) / 3 + walk.speedMps ** 2 * t],
+      [SPEED, ACCELERATION, (jerk * t ** 2) / 2],
+      [ACCELERATION, ACCELERATION, jerk * t],
+      [BIAS, BIAS, biasVariance * t],
+      [LAG, LAG, walk.lagSeconds ** 2 * t],
+    ],
+  );
 }
 
 export function predict(filter: Filter, at: number): Filter {
@@ -185,7 +190,7 @@ export function motionAt(filter: Filter, at: number): Motion {
   if (state[ACCELERATION] > 0) state[ACCELERATION] *= carriedShare;
   const present = extrapolate(state, t);
   const alongVariance = varianceOf(filter, [1, t, t ** 2 / 2, 0, present[SPEED]]);
-  const accelerationVariance = filter.covariance[ACCELERATION]![ACCELERATION]!;
+  const accelerationVariance = varianceAt(filter, ACCELERATION);
   return {
     alongM: { value: present[ALONG], sd: Math.sqrt(alongVariance) },
     speedMps: Math.max(0, present[SPEED]),

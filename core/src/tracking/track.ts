@@ -94,12 +94,11 @@ const settle = (from: Place, to: Place) =>
 
 /** One speed or position that does not fit is rejected. Two in a row mean the filter is wrong. */
 export function addFix(track: Track | null, fix: Fix): Track {
-  if (!track) return restart(null, fix, completeCourse(fix, [], null, 0));
+  if (!track) return restart(null, fix, completeCourse(fix, [], null));
   const { takenAt } = fix;
   const predicted = predict(track.filter, takenAt);
   const standingAt = isStanding(track) ? track.accepted : null;
-  const expectedMps = laggedSpeedMps(predicted);
-  const course = completeCourse(fix, track.trail, standingAt, expectedMps);
+  const course = completeCourse(fix, track.trail, standingAt, laggedSpeedMps(predicted));
   const speed = measureSpeed(course);
   if (!speed || !leadsTo(track, fix)) return restart(track, fix, course);
 
@@ -109,7 +108,7 @@ export function addFix(track: Track | null, fix: Fix): Track {
   if (!alongM && track.measurement?.alongM === null) {
     // The jump itself was not driven, so no speed, heading or distance is taken across it.
     const trail = [track.fix];
-    return restart({ ...track, trail }, fix, completeCourse(fix, trail, null, expectedMps));
+    return restart({ ...track, trail }, fix, completeCourse(fix, trail, null));
   }
   const speedFitted = (alongM !== null || !course.speedDerived) && speedFits(predicted, speed);
   const confirmed = course.speedDerived ? alongM !== null : course.borneOut || !track.speedFitted;
