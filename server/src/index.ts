@@ -22,4 +22,3 @@ export { recordedMessageSchema, type RecordedMessage } from './signals/decode/re
 export { followCrossingsFile, readCrossingsFile } from './signals/layout/drawing/crossingsFile.ts';
 export { toFeatures } from './signals/layout/drawing/toFeatures.ts';
 export { RecordingCheck, type CrossingReport } from './signals/recordingCheck.ts';
-export { BoardSource } from './signals/boardSource.ts';
