@@ -10,7 +10,7 @@ import {
   type SpatMessage,
 } from './decode/message.ts';
 import { NO_TIMING, type Timing } from './forecast/contract.ts';
-import { createForecast } from './forecast/index.ts';
+import { createForecast, type Calibration, type CrossingForecast } from './forecast/index.ts';
 import { isOpen, type Layout } from './layout/layout.ts';
 import { CrossingState, isFresh } from './state/crossingState.ts';
 
@@ -28,12 +28,16 @@ interface Standing {
 export class CrossingSignals {
   state = new CrossingState();
   readonly checks = new CrossingChecks();
-  forecast = createForecast();
+  forecast: CrossingForecast;
   private standing: Standing | null = null;
+
+  constructor(private readonly calibration: Calibration) {
+    this.forecast = createForecast(undefined, calibration);
+  }
 
   /** Drops the lights' states, and starts the forecast from `learned`. Throws if that is damaged. */
   restart(learned?: unknown) {
-    this.forecast = createForecast(learned);
+    this.forecast = createForecast(learned, this.calibration);
     this.state = new CrossingState();
     this.standing = null;
   }

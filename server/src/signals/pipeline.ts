@@ -5,7 +5,7 @@ import { CrossingSignals } from './crossingSignals.ts';
 import { Decoder, type Unreadable } from './decode/decoder.ts';
 import type { Arrival, MapMessage, SignalMessage, SpatMessage } from './decode/message.ts';
 import { failed, Rejection } from './decode/rejection.ts';
-import { sumScores } from './forecast/index.ts';
+import { Calibration, sumScores } from './forecast/index.ts';
 import { Layouts } from './layout/layouts.ts';
 import { isFresh } from './state/crossingState.ts';
 
@@ -19,6 +19,7 @@ export interface Receipt {
 /** Every crossing's layout and lights, from messages and a clock passed in. */
 export class SignalPipeline {
   private readonly decoder = new Decoder();
+  private readonly calibration = new Calibration();
   readonly layouts = new Layouts();
   readonly crossings = new Map<string, CrossingSignals>();
   /** The newest evidence from any crossing. */
@@ -140,7 +141,7 @@ export class SignalPipeline {
   }
 
   private crossing(crossingId: string) {
-    const crossing = this.crossings.get(crossingId) ?? new CrossingSignals();
+    const crossing = this.crossings.get(crossingId) ?? new CrossingSignals(this.calibration);
     this.crossings.set(crossingId, crossing);
     return crossing;
   }
