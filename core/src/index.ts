@@ -28,3 +28,4 @@ export { approachesFor, goesStraight, isReserved } from './matching/stopLines.ts
 export type { SignalView } from './signals/ageing.ts';
 export { TRIP_BREAK_MS, type SessionState } from './session/session.ts';
 export type { TripProgress } from './session/trip.ts';
+export { mountToSave } from './tracking/tracking.ts';

@@ -2,6 +2,7 @@ import {
   accelerometer,
   backend,
   comeBack,
+  fixAt,
   killApp,
   launchLoop,
   launchWithBackground,
@@ -81,6 +82,13 @@ describe('a mount learned on one drive', () => {
     await car.hold(2);
     expect(app.shown()).toMatchObject({ phase: 'red', sensor: 'inUse', warnings: 0 });
     expect(speaker.tones).toBe(0);
+  });
+
+  it('is in the drive log of a drive that begins with a fix, before any tick', async () => {
+    const { drives, restartRealDrive } = require('@/lib/drive/drives');
+    restartRealDrive();
+    await fixAt(400, 30);
+    expect(drives.real.log.text()).toContain('"type":"mount"');
   });
 
   it('is not trusted once the phone sits another way, and holds no warning back', async () => {

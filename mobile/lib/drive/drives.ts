@@ -1,5 +1,6 @@
 import {
   initialDrive,
+  mountToSave,
   step,
   type Alert,
   type DriveEvent,
@@ -35,7 +36,8 @@ function newDrive() {
       ? { ...event, answer: { ...event.answer, items: [...event.answer.items, ...pushed] } }
       : event;
 
-  const newLog = (): DriveLog => driveLog(() => inForce(drive.state.guidance.mount));
+  // Not the guidance's mount, which a new drive lacks until its first tick.
+  const newLog = (): DriveLog => driveLog(() => inForce(mountToSave(drive.state.tracking)));
 
   const drive = {
     state: freshState(),
