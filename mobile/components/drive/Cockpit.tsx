@@ -42,9 +42,11 @@ export function Cockpit({ insets, guiding, touchable, footer }: Props) {
   const roomForChips = !(cramped && guiding && lit);
   const roomForNotice = !useAnyPicked() || guiding;
 
-  // The location banner then gives the true cause, where the card would blame the GPS signal.
+  // The card would blame the GPS signal when location is off, or the demo's car is yet to appear.
   const unplaced = useDrive(
-    (drive) => drive.guidance.silence === 'weakPosition' && locationProblem(drive) !== null,
+    (drive) =>
+      drive.guidance.silence === 'weakPosition' &&
+      (drive.demoRunning || locationProblem(drive) !== null),
   );
 
   const card = guiding && !unplaced && (
