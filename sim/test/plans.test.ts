@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { signalAt } from '../src/plans.ts';
+import { forecastAt, signalAt } from '../src/plans.ts';
 
 const plan = { cycleSeconds: 90, offsetSeconds: 10, greenSeconds: 40 };
 const MANY_CYCLES_MS = 20_000_000 * 90_000;
@@ -21,4 +21,22 @@ test.each([
       amberSeconds: 3,
     });
   }
+});
+
+test('an actuated light changes at varied times, always inside the window that it gave', () => {
+  const actuated = { ...plan, slackSeconds: 8 };
+  const greens = new Set<number>();
+  for (let at = MANY_CYCLES_MS; at < MANY_CYCLES_MS + 1_800_000; at += 1000) {
+    const truth = signalAt(actuated, at);
+    const { phase, confidence, window, greenSeconds } = forecastAt(actuated, at);
+    greens.add(truth.greenSeconds);
+    expect(phase).toBe(truth.phase);
+    if (phase !== 'red') expect(signalAt(plan, at).phase).not.toBe('red');
+    if (phase === 'amber') continue;
+    expect(confidence).toBeLessThan(0.7);
+    expect(truth.secondsToChange).toBeGreaterThanOrEqual(window!.earliestSeconds);
+    expect(truth.secondsToChange).toBeLessThanOrEqual(window!.latestSeconds!);
+    if (phase === 'red') expect(truth.greenSeconds).toBeGreaterThanOrEqual(greenSeconds!);
+  }
+  expect(greens.size).toBeGreaterThan(5);
 });

@@ -16,6 +16,11 @@ const ON_WAVE_M = 5;
 /** Shares of the cycle: the main road gets most, a left turn least. */
 const WEIGHTS = { main: 5, side: 3, left: 1.5 };
 const SEED = 1;
+const ACTUATED_EVERY = 5;
+/** The demo drive meets these wherever it starts, and never first, so it opens on a countdown. */
+const ALSO_ACTUATED = ['Gran Vía - Carmen', 'Praza de América'];
+/** The share of an actuated green that the traffic decides, at each of its ends. */
+const SLACK_SHARE = 1 / 6;
 
 const turnsLeft = ({ movements }: Approach) => movements?.includes('left') === true;
 
@@ -55,7 +60,12 @@ function planCrossing(
   });
 }
 
-/** Fixed plans by approach id. Along a green wave each green starts as the platoon arrives. */
+const actuated = ([id, plan]: [string, SignalPlan]): [string, SignalPlan] => [
+  id,
+  { ...plan, slackSeconds: Math.round(plan.greenSeconds * SLACK_SHARE) },
+];
+
+/** Plans by approach id. Along a green wave each green starts as the platoon arrives. */
 export function planSignals(roads: readonly Road[], crossings: readonly Crossing[]) {
   const random = seededRandom(SEED);
   const waves = GREEN_WAVES.map((wave) => ({ ...wave, line: chainLine(roads, wave.chain) }));
@@ -77,5 +87,11 @@ export function planSignals(roads: readonly Road[], crossings: readonly Crossing
     return planCrossing(approaches, cycleSeconds, random.between(0, cycleSeconds));
   }
 
-  return Object.fromEntries(crossings.filter(({ centralized }) => centralized).flatMap(plan));
+  const plans = crossings
+    .filter(({ centralized }) => centralized)
+    .flatMap((crossing, index) => {
+      const isActuated = index % ACTUATED_EVERY === 0 || ALSO_ACTUATED.includes(crossing.name);
+      return isActuated ? plan(crossing).map(actuated) : plan(crossing);
+    });
+  return Object.fromEntries(plans);
 }

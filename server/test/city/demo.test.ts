@@ -13,7 +13,7 @@ import { NOW } from './fixtures.ts';
 
 afterEach(() => void vi.useRealTimers());
 
-test('every covered approach has a simulated signal with the optional fields', () => {
+test('every covered approach has a simulated signal with the optional fields, or a window', () => {
   const source = simulatedSignals();
   const { origin, items } = source.signals(null, NOW);
   expect([origin, source.crossings.read().origin]).toEqual(['simulated', 'simulated']);
@@ -24,7 +24,12 @@ test('every covered approach has a simulated signal with the optional fields', (
     amberSeconds: true,
     marginSeconds: true,
   });
-  expect(planned.array().parse(items)).toEqual(items);
+  const actuated = items.filter(({ approachId }) => vigo.plans[approachId].slackSeconds);
+  const fixed = items.filter((item) => !actuated.includes(item));
+  expect(planned.array().parse(fixed)).toEqual(fixed);
+  expect(signalStateSchema.array().parse(actuated)).toEqual(actuated);
+  expect(actuated.length / items.length).toBeCloseTo(0.2, 1);
+  expect(actuated.filter(({ phase, window }) => phase !== 'amber' && !window)).toEqual([]);
 });
 
 test('an uncovered, unknown or repeated id adds no signal', () => {
