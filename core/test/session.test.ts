@@ -83,6 +83,11 @@ test('N3: the lock outlasts a dip under 10 km/h, and lifts within 3 s of staying
   expect(road.run(4, { mps2: -1 }).guidance).toMatchObject({ session: 'driving', standing: true });
 });
 
+test.each([5, 8])('N3: setting off at %i km/h never locks', (kmh) => {
+  const road = new Road().place(9000, 0).run(2).place(9000, kmh);
+  for (let tick = 0; tick < 60; tick++) expect(road.run(0.1).guidance.locked).toBe(false);
+});
+
 test('N3: a vehicle whose fix is lost at speed is not standing', () => {
   const road = new Road().place(9000, 40).run(5).run(30, { fix: null });
   expect(road.guidance).toMatchObject({ locked: true, standing: false });

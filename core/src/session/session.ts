@@ -36,9 +36,12 @@ const UNLOCK_MS = 1_500;
 /** Driving on within this long of the last movement continues a trip. */
 export const TRIP_BREAK_MS = PAUSE_MS + PARKED_MS;
 
-function lockEnd({ lockedUntil }: Session, speedMps: number | null, at: number) {
-  if (speedMps === null) return lockedUntil;
-  if (speedMps > LOCK_SPEED_MPS) return at + LOCK_HOLD_MS;
+function lockEnd({ lockedUntil }: Session, estimate: Estimate | null, at: number) {
+  if (!estimate || estimate.lost) return lockedUntil;
+  const { speedMps, measuredMps, sensorInUse } = estimate;
+  // On GPS alone the estimate overshoots a start, and that must not close a walker's list.
+  const confirmed = at < lockedUntil || sensorInUse || measuredMps > LOCK_SPEED_MPS;
+  if (speedMps > LOCK_SPEED_MPS && confirmed) return at + LOCK_HOLD_MS;
   return Math.min(lockedUntil, speedMps < STILL_MPS ? at : at + UNLOCK_MS);
 }
 
@@ -59,7 +62,7 @@ export function updateSession(session: Session, estimate: Estimate | null, at: n
     movingSince: moving ? (session.movingSince ?? at) : null,
     stillSince: still || blip ? (session.stillSince ?? at) : null,
     lastStillAt: still ? at : session.lastStillAt,
-    lockedUntil: lockEnd(session, speedMps, at),
+    lockedUntil: lockEnd(session, estimate, at),
   };
   const state = nextState(timed, at);
   return state === session.state ? timed : { ...timed, state, since: at };
