@@ -6,8 +6,11 @@ const program = new Command(manifest.name)
   .description(manifest.description)
   .version(manifest.version);
 
+// Otherwise a mistyped command would be taken for an argument of `demo`.
+const namesNoCommand = process.argv[2]?.startsWith('-') ?? true;
+
 program
-  .command('demo', { isDefault: true })
+  .command('demo', { isDefault: namesNoCommand })
   .description('serve the web app and the API with simulated signals, or with a recording')
   .option('--recording <file>', 'a signal recording to play in real time')
   .action(async (options: { recording?: string }) => (await import('./demo.ts')).demo(options));

@@ -38,6 +38,12 @@ test('a bad setting or a port in use stops the start with a clear message', asyn
   expect(mistyped.output.stderr).not.toContain('secret');
 });
 
+test('a mistyped command is named, and starts no demo', async () => {
+  const { exited, output } = command(['chek', 'pilot.jsonl']);
+  expect(await exited).toBe(1);
+  expect(output.stderr).toMatch(/unknown command 'chek'.*Did you mean check/s);
+});
+
 test('the password is not logged, even under DEBUG', async () => {
   const broker = await startBroker();
   const server = command(['serve'], {

@@ -13,6 +13,8 @@ test.each([
   ['flashingAmber', { phase: 'unknown', giveWay: true }],
   ['dark', { phase: 'unknown', dark: true }],
   ['unknown', { phase: 'unknown' }],
+  ['GREEN ', { phase: 'green' }],
+  ['redamber', { phase: 'red' }],
   ['verde', { phase: 'unknown' }],
 ])('the colour %s', (colour, shown) => {
   const { send, state, faults } = feedDrawn(drawnNorthbound());

@@ -8,7 +8,7 @@ import { groupNamed } from './names.ts';
 import { oncePerGroup } from './oncePerGroup.ts';
 import { malformed, type Rejection } from './rejection.ts';
 
-const ASPECT_OF_COLOUR = new Map<unknown, Aspect>(
+const ASPECT_OF_COLOUR = new Map<string, Aspect>(
   Object.entries({
     // Going straight on, a green never has to give way to a crossing road.
     green: ASPECTS.protectedGreen,
@@ -18,8 +18,13 @@ const ASPECT_OF_COLOUR = new Map<unknown, Aspect>(
     flashingAmber: ASPECTS.flashingAmber,
     dark: ASPECTS.dark,
     unknown: ASPECTS.unknown,
-  }),
+  }).map(([colour, aspect]) => [colour.toLowerCase(), aspect]),
 );
+
+/** Control centres write `GREEN`, and fixed-width fields come padded. */
+const aspectOf = (colour: unknown) =>
+  (typeof colour === 'string' && ASPECT_OF_COLOUR.get(colour.trim().toLowerCase())) ||
+  ASPECTS.unreadable;
 
 const plainSchema = z.object({
   at: epochSchema,
@@ -37,10 +42,7 @@ export function readPlain(
   const { data, error } = plainSchema.safeParse(intersection);
   if (error) return malformed(error);
   const readings = data.groups.map(([name, colour]) =>
-    Object.assign(
-      unknownReading(groupNamed(name.trim())),
-      ASPECT_OF_COLOUR.get(colour) ?? ASPECTS.unreadable,
-    ),
+    Object.assign(unknownReading(groupNamed(name.trim())), aspectOf(colour)),
   );
   return {
     kind: 'spat',
