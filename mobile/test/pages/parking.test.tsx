@@ -42,6 +42,16 @@ test('a figure turns grey after 15 minutes, with no new answer', async () => {
   expect(screen.getByText(/^Updated/)).toHaveStyle({ color: colors.muted });
 });
 
+test.each([
+  ['1 minute old', minutesAgo(1), 'Live'],
+  ['20 minutes old', minutesAgo(20), 'Stale'],
+  ['undated', null, 'Stale'],
+])('in a live list, the sheet of a car park that is %s', async (_, updatedAt, pill) => {
+  backend.carParks = [carPark('p1', 'Areal', { updatedAt }), carPark('p2', 'Colón')];
+  await launchAt('/car-park/p1');
+  expect(screen.getByText(/^(Live|Stale)$/)).toHaveTextContent(pill);
+});
+
 test('Navigate hands over coordinates only, and says so if nothing opens', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('no handler'));
   backend.carParks = [carPark('p1', 'A&daddr=0,0', { lat: 42.23, lon: -8.72 })];
