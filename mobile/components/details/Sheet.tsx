@@ -58,7 +58,7 @@ export function Sheet({ title, source, freshness = source.freshness, caption, ch
   if (!drawnHere) return content;
 
   return (
-    <View style={styles.backdrop}>
+    <View style={[styles.backdrop, !router.canGoBack() && styles.alone]}>
       <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
       <View role="dialog" aria-label={title} style={styles.sheet}>
         <View style={styles.grabber} />
@@ -70,6 +70,8 @@ export function Sheet({ title, source, freshness = source.freshness, caption, ch
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  // Opened by its address, it has no map under it.
+  alone: { backgroundColor: colors.screen },
   sheet: {
     width: '100%',
     maxWidth: 560,

@@ -21,7 +21,7 @@ export const AlertPin = memo(function AlertPin({ alert, open }: PinProps & { ale
       place={alert}
       image={PIN_IMAGES[`alert-${alert.kind}`]}
       tier="alert"
-      label={`${t(`drive.alert.${alert.kind}`)}: ${alert.street}`}
+      label={[t(`drive.alert.${alert.kind}`), alert.street].filter(Boolean).join(': ')}
       onPress={open && ((touched) => open({ sheet: 'alert', id: alert.id }, touched))}
     />
   );

@@ -24,13 +24,16 @@ export interface MapSurfaceProps {
   children: ReactNode;
 }
 
-/** A higher level lies on top. A crossing's dot is small, so it lies over car parks and alerts. */
+/**
+ * A higher level lies on top. A crossing's dot is small, so it lies over car parks and alerts.
+ * A destination's stem would hide a digit of the car park that it marks.
+ */
 export const PIN_TIERS = {
-  carPark: { level: 0, mostDigits: 4 },
-  alert: { level: 1, mostDigits: 0 },
-  dot: { level: 2, mostDigits: 0 },
-  lamp: { level: 3, mostDigits: 3 },
-  destination: { level: 4, mostDigits: 0 },
+  destination: { level: 0, mostDigits: 0 },
+  carPark: { level: 1, mostDigits: 4 },
+  alert: { level: 2, mostDigits: 0 },
+  dot: { level: 3, mostDigits: 0 },
+  lamp: { level: 4, mostDigits: 3 },
   vehicle: { level: 5, mostDigits: 0 },
 };
 

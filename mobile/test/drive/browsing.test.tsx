@@ -55,6 +55,16 @@ it('opens the very marker that a screen reader presses', async () => {
   expect(app.getPathname()).toBe('/alert/a1');
 });
 
+it('names a crossing and an alert that their feeds left unnamed', async () => {
+  backend.crossings = [{ ...standInCrossing('c3'), name: 'c3' }];
+  backend.alerts = [{ ...alertAt(beforeLine(100)), street: '' }];
+  await launchApp();
+  expect(screen.getByLabelText('Accident')).toBeOnTheScreen();
+
+  await press(screen.getByLabelText(/^Crossing 3:/));
+  expect(screen.getByText('Crossing 3')).toBeOnTheScreen();
+});
+
 it('keeps the lamp of a junction that has an accident', async () => {
   const [junction] = backend.crossings;
   backend.alerts = [alertAt(junction)];

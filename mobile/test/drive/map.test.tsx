@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { distanceM } from '@tla/core';
+import { distanceM, movePlace } from '@tla/core';
 import { beforeLine, standInCrossing, standInSignal } from '@tla/sim/stand-in';
 import { signalColors } from '@/constants/theme';
 import { backend, driveTo, fixAt, happen, launchApp, standAt, wait } from '../support/phone';
@@ -100,9 +100,11 @@ it('follows the vehicle heading up, with the arrow on the road in its colour', a
   expect(lastCamera()).toMatchObject({ heading: 0, pitch: 45, zoom: expect.any(Number) });
   expect(roadArrowColours()).toEqual([signalColors.green, signalColors.green]);
 
-  for (let second = 0; second < 4; second++) {
+  let place = beforeLine(150);
+  for (const headingDeg of [20, 45, 70, 90, 90, 90, 90]) {
     await wait(1);
-    await fixAt(150, 40, { ...beforeLine(150, 11 * second), headingDeg: 90 });
+    place = movePlace(place, headingDeg, 40 / 3.6);
+    await fixAt(150, 40, { ...place, headingDeg });
   }
   expect(Math.abs(lastCamera().heading - 90)).toBeLessThan(5);
 });
