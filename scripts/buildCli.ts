@@ -13,6 +13,9 @@ const { metafile } = await build({
   target: 'node20',
   format: 'esm',
   metafile: true,
+  // Node keeps the source in memory. Names and short lines stay, so that a stack trace can be read.
+  minifyWhitespace: true,
+  lineLimit: 200,
   // CommonJS libraries need `require` for Node's own modules.
   banner: {
     js: [
