@@ -140,6 +140,18 @@ test.each([100, 104, 108, 112])('W8: one step a second, from %i m, still warns b
   expect(road.warnedAtM[0]).toBeGreaterThanOrEqual(43);
 });
 
+test.each([null, (mps2) => ({ type: 'motion', forwardMs2: mps2 })])(
+  'W9: slowing at 0.8 m/s² to cross at 25 km/h is warned by 10 m (sensor: %o)',
+  (motion) => {
+    const road = red()
+      .place(stopM(50, 0.8) - stopM(25, 0.8) + 4 * 13.89, 50)
+      .run(4, { motion })
+      .run(9, { mps2: -0.8, motion });
+    expect(road.warnedAtM).toHaveLength(1);
+    expect(road.warnedAtM[0]).toBeGreaterThanOrEqual(10);
+  },
+);
+
 test('a late fix is carried forward from when it was taken', () => {
   const late = (road) => ({
     takenAt: road.at - 900,

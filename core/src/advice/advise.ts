@@ -118,7 +118,7 @@ export function advise(last: Advising, road: RoadAhead): Advising {
   const { at, estimate, match, uncovered, vehicle, units } = road;
   if (!estimate || estimate.weak) return NOT_ADVISING;
   const speedMps = adviceSpeedMps(estimate);
-  const traffic = updateTraffic(last.traffic, speedMps, at);
+  const traffic = updateTraffic(last.traffic, speedMps, estimate.trail, at);
   const unadvised = (card: Card) => ({ ...NOT_ADVISING, card, traffic });
   if (uncovered) return unadvised(silentCard('uncovered', uncovered));
   if (!match || estimate.headingDeg === null) return unadvised(silentCard('noCrossing'));

@@ -1,4 +1,5 @@
 import { kmhToMps, MOVING_MPS } from '../model/driver.ts';
+import type { Fix } from '../tracking/fix.ts';
 import { arrowOnly, givesLowerEnd, type Decision } from './decision.ts';
 import { DUST, SLOWEST_ADVICE_MPS } from './figures.ts';
 
@@ -22,10 +23,23 @@ const CRAWLING_MPS = kmhToMps(10);
 const CONGESTED_AFTER_MS = 5_000;
 const HYSTERESIS_MPS = kmhToMps(2);
 
-export function updateTraffic(last: Traffic, speedMps: number, at: number): Traffic {
+/** Fixes go on coming while ticks do not, so they date the start of a crawl. */
+function firstSlowFix(trail: readonly Fix[]) {
+  const fast = trail.findIndex(({ speedMps }) => (speedMps ?? Infinity) >= SLOWEST_ADVICE_MPS);
+  return trail[(fast < 0 ? trail.length : fast) - 1];
+}
+
+export function updateTraffic(
+  last: Traffic,
+  speedMps: number,
+  trail: readonly Fix[],
+  at: number,
+): Traffic {
   const isUnder = (thresholdMps: number, wasUnder: boolean) =>
     speedMps < thresholdMps + (wasUnder ? HYSTERESIS_MPS : 0) - DUST;
-  const slowSince = isUnder(SLOWEST_ADVICE_MPS, last.congested) ? (last.slowSince ?? at) : null;
+  const slowSince = isUnder(SLOWEST_ADVICE_MPS, last.congested)
+    ? (last.slowSince ?? firstSlowFix(trail)?.takenAt ?? at)
+    : null;
   return {
     standing: isUnder(MOVING_MPS, last.standing),
     crawling: isUnder(CRAWLING_MPS, last.crawling),

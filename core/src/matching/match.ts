@@ -74,6 +74,14 @@ function otherRoads(next: Candidate, others: Candidate[], accuracyM: number, bef
   return fitting.filter((other) => !comesLater(other));
 }
 
+/** A doubt between roads lasts until the line is passed, though the other road's line came first. */
+function lapsedRoads(before: Match | null, next: Candidate, others: Candidate[]) {
+  if (before?.line !== next.line || next.distanceM >= OVERSHOOT_M) return [];
+  return before.otherRoads
+    .filter(({ line }) => !others.some((other) => other.line === line))
+    .map((other) => ({ ...other, distanceM: Math.min(0, next.distanceM) }));
+}
+
 /** `isBarred` says whether a line's signal may be holding traffic. */
 export function updateMatching(
   matching: Matching,
@@ -123,7 +131,10 @@ export function updateMatching(
       offsetM: next.offsetM,
       leavingSince: next.leavingSince,
       after: match && next === held ? match.after : lineAfter(lights, next.line),
-      otherRoads: otherRoads(next, others, accuracyM, match),
+      otherRoads: [
+        ...otherRoads(next, others, accuracyM, match),
+        ...lapsedRoads(match, next, others),
+      ],
       bays,
       beyond:
         others.find(({ line }) => line.crossing.centralized && leadsOver(line, next.line)) ?? null,

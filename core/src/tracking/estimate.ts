@@ -2,7 +2,7 @@ import { movePlace, type Place } from '../geo/plane.ts';
 import { MOVING_MPS } from '../model/driver.ts';
 import { aidedMotionAt, type Aided } from './aiding.ts';
 import { motionAt } from './filter.ts';
-import { isAccurate } from './fix.ts';
+import { isAccurate, type Fix } from './fix.ts';
 import { NOISE } from './noise.ts';
 import { isStanding, type Track } from './track.ts';
 
@@ -25,6 +25,8 @@ export interface Estimate extends Place {
   positionSdM: number;
   /** The filtered position when the last accepted fix was taken. A rejected fix leaves it as it is. */
   lastFix: Place & { takenAt: number };
+  /** Recent accepted fixes, newest first. */
+  trail: readonly Fix[];
   odometerM: number;
   /** Fixes have stopped coming, or give no speed. */
   lost: boolean;
@@ -81,6 +83,7 @@ export function carryForward(
     accuracyM: fix.accuracyM,
     positionSdM: Math.hypot(alongM.sd, fix.accuracyM * NOISE.fix.driftShare),
     lastFix: accepted,
+    trail: track.trail,
     odometerM: track.odometerM,
     lost,
     weak: lost || !isAccurate(fix),

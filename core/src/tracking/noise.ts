@@ -18,7 +18,7 @@ export const NOISE = {
 
   fix: {
     /** From one fix to the next, as a share of the stated accuracy, and at the least. */
-    jitterShare: 0.2,
+    jitterShare: 0.25,
     leastJitterM: 1,
     /** The share of the stated accuracy that lasts from fix to fix, so that no filter removes it. */
     driftShare: 0.5,
@@ -27,7 +27,7 @@ export const NOISE = {
     speedMps: 0.22,
     derivedSpeedMps: 2,
     /** How much the lag varies from one fix to the next. */
-    lagShare: 0.2,
+    lagShare: 0.05,
   },
 
   /** GPS errors have heavy tails, so outliers are judged against wider noise than the above. */

@@ -10,14 +10,16 @@ const HARD_STOP = 1.5;
  * The least that shows a foot on the brake. A changing slope can pass for some on the accelerometer.
  * GPS sees only the first of it, a second or more late.
  */
-export const ONSET_MPS2 = { sensor: 0.4, gps: 0.15 };
+export const ONSET_MPS2 = { sensor: 0.3, gps: 0.1 };
 /** Drivers press harder near the line, so this share of the braking that a stop needs is enough. */
 const ENOUGH_SHARE = 0.6;
+/** A vehicle slows about this much with no foot on the brake, so it is never enough. */
+const COASTING_MPS2 = 0.5;
 
 /** The braking that shows a stop at the line, with the benefit of the estimate's doubt. */
 function enoughMps2({ speedMps, positionSdM, brakingSdMps2 }: Estimate, distanceM: number) {
   const neededMps2 = speedMps ** 2 / (2 * (distanceM + positionSdM));
-  return ENOUGH_SHARE * neededMps2 - brakingSdMps2;
+  return Math.max(COASTING_MPS2, ENOUGH_SHARE * neededMps2 - brakingSdMps2);
 }
 
 /**
@@ -41,7 +43,5 @@ export function needsWarning(
   const lastChanceM = stoppingDistanceM(speedMps, firmMps2 * HARD_STOP);
   const urgency = Math.min(1, insideM / (triggerM - lastChanceM));
   const onsetMps2 = sensorInUse ? ONSET_MPS2.sensor : ONSET_MPS2.gps;
-  return (
-    brakingMps2 < onsetMps2 + urgency * Math.max(0, enoughMps2(estimate, distanceM) - onsetMps2)
-  );
+  return brakingMps2 < onsetMps2 + urgency * (enoughMps2(estimate, distanceM) - onsetMps2);
 }

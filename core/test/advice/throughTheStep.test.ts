@@ -134,6 +134,12 @@ describe('standing and crawling', () => {
     expect(road.run(1.1).guidance).toMatchObject({ countdownS: 25, advice: null, band: null });
     expect(road.run(4, { mps2: 1.5 }).guidance.advice?.kind).toBe('atLeast');
   });
+
+  test('A14: a crawl counts from its first fix, with or without ticks', () => {
+    const road = new Road();
+    for (let second = 0; second <= 5; second++) road.wait(1000).fix(170 - second * 3.33, 12);
+    expect(road.signal('green', 20).tick()).toMatchObject({ countdownS: 20, advice: null });
+  });
 });
 
 describe('V2: a bus at a learned red', () => {

@@ -30,6 +30,12 @@ describe('M10: two roads that both fit the position', () => {
     expect(road.place(100, 50).run(7, along(eastM)).guidance.warnings).toBe(warnings);
   });
 
+  test('no green shows as the lines are crossed', () => {
+    const road = roadWith(lane('c1-main', 'red'), lane('c1-side', 'green', { eastM: 10 }));
+    const { ticks } = road.place(100, 50).run(10, along(8));
+    expect(ticks.filter(({ phase }) => phase === 'green')).toEqual([]);
+  });
+
   test('a road that the accuracy rules out takes no green away', () => {
     const road = roadWith(lane('c1-main', 'green'), lane('c2-side', 'red', { eastM: 16 }));
     expect(coloursShown(road.place(200, 50).run(9, along(2)))).toEqual(['green']);
