@@ -9,6 +9,7 @@ export {
 export type { Remark } from './advice/spoken.ts';
 export * from './model/events.ts';
 export * from './drive/guidance.ts';
+export * from './geo/line.ts';
 export * from './geo/plane.ts';
 export * from './model/answer.ts';
 export * from './model/city.ts';

@@ -1,8 +1,8 @@
-import CheapRuler from 'cheap-ruler';
 import {
   bearingDeg,
   distanceM,
   goesStraight,
+  lineOf,
   movePlace,
   roadTo,
   stopLineOf,
@@ -31,8 +31,6 @@ export interface Leg {
   lights: LightOnLeg[];
 }
 
-const toPlace = ([lat, lon]: LatLon): Place => ({ lat, lon });
-
 function sameStopLine(a: Approach, b: Approach) {
   const sameWay = Math.abs(turnDeg(a.bearingDeg, b.bearingDeg)) <= SAME_WAY_DEG;
   return sameWay && distanceM(stopLineOf(a), stopLineOf(b)) <= ON_ROAD_M;
@@ -47,39 +45,33 @@ function leadingApproaches({ centralized, approaches }: Crossing) {
   );
 }
 
-function legAlong(places: Place[], approaches: Approach[]): Leg {
-  const line = places.map(({ lat, lon }): [number, number] => [lon, lat]);
-  const ruler = new CheapRuler(places[0]!.lat, 'meters');
-  const along = (metres: number) => {
-    const [lon, lat] = ruler.along(line, metres);
-    return { lat, lon };
-  };
+function legAlong(path: LatLon[], approaches: Approach[]): Leg {
+  const line = lineOf(path);
   const placeAt = (metres: number) => ({
-    ...along(metres),
-    headingDeg: bearingDeg(along(metres - 2), along(metres + 2)),
+    ...line.at(metres),
+    headingDeg: bearingDeg(line.at(metres - 2), line.at(metres + 2)),
   });
 
   const lights = approaches.flatMap((approach) => {
-    const stopLine: [number, number] = [approach.stopLineLon, approach.stopLineLat];
-    const { point, index } = ruler.pointOnLine(line, stopLine);
-    if (ruler.distance(point, stopLine) > ON_ROAD_M) return [];
-    const atM = ruler.lineDistance([...line.slice(0, index + 1), point]);
+    const { alongM: atM, asideM } = line.nearest(stopLineOf(approach));
+    if (asideM > ON_ROAD_M) return [];
     const turn = turnDeg(placeAt(atM).headingDeg, approach.bearingDeg);
     return Math.abs(turn) <= SAME_WAY_DEG ? [{ approach, atM }] : [];
   });
   lights.sort((a, b) => a.atM - b.atM);
-  return { lengthM: ruler.lineDistance(line), placeAt, lights };
+  return { lengthM: line.lengthM, placeAt, lights };
 }
 
 /** The road to an approach, and a short way past its line. */
 function legThrough(approach: Approach) {
   const end = movePlace(stopLineOf(approach), approach.bearingDeg, RUN_OUT_M);
-  return legAlong([...roadTo(approach, RUN_UP_M), end], [approach]);
+  const path = [...roadTo(approach, RUN_UP_M), end].map(({ lat, lon }): LatLon => [lat, lon]);
+  return legAlong(path, [approach]);
 }
 
 /** The route, if the crossings stand on it. Otherwise, as for a recording, each of their approaches. */
 export function demoLegs(crossings: readonly Crossing[], route: readonly LatLon[]): Leg[] {
   const approaches = crossings.flatMap(leadingApproaches);
-  const routeLeg = legAlong(route.map(toPlace), approaches);
+  const routeLeg = legAlong([...route], approaches);
   return routeLeg.lights.length > 0 ? [routeLeg] : approaches.map(legThrough);
 }

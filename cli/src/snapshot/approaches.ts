@@ -1,5 +1,4 @@
-import { turnDeg, type Approach } from '@tla/core';
-import { lineOf, placeOf } from '@tla/server/feeds/lines';
+import { lineOf, placeOf, turnDeg, type Approach } from '@tla/core';
 import { compact, pathTo, streetAt, type Road } from './roads.ts';
 import { REACH_M, type Site } from './sites.ts';
 import { AVENUE_LIMIT_KMH, AVENUES, LEFT_TURNS, STREET_LIMIT_KMH } from './vigoFacts.ts';

@@ -1,9 +1,8 @@
-import type { Place } from '@tla/core';
+import { placeOf, type Place } from '@tla/core';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 import { positionSchema, readFeatures } from '@tla/server/input/geoJson';
-import { placeOf } from '@tla/server/feeds/lines';
 import { readRows } from '@tla/server/input/reading';
 import { readCarParks } from '@tla/server/feeds/vigo/carParks';
 import { nameSchema } from '@tla/server/feeds/vigo/councilRows';

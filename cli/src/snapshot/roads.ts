@@ -1,6 +1,14 @@
-import { distanceM, planeAt, turnDeg, type LatLon, type Place } from '@tla/core';
+import {
+  distanceM,
+  lineOf,
+  placeOf,
+  planeAt,
+  turnDeg,
+  type LatLon,
+  type Line,
+  type Place,
+} from '@tla/core';
 import simplify from 'simplify-js';
-import { lineOf, placeOf, type Line } from '@tla/server/feeds/lines';
 import {
   hasUnderpass,
   isMotorway,

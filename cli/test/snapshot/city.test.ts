@@ -1,4 +1,13 @@
-import { bearingDeg, crossingSchema, distanceM, turnDeg, type Approach } from '@tla/core';
+import {
+  bearingDeg,
+  crossingSchema,
+  distanceM,
+  lineOf,
+  placeOf,
+  turnDeg,
+  type Approach,
+  type Line,
+} from '@tla/core';
 import { signalAt } from '@tla/sim';
 import { vigo } from '@tla/sim/vigo';
 import { describe, expect, test } from 'vitest';
@@ -7,7 +16,6 @@ import { buildSnapshot } from '../../src/snapshot/buildSnapshot.ts';
 import { readInputs } from '../../src/snapshot/inputs.ts';
 import { chainLine, toRoads } from '../../src/snapshot/roads.ts';
 import { GREEN_WAVES } from '../../src/snapshot/vigoFacts.ts';
-import { lineOf, placeOf, type Line } from '@tla/server/feeds/lines';
 
 const folder = recordingsDir();
 const covered = vigo.crossings.filter(({ centralized }) => centralized);

@@ -1,8 +1,7 @@
 import { TRUE_BEARINGS } from '@tla/city';
-import { bearingDeg, isCurrent, turnDeg } from '@tla/core';
+import { bearingDeg, isCurrent, lineOf, placeOf, turnDeg, type Line } from '@tla/core';
 import { z } from 'zod';
 import { positionSchema, readFeatures } from '../../input/geoJson.ts';
-import { lineOf, placeOf, type Line } from '../lines.ts';
 import {
   faultIfMost,
   figure,

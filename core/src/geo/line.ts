@@ -1,5 +1,7 @@
-import { bearingDeg, type LatLon, type Place } from '@tla/core';
 import CheapRuler from 'cheap-ruler';
+import { bearingDeg, type Place } from './plane.ts';
+
+type LatLon = [lat: number, lon: number];
 
 /** Measures along a line of at least two places, in metres from its start. */
 export interface Line {
