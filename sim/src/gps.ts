@@ -1,4 +1,4 @@
-import { movePoint, normalBearing, planeAt, type EventOf, type Place } from '@tla/core';
+import { movePoint, normalBearing, planeAt, toDegrees, type EventOf, type Place } from '@tla/core';
 import type { Random } from './random.ts';
 
 export interface TruePosition extends Place {
@@ -78,7 +78,7 @@ export function phoneGps(random: Random) {
     );
     const freshMps = Math.max(0, lagged(takenAt, truth.speedMps) + random.noise(speedNoiseMps));
     if (speedMps === null || !happens(repeats)) speedMps = freshMps;
-    const headingErrorDeg = (random.noise(speedNoiseMps) / truth.speedMps) * (180 / Math.PI);
+    const headingErrorDeg = toDegrees(random.noise(speedNoiseMps) / truth.speedMps);
     return {
       type: 'fix',
       at: takenAt + random.between(300, 1000),

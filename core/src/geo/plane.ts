@@ -26,6 +26,7 @@ export function planeAt(origin: Place): Plane {
 }
 
 export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+export const toDegrees = (radians: number) => (radians * 180) / Math.PI;
 
 export const normalBearing = (degrees: number) => ((degrees % 360) + 360) % 360;
 
@@ -35,7 +36,7 @@ export const turnDeg = (from: number, to: number) => normalBearing(to - from + 1
 export const gapM = (a: Point, b: Point) => Math.hypot(b.x - a.x, b.y - a.y);
 
 export const bearingOf = (from: Point, to: Point) =>
-  normalBearing((Math.atan2(to.x - from.x, to.y - from.y) * 180) / Math.PI);
+  normalBearing(toDegrees(Math.atan2(to.x - from.x, to.y - from.y)));
 
 export const movePoint = (from: Point, bearingDeg: number, metres: number): Point => ({
   x: from.x + Math.sin(toRadians(bearingDeg)) * metres,

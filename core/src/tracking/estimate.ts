@@ -4,7 +4,7 @@ import { aidedMotionAt, type Aided } from './aiding.ts';
 import { motionAt } from './filter.ts';
 import { isAccurate, type Fix } from './fix.ts';
 import { NOISE } from './noise.ts';
-import { isStanding, type Track } from './track.ts';
+import { isAtRest, type Track } from './track.ts';
 
 /** The vehicle at this moment, carried forward from when the last fix was taken. */
 export interface Estimate extends Place {
@@ -55,7 +55,7 @@ export function carryForward(
 ): Estimate {
   const { fix, accepted, heading, measuredMps } = track;
   // Noise must not roll a standing vehicle over the line.
-  const longestCarryMs = isStanding(track) ? 0 : LOST_MOVING_MS + ALLOWED_LAG_MS;
+  const longestCarryMs = isAtRest(track) ? 0 : LOST_MOVING_MS + ALLOWED_LAG_MS;
   const { alongM, speedMps, accelerationMps2 } = aided
     ? aidedMotionAt(aided, at)
     : motionAt(track.filter, Math.min(at, fix.takenAt + longestCarryMs));

@@ -1,4 +1,4 @@
-import { turnDeg } from '../geo/plane.ts';
+import { toDegrees, turnDeg } from '../geo/plane.ts';
 import { MOVING_MPS } from '../model/driver.ts';
 
 export interface Heading {
@@ -19,7 +19,7 @@ const HEADING_ERROR_DEG = 30;
 /** Whether a vehicle at this speed can have turned from one heading to the other. */
 function canTurn(fromDeg: number, toDeg: number, speedMps: number, seconds: number) {
   const radiansASecond = Math.min(speedMps / TIGHTEST_RADIUS_M, HARDEST_CORNERING_MPS2 / speedMps);
-  const mostDeg = HEADING_ERROR_DEG + (radiansASecond * seconds * 180) / Math.PI;
+  const mostDeg = HEADING_ERROR_DEG + toDegrees(radiansASecond * seconds);
   return Math.abs(turnDeg(fromDeg, toDeg)) <= mostDeg;
 }
 

@@ -40,7 +40,7 @@ const TRAIL_FIXES = 40;
 /** A standing vehicle's fixes wander to every side, so each moves it only a little. */
 const WANDER_SHARE = 0.2;
 
-export const isStanding = ({ measuredMps, speedMps }: Track) =>
+export const isAtRest = ({ measuredMps, speedMps }: Track) =>
   measuredMps !== null && speedMps < STANDING_MPS;
 
 /** The way that the vehicle has come, once a fix's position is accepted. */
@@ -97,7 +97,7 @@ export function addFix(track: Track | null, fix: Fix): Track {
   if (!track) return restart(null, fix, completeCourse(fix, [], null));
   const { takenAt } = fix;
   const predicted = predict(track.filter, takenAt);
-  const standingAt = isStanding(track) ? track.accepted : null;
+  const standingAt = isAtRest(track) ? track.accepted : null;
   const course = completeCourse(fix, track.trail, standingAt, laggedSpeedMps(predicted));
   const speed = measureSpeed(course);
   if (!speed || !leadsTo(track, fix)) return restart(track, fix, course);
@@ -132,7 +132,7 @@ export function addFix(track: Track | null, fix: Fix): Track {
   if (!alongM) return next;
 
   const place =
-    standingAt && isStanding(next)
+    standingAt && isAtRest(next)
       ? settle(standingAt, fix)
       : movePlace(fix, roadDeg, motion.alongM.value - alongM.value);
   return { ...next, ...path, accepted: { ...place, takenAt, alongM: motion.alongM.value } };

@@ -10,7 +10,7 @@ const HARD_STOP = 1.5;
  * The least that shows a foot on the brake. A changing slope can pass for some on the accelerometer.
  * GPS sees only the first of it, a second or more late.
  */
-export const ONSET_MPS2 = { sensor: 0.3, gps: 0.1 };
+const ONSET_MPS2 = { sensor: 0.3, gps: 0.1 };
 /** Drivers press harder near the line, so this share of the braking that a stop needs is enough. */
 const ENOUGH_SHARE = 0.6;
 /** A vehicle slows about this much with no foot on the brake, so it is never enough. */
