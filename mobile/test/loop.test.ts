@@ -40,7 +40,7 @@ describe('polling', () => {
     );
     expect(ahead.map(({ ids }) => ids)).toEqual(Array(10).fill(['c1']));
     expect(others.length).toBeLessThanOrEqual(6);
-    expect(others[0].ids).toEqual(['s0', 's1', 's2', 's3']);
+    expect(others[0].ids).toEqual(['s0', 's1']);
   });
 
   it('asks for the whole city only while its map is looked at', async () => {

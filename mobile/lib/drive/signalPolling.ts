@@ -11,7 +11,8 @@ const ROUND_A_CHANGE = { everyMs: 200, beforeGreenMs: 1_000, afterMs: 2_000 };
 /** Leaves time for the answer to come before a marker would grey out. */
 const RENEWED_BY_MS = LATE_AFTER_MS - 500;
 const TIMEOUT_MS = 2_500;
-const MOST_IN_VIEW_DRIVING = 4;
+/** Each of these costs about 0.7 MB an hour. */
+const MOST_IN_VIEW_DRIVING = 2;
 /** For more than this many, the server's one compressed answer for the city is cheaper. */
 const MOST_IN_VIEW_BROWSING = 10;
 
