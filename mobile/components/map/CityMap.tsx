@@ -50,17 +50,16 @@ export function CityMap({ data, size, covered, guiding, touchable, inSight }: Pr
   const padding = atTheWheel ? paddingToFollow(size, covered) : covered;
 
   const pickedId = usePicked((picked) => picked.alertId);
-  const { crossings, alerts, carParks, numbered, tapTargets } = chooseMarkers({
-    data,
-    layers,
-    pickedAlert: useAlerts(false).items.find(({ id }) => id === pickedId),
-    camera: seen,
-    size,
-    driving: atTheWheel,
-  });
-  const open: PinProps['open'] = touchable
-    ? (pressed, touched) => openNearest(tapTargets, pressed, touched)
-    : undefined;
+  const pickedAlert = useAlerts(false).items.find(({ id }) => id === pickedId);
+  // Both are kept, so that a change of tab or of the card redraws no marker.
+  const { crossings, alerts, carParks, numbered, tapTargets } = useMemo(
+    () => chooseMarkers({ data, layers, pickedAlert, camera: seen, size, driving: atTheWheel }),
+    [data, layers, pickedAlert, seen, size, atTheWheel],
+  );
+  const open = useMemo<PinProps['open']>(
+    () => (touchable ? (pressed, touched) => openNearest(tapTargets, pressed, touched) : undefined),
+    [touchable, tapTargets],
+  );
 
   const watched = useSteady(crossings.filter(({ centralized }) => centralized).map(({ id }) => id));
   const watcher = useId();

@@ -66,6 +66,17 @@ test('simulated data is labelled Demo, never Live', async () => {
   expect(page().queryByText('Live')).toBeNull();
 });
 
+test('travel times are fetched once at start-up, so that Info opens with its rows', async () => {
+  backend.travelTimes = [travelTime()];
+  await launchAt('/');
+  await wait(70);
+  expect(backend.requests.filter(({ path }) => path === '/travel-times')).toHaveLength(1);
+
+  backend.faults['/travel-times'] = 'down';
+  await open('/info');
+  expect(page().getByText('Hospital')).toBeOnTheScreen();
+});
+
 test('travel times are not polled once Info is left', async () => {
   await launchAt('/info');
   await open('/more');
