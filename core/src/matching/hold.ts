@@ -24,16 +24,16 @@ type Outcome = Held | 'passed' | null;
 
 type Oriented = Estimate & { headingDeg: number };
 
-const waitingZoneM = (line: StopLine, { positionSdM }: Estimate) =>
-  line.staggerM + OVERSHOOT_M + positionSdM;
+/** Nobody waits at a line known to be open, so a moving vehicle has only its error to clear. */
+function waitingZoneM(line: StopLine, { positionSdM, speedMps }: Estimate, barred: boolean) {
+  const goesOn = line.crossing.centralized && !barred && speedMps > MOVING_MPS;
+  return line.staggerM + positionSdM + (goesOn ? 2 * positionSdM : OVERSHOOT_M);
+}
 
 /** Past the line, and too far or too fast to come to rest in its waiting zone. */
-function isThrough({ line, distanceM }: Candidate, estimate: Estimate) {
+function isThrough({ line, distanceM }: Candidate, estimate: Estimate, zoneM: number) {
   const brakingM = estimate.speedMps ** 2 / (2 * HANDLING.car.brakingMps2);
-  return (
-    -distanceM > line.staggerM + estimate.positionSdM &&
-    brakingM - distanceM > waitingZoneM(line, estimate)
-  );
+  return -distanceM > line.staggerM + estimate.positionSdM && brakingM - distanceM > zoneM;
 }
 
 const turnedAtLine = ({ line, distanceM }: Candidate, { headingDeg, speedMps }: Oriented) =>
@@ -42,9 +42,9 @@ const turnedAtLine = ({ line, distanceM }: Candidate, { headingDeg, speedMps }: 
     Math.abs(turnDeg(line.bearingDeg, headingDeg)) > HEADING_TOLERANCE_DEG);
 
 /** What a vehicle at `place` has done about the line. */
-function outcomeAt(place: Place, held: Held, estimate: Oriented): Outcome {
+function outcomeAt(place: Place, held: Held, estimate: Oriented, zoneM: number): Outcome {
   const onRoad = candidateFor(held.line, place, estimate.headingDeg, HELD_TOLERANCE_DEG);
-  if (onRoad && isThrough(onRoad, estimate)) return 'passed';
+  if (onRoad && isThrough(onRoad, estimate, zoneM)) return 'passed';
   if (onRoad) return onRoad.distanceM > HELD_REACH_M ? null : onRoad;
   const strayed = distanceM(held.line, place) < held.distanceM + STRAY_M;
   if (strayed && estimate.speedMps <= MOVING_MPS) return held;
@@ -58,17 +58,17 @@ const isHeld = (outcome: Outcome): outcome is Held => outcome !== null && outcom
  * may be waiting at a red, so that takes two fixes, the second of them outside the waiting zone.
  */
 export function holdLine(held: Held, estimate: Oriented, barred: boolean): Outcome {
-  const outcome = outcomeAt(estimate, held, estimate);
+  const { line } = held;
+  const zoneM = waitingZoneM(line, estimate, barred);
+  const outcome = outcomeAt(estimate, held, estimate, zoneM);
   if (!barred) return outcome;
 
-  const { line } = held;
   const { lastFix, headingDeg } = estimate;
   const here = isHeld(outcome) ? outcome : candidateFor(line, estimate, headingDeg, ANY_HEADING);
-  const zoneM = waitingZoneM(line, estimate);
   const turnedOff = outcome === null && here && here.distanceM > zoneM;
   if (turnedOff) return null;
 
-  const leaving = !isHeld(outcomeAt(lastFix, held, estimate));
+  const leaving = !isHeld(outcomeAt(lastFix, held, estimate, zoneM));
   const leavingSince = leaving ? (held.leavingSince ?? lastFix.takenAt) : undefined;
   const gone = leaving && leavingSince !== lastFix.takenAt && distanceM(line, lastFix) > zoneM;
   return gone && !isHeld(outcome) ? outcome : { ...(here ?? held), leavingSince };

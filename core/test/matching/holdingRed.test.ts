@@ -59,3 +59,8 @@ describe('M8: a red holds', () => {
     expect(road.guidance).toMatchObject({ approach: { id: 'c2-a' }, trip: { lightsMet: 1 } });
   });
 });
+
+test('a green is let go soon after its line, so that the next light shows', () => {
+  const road = roadWith(lane('c1-a', 'green'), lane('c2-a', 'red', { beforeM: -150 }));
+  expect(road.place(30, 18).run(8).guidance.approach.id).toBe('c2-a');
+});
