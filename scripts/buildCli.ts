@@ -35,10 +35,11 @@ const packages = new Set(
 );
 const licences = [...packages].sort().flatMap((folder) =>
   fs
-    .readdirSync(folder, { withFileTypes: true })
-    .filter((entry) => entry.isFile() && /^licen[cs]e/i.test(entry.name))
+    .readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    // Some keep theirs in a folder called LICENSES.
+    .filter((name) => /^licen[cs]e/i.test(name) && fs.statSync(`${folder}/${name}`).isFile())
     .map(
-      ({ name }) =>
+      (name) =>
         `# ${folder.split('node_modules/').at(-1)}\n\n${fs.readFileSync(`${folder}/${name}`, 'utf8')}`,
     ),
 );
