@@ -11,6 +11,7 @@ export * from './model/events.ts';
 export * from './drive/guidance.ts';
 export * from './geo/line.ts';
 export * from './geo/plane.ts';
+export * from './geo/spatialIndex.ts';
 export * from './model/answer.ts';
 export * from './model/city.ts';
 export * from './model/driver.ts';

@@ -1,4 +1,5 @@
 import isInside from 'point-in-polygon';
+import { placeOf } from '../geo/line.ts';
 import type { Place } from '../geo/plane.ts';
 import { spatialIndex, type SpatialIndex } from '../geo/spatialIndex.ts';
 import { placeBefore, REACH_M } from '../matching/corridor.ts';
@@ -27,7 +28,7 @@ const SHOWN_MS = 8_000;
 const LEFT_AFTER_MS = 10_000;
 
 export const indexZones = (zones: readonly Zone[], calendar: Calendar, demo: boolean): Zones => ({
-  near: spatialIndex(zones, (zone) => zone.polygon.map(([lat, lon]) => ({ lat, lon }))),
+  near: spatialIndex(zones, (zone) => zone.polygon.map(placeOf)),
   calendar,
   demo,
   beforeLines: new WeakMap(),

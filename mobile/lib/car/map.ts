@@ -1,11 +1,13 @@
 import {
+  placeOf,
   planeAt,
   roadTo,
+  spatialIndex,
   stopLineOf,
   toRadians,
   type Guidance,
-  type LatLon,
   type Place,
+  type SpatialIndex,
 } from '@tla/core';
 import { snapshot } from '@tla/city/snapshot';
 import { mapColors, signalColor } from '@/constants/theme';
@@ -33,26 +35,15 @@ function projection(origin: Place, headingDeg: number) {
   };
 }
 
-function boxed(path: LatLon[]) {
-  const lats = path.map(([lat]) => lat);
-  const lons = path.map(([, lon]) => lon);
-  const [south, north] = [Math.min(...lats), Math.max(...lats)];
-  const places = path.map(([lat, lon]) => ({ lat, lon }));
-  return { places, south, north, west: Math.min(...lons), east: Math.max(...lons) };
-}
-
 /** Built on first use: most launches never meet a car. */
-let streets: ReturnType<typeof boxed>[] | undefined;
+let streets: SpatialIndex<Place[]> | undefined;
 
 function streetsNear(origin: Place) {
-  streets ??= snapshot.streets.map(({ path }) => boxed(path));
-  const plane = planeAt(origin);
-  const low = plane.toPlace({ x: -REACH_M, y: -REACH_M });
-  const high = plane.toPlace({ x: REACH_M, y: REACH_M });
-  return streets.filter(
-    ({ south, north, west, east }) =>
-      north >= low.lat && south <= high.lat && east >= low.lon && west <= high.lon,
+  streets ??= spatialIndex(
+    snapshot.streets.map(({ path }) => path.map(placeOf)),
+    (street) => street,
   );
+  return streets(origin, REACH_M);
 }
 
 /** The light and the road still to drive to it. */
@@ -71,7 +62,7 @@ export function mapStrokes(guidance: Guidance): Stroke[] {
   const { position } = guidance;
   const origin = position ?? snapshot.centre;
   const project = projection(origin, position?.headingDeg ?? 0);
-  const lines = streetsNear(origin).map(({ places }) => places.flatMap(project));
+  const lines = streetsNear(origin).map((street) => street.flatMap(project));
   const strokes: Stroke[] = [{ color: mapColors.mainRoad, width: 2.5, lines }];
   if (!position) return strokes;
   return [

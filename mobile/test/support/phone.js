@@ -13,7 +13,7 @@ import { files } from './doubles/files';
 import { gps } from './doubles/location';
 import { disk } from './doubles/sqlite';
 
-export { accelerometer, appState, backend, device, disk, files, gps, speaker };
+export { accelerometer, appState, backend, device, files, gps, speaker };
 
 /** A Wednesday, 09:00 in Spain. */
 export const MORNING = Date.parse('2027-01-13T08:00:00Z');
