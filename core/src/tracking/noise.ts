@@ -27,7 +27,7 @@ export const NOISE = {
     speedMps: 0.22,
     derivedSpeedMps: 2,
     /** How much the lag varies from one fix to the next. */
-    lagShare: 0.05,
+    lagShare: 0.2,
   },
 
   /** GPS errors have heavy tails, so outliers are judged against wider noise than the above. */
