@@ -99,7 +99,7 @@ function write(type: Type, value: unknown): string {
   }
 }
 
-export const encode = (type: Type, value: unknown) =>
+const encode = (type: Type, value: unknown) =>
   Buffer.from(
     write(type, value)
       .match(/.{1,8}/g)!

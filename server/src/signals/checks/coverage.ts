@@ -1,4 +1,4 @@
-import { distanceM, stopLineOf, type Place } from '@tla/core';
+import { distanceM, placeOf, stopLineOf, type Place } from '@tla/core';
 import { nameOfGroup, type GroupId } from '../decode/message.ts';
 import type { GroupApproach, Layout } from '../layout/layout.ts';
 import { isFresh, type CrossingState } from '../state/crossingState.ts';
@@ -9,8 +9,8 @@ import { inSeconds } from './timeliness.ts';
 const LEADS_AWAY_M = 15;
 
 function leadsAway({ approach }: GroupApproach, centre: Place) {
-  const [lat, lon] = approach.path[0]!;
-  return distanceM(centre, stopLineOf(approach)) - distanceM(centre, { lat, lon }) > LEADS_AWAY_M;
+  const start = placeOf(approach.path[0]!);
+  return distanceM(centre, stopLineOf(approach)) - distanceM(centre, start) > LEADS_AWAY_M;
 }
 
 const about = (kind: FindingKind, groups: readonly GroupId[]): Evidence[] =>

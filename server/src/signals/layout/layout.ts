@@ -1,5 +1,6 @@
 import {
   normalBearing,
+  placeOf,
   turnDeg,
   type Approach,
   type Crossing,
@@ -85,7 +86,7 @@ export function layoutOf(
     approaches: groups.flatMap(({ approach, reservedFor }) => (reservedFor ? [] : approach)),
     ...(reservedApproaches.length > 0 && { reservedApproaches }),
   };
-  const paths = groups.map(({ approach }) => approach.path.map(([lat, lon]) => ({ lat, lon })));
+  const paths = groups.map(({ approach }) => approach.path.map(placeOf));
   return { crossing, groups, junction: junctionOf(paths, centre) };
 }
 

@@ -15,12 +15,12 @@ export interface Drawing {
 /** Stop lines this far apart belong to two crossings, so one has the other's number by mistake. */
 const WIDEST_CROSSING_M = 1_000;
 
-const stopLineOf = ({ geometry }: ApproachFeature) => geometry.at(-1)!;
+const endOf = ({ geometry }: ApproachFeature) => geometry.at(-1)!;
 
 function misfit(approach: ApproachFeature, others: ApproachFeature[]) {
   if (others.length >= MAX_DRAWN_APPROACHES)
     return `it has over ${MAX_DRAWN_APPROACHES} approaches`;
-  const apartM = distanceM(stopLineOf(others[0] ?? approach), stopLineOf(approach));
+  const apartM = distanceM(endOf(others[0] ?? approach), endOf(approach));
   return apartM > WIDEST_CROSSING_M ? "it ends over 1 km from the crossing's first line" : null;
 }
 

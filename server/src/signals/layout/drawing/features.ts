@@ -1,4 +1,4 @@
-import { distanceM, movementSchema, reservedApproachSchema, type Place } from '@tla/core';
+import { distanceM, movementSchema, placeOf, reservedApproachSchema } from '@tla/core';
 import { z } from 'zod';
 import { positionSchema, propertiesSchema, speedLimitSchema } from '../../../input/geoJson.ts';
 import { figure } from '../../../input/reading.ts';
@@ -8,7 +8,7 @@ import { crossingIdSchema, crossingNameSchema, groupIdSchema } from '../../decod
 
 const SHORTEST_LINE_M = 1;
 
-const placeSchema = positionSchema.transform(([lat, lon]): Place => ({ lat, lon }));
+const placeSchema = positionSchema.transform(placeOf);
 const pathSchema = z.array(placeSchema).min(2, 'a line needs two points');
 
 const lineSchema = z
