@@ -58,7 +58,9 @@ export class CrossingSignals {
       // A late green was true when it was sent, so it can still be learned from.
       return fault && fault !== 'lateGreen' ? unknownReading(reading) : reading;
     };
-    this.forecast.observe(this.state.observedAt, readings.map(believed));
+    const hasLane = (signalGroup: number) =>
+      layout?.groups.some((group) => group.signalGroup === signalGroup) ?? true;
+    this.forecast.observe(this.state.observedAt, readings.map(believed), hasLane);
     return rejection;
   }
 

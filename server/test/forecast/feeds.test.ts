@@ -86,7 +86,7 @@ test("a likely time that is only the window's midpoint is never shown", () => {
 test("the feed's end of plain red is carried on through red-with-amber", () => {
   const crossing = new Crossing();
   crossing.feed = exact;
-  const reds = [25, 41, 33].map((seconds) => {
+  const reds = [25, 41, 28, 50, 33].map((seconds) => {
     crossing.show('green', 10);
     const red = crossing.show('red', seconds);
     crossing.show('preGreen', 2);

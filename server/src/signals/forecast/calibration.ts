@@ -3,59 +3,124 @@ import type { ForecastScore } from './contract.ts';
 /** The record fades over about this long. */
 const MEMORY_MS = 10_800_000;
 
-interface Policy {
-  /** The share of claims that may be wrong. */
-  goal: number;
-  /** The risk with no record, and its limits. */
-  first: number;
-  least: number;
-  most: number;
-  /** The risk doubles for each `step` wrong claims that the record has to spare. */
-  step: number;
-}
+/** The goals are the shares that may be wrong. They leave room under the 1% and 5% promised. */
+const CALLS = {
+  green: { goal: 0.006, firstRisk: 0.02 },
+  other: { goal: 0.008, firstRisk: 0.05 },
+};
+const COUNTDOWN_GOAL = 0.048;
 
-/** The goals for calls leave room under the 1% that is promised. */
-const POLICIES = {
-  greenCall: { goal: 0.006, first: 0.025, least: 0.0125, most: 0.05, step: 100 },
-  otherCall: { goal: 0.008, first: 0.05, least: 0.025, most: 0.1, step: 100 },
-  shortCountdown: { goal: 0.05, first: 0.11, least: 0.11, most: 0.3, step: 30 },
-  longCountdown: { goal: 0.05, first: 0.11, least: 0.11, most: 0.3, step: 100 },
-} satisfies Record<string, Policy>;
-
-type Claim = keyof typeof POLICIES;
+/** A call's risk doubles for this many wrong calls to spare, and stays within a factor of two. */
+const CALLS_PER_DOUBLING = 100;
+/** A countdown's risk is in whole percent. The most is the specification's confidence of 0.7. */
+const LEAST_PERCENT = 11;
+const MOST_PERCENT = 30;
+/** With no record, each percent of risk is taken to have been true for this long. */
+const PRIOR_SECONDS = 100;
 
 /** The most chance of being wrong that one claim of each kind may carry. */
-export type Risks = Record<Claim, number>;
+export type Risks = Record<'greenCall' | 'otherCall' | 'shortCountdown' | 'longCountdown', number>;
 
-/**
- * Adaptive conformal inference: the risk allowed in a claim follows the record of its kind. Long
- * countdowns have their own record, so that the easy last seconds cannot hide them. A city's
- * crossings share one calibration, because each alone errs too seldom to measure its own rate.
- */
-export class Calibration {
-  /** The wrong claims that the goal allows, less those that were made. */
-  private readonly spare = { greenCall: 0, otherCall: 0, shortCountdown: 0, longCountdown: 0 };
-  private notedAt = -Infinity;
+/** A countdown that was shown or could have been, once the light has changed. */
+export interface MarkedCountdown {
+  lead: 'short' | 'long';
+  /** Its own estimate of the chance that it was wrong. */
+  risk: number;
+  seconds: number;
+  shown: boolean;
+  right: boolean;
+}
 
-  risks() {
-    const risks = Object.entries(POLICIES).map(([claim, { first, least, most, step }]) => {
-      const risk = first * 2 ** (this.spare[claim as Claim] / step);
-      return [claim, Math.min(most, Math.max(least, risk))];
-    });
-    return Object.fromEntries(risks) as Risks;
+/** Adaptive conformal inference: the risk follows the wrong calls that the goal has to spare. */
+class CallRecord {
+  private spare = 0;
+
+  constructor(private readonly policy: { goal: number; firstRisk: number }) {}
+
+  risk() {
+    const doublings = Math.max(-1, Math.min(1, this.spare / CALLS_PER_DOUBLING));
+    return this.policy.firstRisk * 2 ** doublings;
   }
 
-  note(at: number, score: ForecastScore) {
-    // Crossings' clocks differ a little, so `at` may go back.
-    const kept = Math.exp(Math.min(0, this.notedAt - at) / MEMORY_MS);
-    this.notedAt = Math.max(this.notedAt, at);
-    const book = (claim: Claim, made: number, right: number) => {
-      this.spare[claim] = this.spare[claim] * kept + POLICIES[claim].goal * made - (made - right);
+  add(made: number, right: number) {
+    this.spare += this.policy.goal * made - (made - right);
+  }
+
+  fade(kept: number) {
+    this.spare *= kept;
+  }
+}
+
+/** A reliability table: how countdowns of each risk turned out, whether they were shown or not. */
+class CountdownRecord {
+  /** The wrong seconds that the goal allows, less those that there were. */
+  private spareShown = 0;
+  private readonly spareByPercent = new Float64Array(MOST_PERCENT);
+
+  /** The highest risk at which the record would meet its goal, if the past came again. */
+  risk() {
+    let [spare, allowed] = [this.spareShown, LEAST_PERCENT];
+    this.spareByPercent.forEach((own, percent) => {
+      spare += own + PRIOR_SECONDS * (COUNTDOWN_GOAL - percent / 100);
+      if (spare >= 0) allowed = Math.max(allowed, percent + 1);
+    });
+    return allowed / 100;
+  }
+
+  add({ risk, seconds, shown, right }: MarkedCountdown) {
+    const spare = seconds * (COUNTDOWN_GOAL - Number(!right));
+    const percent = Math.max(0, Math.floor(100 * risk));
+    if (percent < MOST_PERCENT) this.spareByPercent[percent]! += spare;
+    if (shown) this.spareShown += spare;
+  }
+
+  fade(kept: number) {
+    this.spareShown *= kept;
+    this.spareByPercent.forEach((spare, percent, table) => (table[percent] = spare * kept));
+  }
+}
+
+/**
+ * Sets the risk allowed in each kind of claim from the record of that kind. Long countdowns have
+ * their own, so that the easy last seconds cannot hide them. A city's crossings share one
+ * calibration, because each alone errs too seldom to measure its own rate.
+ */
+export class Calibration {
+  private readonly records = {
+    green: new CallRecord(CALLS.green),
+    other: new CallRecord(CALLS.other),
+    short: new CountdownRecord(),
+    long: new CountdownRecord(),
+  };
+  private notedAt = -Infinity;
+
+  risks(): Risks {
+    const { green, other, short, long } = this.records;
+    return {
+      greenCall: green.risk(),
+      otherCall: other.risk(),
+      shortCountdown: short.risk(),
+      longCountdown: long.risk(),
     };
-    book('greenCall', score.calledGreen, score.calledGreenRight);
+  }
+
+  noteCalls(at: number, score: ForecastScore) {
+    this.fadeTo(at);
+    this.records.green.add(score.calledGreen, score.calledGreenRight);
     // The other calls may use what the calls of green leave of the goal for all.
-    book('otherCall', score.called, score.calledRight);
-    book('shortCountdown', score.shown - score.longShown, score.right - score.longRight);
-    book('longCountdown', score.longShown, score.longRight);
+    this.records.other.add(score.called, score.calledRight);
+  }
+
+  noteCountdowns(at: number, countdowns: readonly MarkedCountdown[]) {
+    this.fadeTo(at);
+    for (const countdown of countdowns) this.records[countdown.lead].add(countdown);
+  }
+
+  private fadeTo(at: number) {
+    // Crossings' clocks differ a little, so `at` may go back.
+    if (at <= this.notedAt) return;
+    const kept = Math.exp((this.notedAt - at) / MEMORY_MS);
+    for (const record of Object.values(this.records)) record.fade(kept);
+    this.notedAt = at;
   }
 }

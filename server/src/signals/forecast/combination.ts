@@ -4,8 +4,6 @@ import type { FeedWindow } from './feedWindow.ts';
 import { BREAKS, type Breaches, type Precedent } from './precedents.ts';
 import { PREDICTORS, type Present } from './predictors.ts';
 
-/** Messages arrive a little early or late. */
-const JITTER_MS = 300;
 /** A sample keeps at least this share of its weight for each predictor that puts it elsewhere. */
 const UNLIKE_SHARE = 0.4;
 /** It loses half of the rest where the two are this far apart. */
@@ -23,6 +21,8 @@ export interface Evidence {
   breaches: Breaches;
   /** The chance that no precedent holds any longer. */
   outdatedChance: number;
+  /** The chance that the feed has just begun to err, so that nothing it says holds either. */
+  feedTurnedChance: number;
 }
 
 export interface RemainingTime {
@@ -69,7 +69,7 @@ function drawSamples(evidence: Evidence) {
     const ifEarly = BREAKS.minEnd(precedent.minEnd ?? 0) ? 1 : breaches.minEnd;
     const ifLate = BREAKS.maxEnd(precedent.maxEnd ?? 0) ? 1 : breaches.maxEnd;
     predictions.forEach((ms, index) => {
-      if (ms === null || ms + precedent.intervalEnd + JITTER_MS <= 0) return;
+      if (ms === null || ms + precedent.intervalEnd <= 0) return;
       let weight = precedent.weight * likeness(ms, predictions);
       if (ms < tooEarlyMs) weight *= ifEarly;
       if (ms > tooLateMs) weight *= ifLate;
@@ -128,7 +128,9 @@ export function remainingTime(evidence: Evidence): RemainingTime {
     for (const { ms, weight } of samples) combined.add(ms, (weight * say) / allSay);
     sampleSize += (effectiveSize * say) / allSay;
   }
-  const outdatedOdds = evidence.outdatedChance / (1 - evidence.outdatedChance);
-  addUnseen(evidence, Math.max(unseenWeight(sampleSize), combined.total * outdatedOdds));
+  const weightFor = (chance: number) => (combined.total * chance) / (1 - chance);
+  addUnseen(evidence, Math.max(unseenWeight(sampleSize), weightFor(evidence.outdatedChance)));
+  if (evidence.feedTurnedChance > 0)
+    combined.spread(0, Infinity, weightFor(evidence.feedTurnedChance));
   return { distribution: combined, sampleSize };
 }

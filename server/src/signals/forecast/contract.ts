@@ -44,8 +44,15 @@ export interface ForecastScore {
 
 /** What is learned about one crossing, from its past alone. */
 export interface CrossingForecast {
-  /** Takes one message's groups, which may be only some of them. `at` never goes back. */
-  observe(at: number, readings: readonly GroupReading[]): void;
+  /**
+   * Takes one message's groups, which may be only some of them. `at` never goes back. Every group is
+   * learned from, but only the wanted ones are forecast and scored.
+   */
+  observe(
+    at: number,
+    readings: readonly GroupReading[],
+    isWanted?: (signalGroup: number) => boolean,
+  ): void;
   /** `at` is the last moment at which the group's phase was known to hold. */
   timing(signalGroup: number, at: number): Timing;
   score(): ForecastScore;

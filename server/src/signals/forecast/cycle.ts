@@ -5,8 +5,9 @@ const SHORTEST_CYCLE_S = 30;
 const LONGEST_CYCLE_S = 240;
 /** A true cycle also shows at its multiples, which pins it down to the second. */
 const MULTIPLES = 4;
-/** Few enough to follow a change of plan. */
+/** Few enough to follow a change of plan. A fixed plan's cycle shows in fewer. */
 const RECENT_PHASES = 20;
+const RECENT_FIXED_PHASES = 8;
 /** A fixed plan shows as such after this many greens, and may give a group this many a cycle. */
 const FIXED_AFTER = 3;
 const MOST_TURNS = 3;
@@ -19,10 +20,10 @@ export interface Cycle {
 }
 
 /** The cycle length in milliseconds: the peak in the autocorrelation of the phases' ends. */
-function findCycle(histories: readonly History[]) {
+function findCycle(histories: readonly History[], recentPhases: number) {
   const pairsAtLag = new Uint16Array(MULTIPLES * LONGEST_CYCLE_S + 2);
   for (const history of histories) {
-    const count = Math.min(history.starts.length, RECENT_PHASES);
+    const count = Math.min(history.starts.length, recentPhases);
     for (let newer = 0; newer < count; newer += 1) {
       for (let older = newer + 1; older < count; older += 1) {
         const lagS = Math.round((history.endOf(newer) - history.endOf(older)) / 1000);
@@ -57,8 +58,9 @@ function repeats({ lengths }: History) {
 
 export function studyCycle(groups: readonly Record<Colour, History>[]): Cycle {
   const greens = groups.map(({ green }) => green);
-  return {
-    cycleMs: findCycle([...greens, ...groups.map(({ red }) => red)]),
-    fixedTime: greens.some(({ lengths }) => lengths.length >= FIXED_AFTER) && greens.every(repeats),
-  };
+  const reds = groups.map(({ red }) => red);
+  const fixedTime =
+    greens.some(({ lengths }) => lengths.length >= FIXED_AFTER) && greens.every(repeats);
+  const recentPhases = fixedTime ? RECENT_FIXED_PHASES : RECENT_PHASES;
+  return { cycleMs: findCycle([...greens, ...reds], recentPhases), fixedTime };
 }

@@ -2,9 +2,10 @@ import type { GroupReading } from '../decode/message.ts';
 import type { Calibration } from './calibration.ts';
 import { NO_TIMING, type Timing } from './contract.ts';
 import { feedWindow, NO_WINDOW } from './feedWindow.ts';
+import { Intervals } from './intervals.ts';
 import type { LearnedGroup } from './learned.ts';
 import { PhaseForecast, type CrossingMoment } from './phaseForecast.ts';
-import { PhaseTracker } from './phaseTracker.ts';
+import { PhaseTracker, TIMED_WITHIN_MS, type TrackedPhase } from './phaseTracker.ts';
 import { wasCutShort } from './planChange.ts';
 import { emptyScore, GroupScorer, sumScores } from './scorer.ts';
 
@@ -22,6 +23,8 @@ export class GroupForecast {
   private readonly scorer = new GroupScorer();
   private scored = emptyScore();
   private scoredAt = -Infinity;
+  private phase: TrackedPhase | null = null;
+  private intervals = new Intervals();
   private forecast: PhaseForecast | null = null;
   private window = NO_WINDOW;
   private preGreenFrom: number | null = null;
@@ -35,9 +38,11 @@ export class GroupForecast {
   read(reading: GroupReading, at: number, heardAt: number) {
     this.tracker.see(reading, at, heardAt);
     const phase = this.tracker.showing;
-    if (phase && phase !== this.forecast?.phase) {
-      if (this.forecast) this.finish(this.forecast);
-      this.forecast = new PhaseForecast(phase, this.learned.histories, this.calibration.risks());
+    if (phase && phase !== this.phase) {
+      if (this.phase) this.finish(this.phase);
+      this.phase = phase;
+      this.intervals = new Intervals();
+      this.forecast = null;
     }
     if (phase) this.preGreenFrom = reading.preGreen ? (this.preGreenFrom ?? at) : null;
     this.window = feedWindow(reading, this.learned.preGreenMs);
@@ -45,21 +50,21 @@ export class GroupForecast {
     this.stageCode = lit && 2 * reading.signalGroup + lit;
   }
 
-  /** Called once all of a message's groups have been read. */
-  advance(moment: CrossingMoment) {
-    const { at } = moment;
-    const phase = this.tracker.showing;
-    if (!this.tracker.covers(at)) return;
-    if (phase) this.forecast?.advance(moment, this.window);
-
-    const began = at === phase?.firstSeen;
-    if (phase && !began && at - this.scoredAt < SCORED_EVERY_MS) return;
-    this.scorer.add(at, phase?.colour ?? 'unknown', this.timing(at));
-    this.scoredAt = at;
-    if (!began) return;
-    const latest = this.scorer.takeScore();
-    this.calibration.note(at, latest);
-    this.scored = sumScores([this.scored, latest]);
+  /** Called once all of a message's groups have been read. One that is not `wanted` only learns. */
+  advance(moment: CrossingMoment, wanted: boolean) {
+    const { at, heardAt, stage } = moment;
+    const { tracker, window, learned, calibration } = this;
+    const phase = tracker.showing;
+    if (!tracker.covers(at)) return;
+    if (!wanted) this.forecast = null;
+    if (phase) {
+      const timed = at === phase.firstSeen ? phase.timed : at - heardAt <= TIMED_WITHIN_MS;
+      const interval = this.intervals.follow(at, stage, window, timed);
+      if (wanted)
+        this.forecast ??= new PhaseForecast(phase, learned.histories, calibration.risks());
+      this.forecast?.advance(moment, interval, window);
+    }
+    if (wanted) this.scoreReading(at, phase);
   }
 
   timing(at: number): Timing {
@@ -70,15 +75,26 @@ export class GroupForecast {
     return sumScores([this.scored, this.scorer.score()]);
   }
 
-  private finish(forecast: PhaseForecast) {
-    const { colour, firstSeen, timed, end } = forecast.phase;
+  private scoreReading(at: number, phase: TrackedPhase | null) {
+    const began = at === phase?.firstSeen;
+    if (phase && !began && at - this.scoredAt < SCORED_EVERY_MS) return;
+    this.scorer.add(at, phase?.colour ?? 'unknown', this.timing(at));
+    this.scoredAt = at;
+    if (!began) return;
+    const latest = this.scorer.takeScore();
+    this.calibration.noteCalls(at, latest);
+    this.scored = sumScores([this.scored, latest]);
+  }
+
+  private finish({ colour, firstSeen, timed, end }: TrackedPhase) {
     if (end === undefined) return;
+    if (this.forecast) this.calibration.noteCountdowns(end, this.forecast.countdowns.mark(end));
     const preGreenMs = end - (this.preGreenFrom ?? end);
     if (colour === 'red' && preGreenMs <= LONGEST_PRE_GREEN_MS)
       this.learned.preGreenMs = preGreenMs;
     if (!timed || end <= firstSeen) return;
-    const { lengths } = this.learned.histories[colour];
-    if (colour === 'green' && wasCutShort(end - firstSeen, lengths)) this.cutShortAt = end;
-    forecast.finish(end);
+    const history = this.learned.histories[colour];
+    if (colour === 'green' && wasCutShort(end - firstSeen, history.lengths)) this.cutShortAt = end;
+    history.add(firstSeen, end, this.intervals.close(end));
   }
 }

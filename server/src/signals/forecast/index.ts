@@ -39,7 +39,7 @@ export function createForecast(saved?: unknown, calibration = new Calibration())
   if (saved !== undefined) loadGroups(saved).forEach(addGroup);
 
   return {
-    observe(at, readings) {
+    observe(at, readings, isWanted = () => true) {
       for (const reading of readings) {
         const { signalGroup } = reading;
         const group = groups.get(signalGroup) ?? addGroup(unlearnedGroup(signalGroup));
@@ -52,7 +52,7 @@ export function createForecast(saved?: unknown, calibration = new Calibration())
       let cutShortAt = -Infinity;
       for (const group of groups.values()) cutShortAt = Math.max(cutShortAt, group.cutShortAt);
       const moment = { at, heardAt, stage: stageOf(groups.values()), cycle, cutShortAt };
-      for (const group of groups.values()) group.advance(moment);
+      for (const [signalGroup, group] of groups) group.advance(moment, isWanted(signalGroup));
       heardAt = at;
     },
     timing: (signalGroup, at) => groups.get(signalGroup)?.timing(at) ?? NO_TIMING,

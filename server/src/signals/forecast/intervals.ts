@@ -20,12 +20,12 @@ function moved(before: number | null, now: number | null, allowedLaterMs = 0) {
 
 /** Cuts one phase into intervals. */
 export class Intervals {
-  present: Interval | null = null;
+  private present: Interval | null = null;
   private readonly past: PastInterval[] = [];
   private minEnd: number | null = null;
   private minEndAt = 0;
 
-  /** `timed` says whether a change would have been seen promptly. True if an interval begins. */
+  /** `timed` says whether a change would have been seen promptly. Gives the present interval. */
   follow(at: number, stage: number, window: FeedWindow, timed: boolean) {
     const { present } = this;
     const begins =
@@ -37,11 +37,11 @@ export class Intervals {
       moved(this.minEnd, window.minEnd, window.tight ? 0 : at - this.minEndAt);
     this.minEnd = window.minEnd;
     this.minEndAt = at;
-    if (!begins) return false;
+    if (!begins) return present;
 
     if (timed) this.close(at);
     this.present = { ...window, stage, start: timed ? at : null };
-    return true;
+    return this.present;
   }
 
   /** Ends the present interval, and gives those so far, newest first. */

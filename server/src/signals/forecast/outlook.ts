@@ -18,14 +18,18 @@ const FARTHEST_USEFUL_MS = 80_000;
 const DISSENTERS = 1;
 /** A green that ends early is the dangerous error, so its countdown never runs more risk of that. */
 const EARLY_GREEN_RISK = 0.06;
-/** A red's countdown is sharp, so the green after it may carry this many times a window's risk. */
-const OVERRUN_ALLOWANCE = 2;
 
 /** What is said of a phase's end. Times are epoch milliseconds. */
 export interface Outlook {
   colour: Colour;
-  /** `greenFollows` is false for a red that overruns too often for its green to be counted on. */
-  countdown: { likeliest: number; confidence: number; greenFollows: boolean };
+  countdown: {
+    likeliest: number;
+    /** The chance that it is wrong, or 1 for a green that may end early. */
+    risk: number;
+    confidence: number;
+    /** False for a red that overruns too often for its green to be counted on. */
+    greenFollows: boolean;
+  };
   /** `latest` is Infinity where only the earliest end is known. */
   window: { earliest: number; latest: number; confidence: number };
 }
@@ -50,14 +54,16 @@ function readCountdown(
   const { ms, chance: share } = distribution.likeliest();
   const echoesFeed = !window.tight && agree(now + ms, window.likelyEnd ?? Infinity);
   const chance = settled || echoesFeed ? share : (share * sampleSize) / (sampleSize + DISSENTERS);
-  const risk = ms < LONG_COUNTDOWN_SECONDS * 1000 ? risks.shortCountdown : risks.longCountdown;
+  const allowed = ms < LONG_COUNTDOWN_SECONDS * 1000 ? risks.shortCountdown : risks.longCountdown;
   const reachMs = RIGHT_WITHIN_MS + HALF_SECOND_MS;
   const mayEndEarly = colour === 'green' && distribution.earliest(EARLY_GREEN_RISK) < ms - reachMs;
-  const mayOverrun = distribution.latest(OVERRUN_ALLOWANCE * risks.greenCall) > ms + reachMs;
-  const shown = chance >= 1 - risk && !mayEndEarly;
+  const mayOverrun = distribution.latest(risks.greenCall) > ms + reachMs;
+  const risk = mayEndEarly ? 1 : 1 - chance;
+  const shown = risk <= allowed;
   const claimed = Math.min(chance ** UNDERSTATEMENT, (echoesFeed && window.likelyConfidence) || 1);
   return {
     likeliest: now + ms,
+    risk,
     confidence: shown ? Math.max(hundredths(claimed), SURE_CONFIDENCE) : hundredths(claimed / 2),
     greenFollows: !(colour === 'red' && shown && mayOverrun),
   };

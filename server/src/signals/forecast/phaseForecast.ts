@@ -1,13 +1,14 @@
 import type { Risks } from './calibration.ts';
 import { remainingTime } from './combination.ts';
 import { agree, NO_TIMING, type Colour } from './contract.ts';
+import { CountdownLog } from './countdownLog.ts';
 import type { Cycle } from './cycle.ts';
 import type { FeedWindow } from './feedWindow.ts';
 import { studyFollowing, type Following } from './following.ts';
 import type { History } from './history.ts';
-import { Intervals } from './intervals.ts';
+import type { Interval } from './intervals.ts';
 import { readOutlook, timingAt, type Outlook } from './outlook.ts';
-import { TIMED_WITHIN_MS, type TrackedPhase } from './phaseTracker.ts';
+import type { TrackedPhase } from './phaseTracker.ts';
 import { upsetChance } from './planChange.ts';
 import { Precedents } from './precedents.ts';
 
@@ -27,34 +28,32 @@ export interface CrossingMoment {
   cutShortAt: number;
 }
 
-/** Forecasts the end of one phase, and adds the phase to the history when it ends. */
+/** Forecasts the end of one phase. */
 export class PhaseForecast {
-  private readonly intervals = new Intervals();
-  private readonly history: History;
+  readonly countdowns = new CountdownLog();
   private readonly precedents: Precedents;
   private readonly following: Following;
   private outlook: Outlook | null = null;
+  private interval: Interval | null = null;
   private standsUntil = -Infinity;
   /** The end that the feed's first tight window gave. */
   private promisedEnd: number | null = null;
 
   constructor(
-    readonly phase: TrackedPhase,
+    private readonly phase: TrackedPhase,
     histories: Record<Colour, History>,
     /** Held for the whole phase, so that its countdown does not come and go with the city's record. */
     private readonly risks: Risks,
   ) {
-    this.history = histories[phase.colour];
-    this.precedents = new Precedents(this.history);
+    this.precedents = new Precedents(histories[phase.colour]);
     this.following = studyFollowing(phase.colour, histories, risks.greenCall);
   }
 
-  advance({ at, heardAt, stage, cycle, cutShortAt }: CrossingMoment, window: FeedWindow) {
-    const { phase, intervals, precedents } = this;
-    const timed = at === phase.firstSeen ? phase.timed : at - heardAt <= TIMED_WITHIN_MS;
-    if (!intervals.follow(at, stage, window, timed) && at < this.standsUntil) return;
+  advance({ at, cycle, cutShortAt }: CrossingMoment, interval: Interval, window: FeedWindow) {
+    if (interval === this.interval && at < this.standsUntil) return;
+    this.interval = interval;
 
-    const interval = intervals.present!;
+    const { phase, precedents } = this;
     const fromNow = (time: number | null) => (time === null ? null : Math.round(time - at));
     const present = {
       now: at,
@@ -71,6 +70,7 @@ export class PhaseForecast {
       window,
       breaches: precedents.breaches(window.tight),
       outdatedChance: Math.max(precedents.outdatedChance(at), upsetChance(at - cutShortAt)),
+      feedTurnedChance: precedents.feedTurnedChance,
     });
     const { colour } = phase;
     const promised = window.tight && agree((this.promisedEnd ??= window.minEnd!), window.minEnd!);
@@ -82,16 +82,12 @@ export class PhaseForecast {
       settled,
       risks: this.risks,
     });
+    if (colour !== 'amber') this.countdowns.add(at, this.outlook.countdown);
     const quietMs = this.outlook.window.earliest - at;
     this.standsUntil = at + Math.max(STANDS_AT_LEAST_MS, quietMs * STANDS_SHARE);
   }
 
   timing(at: number) {
     return this.outlook ? timingAt(this.outlook, this.following, at) : NO_TIMING;
-  }
-
-  /** Learns from a phase that was seen whole. */
-  finish(end: number) {
-    this.history.add(this.phase.firstSeen, end, this.intervals.close(end));
   }
 }

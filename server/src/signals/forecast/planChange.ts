@@ -22,6 +22,12 @@ export const upsetChance = (sinceCutMs: number) => (sinceCutMs < UPSET_MS ? UPSE
 /** The chance of a new plan in this time. Plans come round again, so it never passes a half. */
 export const changeChance = (overMs: number) => Math.min(0.5, Math.abs(overMs) / PLAN_LIFE_MS);
 
+/** From `planWeights`: the chance that the newest phase began a new plan. Never over a half. */
+export function justChangedChance(weights: readonly number[]) {
+  const total = weights.reduce((sum, weight) => sum + weight, 0);
+  return weights.length > 1 ? Math.min(0.5, (weights[0]! - weights[1]!) / total) : 0;
+}
+
 /**
  * How much each past phase says of the plan in force, by Bayesian online change-point detection.
  * One outcome unlike all before it unsettles a steady light's past until the next ones confirm or

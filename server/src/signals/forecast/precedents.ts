@@ -1,7 +1,7 @@
 import { agree, RIGHT_WITHIN_MS } from './contract.ts';
 import type { History, RecalledInterval } from './history.ts';
 import type { Interval } from './intervals.ts';
-import { changeChance, planWeights } from './planChange.ts';
+import { changeChance, justChangedChance, planWeights } from './planChange.ts';
 
 /** The weight of a past phase that never went through the present stage. */
 const OTHER_STAGE_WEIGHT = 0.1;
@@ -34,6 +34,7 @@ export const BREAKS = {
 
 /** A history weighed by how far each phase still holds. It stands until the history grows. */
 export class Precedents {
+  readonly feedTurnedChance: number;
   private readonly weights: number[];
   private readonly breachesOf: Record<'tight' | 'wide', Breaches>;
 
@@ -65,6 +66,7 @@ export class Precedents {
       maxEnd: breach('maxEnd', tight),
       likelyEnd: breach('likelyEnd', tight),
     });
+    this.feedTurnedChance = justChangedChance(byFeed);
     this.weights = weights;
     this.breachesOf = { tight: breaches(true), wide: breaches(false) };
   }

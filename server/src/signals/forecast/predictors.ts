@@ -15,14 +15,17 @@ export type Predictor = (present: Present, precedent: Precedent) => number | nul
 const inStep = (mark: number | null, pastMark: number | null) =>
   mark === null || pastMark === null ? null : mark - pastMark;
 
+/** Counts from the start of the stage, or of the phase if the precedent had no such stage. */
+const timeElapsed: Predictor = (present, precedent) =>
+  inStep(present.intervalStart, precedent.intervalStart) ??
+  inStep(present.phaseStart, precedent.phaseStart);
+
 /** The phase ends a whole number of cycles after the precedent did. */
 const placeInCycle: Predictor = (present, precedent) => {
   const { now, cycleMs } = present;
   if (cycleMs === null) return null;
   const endedMs = precedent.end - now;
-  const roughMs =
-    inStep(present.intervalStart, precedent.intervalStart) ??
-    inStep(present.phaseStart, precedent.phaseStart);
+  const roughMs = timeElapsed(present, precedent);
   // With no start to line up, take the first cycle in which the precedent's interval is not over.
   const cycles =
     roughMs === null
@@ -35,8 +38,7 @@ const placeInCycle: Predictor = (present, precedent) => {
 };
 
 export const PREDICTORS = {
-  timeInPhase: (present, past) => inStep(present.phaseStart, past.phaseStart),
-  timeInStage: (present, past) => inStep(present.intervalStart, past.intervalStart),
+  timeElapsed,
   placeInCycle,
   feedMinEnd: (present, past) => inStep(present.minEnd, past.minEnd),
   feedMaxEnd: (present, past) => inStep(present.maxEnd, past.maxEnd),
