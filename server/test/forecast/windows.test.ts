@@ -81,7 +81,7 @@ test('calls may risk more after a good record, and less after a bad one', () => 
 test('countdowns are shown up to the risk that has proved safe at their own lead time', () => {
   const calibration = new Calibration();
   const first = calibration.risks();
-  const hidden = { risk: 0.2, seconds: 5000, shown: false };
+  const hidden = { risk: 0.2, seconds: 5000 };
   calibration.noteCountdowns(0, [
     { ...hidden, lead: 'short', right: true },
     { ...hidden, lead: 'long', right: true },

@@ -3,20 +3,20 @@ import type { ForecastScore } from './contract.ts';
 /** The record fades over about this long. */
 const MEMORY_MS = 10_800_000;
 
-/** The goals are the shares that may be wrong. They leave room under the 1% and 5% promised. */
+/** The goals are the shares that may be wrong. They leave room under the 1% that is promised. */
 const CALLS = {
   green: { goal: 0.006, firstRisk: 0.02 },
   other: { goal: 0.008, firstRisk: 0.05 },
 };
-const COUNTDOWN_GOAL = 0.048;
-
 /** A call's risk doubles for this many wrong calls to spare, and stays within a factor of two. */
 const CALLS_PER_DOUBLING = 100;
+
+const COUNTDOWN_GOAL = 0.05;
 /** A countdown's risk is in whole percent. The most is the specification's confidence of 0.7. */
 const LEAST_PERCENT = 11;
 const MOST_PERCENT = 30;
-/** With no record, each percent of risk is taken to have been true for this long. */
-const PRIOR_SECONDS = 100;
+/** Each percent of risk is taken to have been true for this long, which holds a short record back. */
+const PRIOR_SECONDS = 50;
 
 /** The most chance of being wrong that one claim of each kind may carry. */
 export type Risks = Record<'greenCall' | 'otherCall' | 'shortCountdown' | 'longCountdown', number>;
@@ -27,7 +27,6 @@ export interface MarkedCountdown {
   /** Its own estimate of the chance that it was wrong. */
   risk: number;
   seconds: number;
-  shown: boolean;
   right: boolean;
 }
 
@@ -54,12 +53,11 @@ class CallRecord {
 /** A reliability table: how countdowns of each risk turned out, whether they were shown or not. */
 class CountdownRecord {
   /** The wrong seconds that the goal allows, less those that there were. */
-  private spareShown = 0;
   private readonly spareByPercent = new Float64Array(MOST_PERCENT);
 
-  /** The highest risk at which the record would meet its goal, if the past came again. */
+  /** The highest risk at which the record would have met its goal. */
   risk() {
-    let [spare, allowed] = [this.spareShown, LEAST_PERCENT];
+    let [spare, allowed] = [0, LEAST_PERCENT];
     this.spareByPercent.forEach((own, percent) => {
       spare += own + PRIOR_SECONDS * (COUNTDOWN_GOAL - percent / 100);
       if (spare >= 0) allowed = Math.max(allowed, percent + 1);
@@ -67,15 +65,13 @@ class CountdownRecord {
     return allowed / 100;
   }
 
-  add({ risk, seconds, shown, right }: MarkedCountdown) {
+  add({ risk, seconds, right }: MarkedCountdown) {
     const spare = seconds * (COUNTDOWN_GOAL - Number(!right));
     const percent = Math.max(0, Math.floor(100 * risk));
     if (percent < MOST_PERCENT) this.spareByPercent[percent]! += spare;
-    if (shown) this.spareShown += spare;
   }
 
   fade(kept: number) {
-    this.spareShown *= kept;
     this.spareByPercent.forEach((spare, percent, table) => (table[percent] = spare * kept));
   }
 }
