@@ -8,9 +8,9 @@ const folder = recordingsDir();
 describe.skipIf(!folder)('after 10 minutes of a recording', () => {
   test.each([
     ['antwerp-2019-05-01', 0.73, 0.37],
-    ['antwerp-2019-06-07', 0.68, 0.23],
-    ['hamburg-colours-only', 0.66, 0.6],
-    ['us-controller-1136', 0.52, 0.25],
+    ['antwerp-2019-06-07', 0.68, 0.24],
+    ['hamburg-colours-only', 0.66, 0.606],
+    ['us-controller-1136', 0.52, 0.3],
     ['us-controller-227', 0.65, 0.02],
   ])(
     '%s: calls and countdowns are right, and no surer than they should be',

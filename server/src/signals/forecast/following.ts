@@ -8,6 +8,8 @@ import { planWeights } from './planChange.ts';
 const MINIMUM_GREEN_MS = 5_000;
 /** The least chance at which a length is given. */
 const SURE_CHANCE = 0.92;
+/** Enough to tell that chance. */
+const RECENT_PHASES = 20;
 
 /** What comes after a phase, from past lengths. Undefined where they vary too much to say. */
 export interface Following {
@@ -20,17 +22,9 @@ export interface Following {
 
 const lengths = new Distribution();
 
-/** `measure` gives a length for the phase of each age, where it can. */
-function distributionOf(history: History, measure: (age: number) => number | undefined) {
-  const [measured, starts]: [number[], number[]] = [[], []];
-  history.starts.forEach((start, age) => {
-    const ms = measure(age);
-    if (ms === undefined) return;
-    measured.push(ms);
-    starts.push(start);
-  });
+function distributionOf(lengthsMs: readonly number[], weights: readonly number[]) {
   lengths.clear();
-  planWeights(measured, starts).forEach((weight, index) => lengths.add(measured[index]!, weight));
+  weights.forEach((weight, age) => lengths.add(lengthsMs[age]!, weight));
   lengths.spread(MINIMUM_GREEN_MS, Infinity, unseenWeight(lengths.total));
   return lengths;
 }
@@ -45,17 +39,21 @@ export function studyFollowing(
 
   /** The usual time from the end of a phase to an edge of the red that follows it. */
   function toRed(history: History, edgeOf: (redAge: number) => number) {
-    const { ms, chance } = distributionOf(history, (age) => {
+    const [gapsMs, ends]: [number[], number[]] = [[], []];
+    for (let age = 0; age < Math.min(history.starts.length, RECENT_PHASES); age += 1) {
       const end = history.endOf(age);
       const next = red.starts.findIndex((start) => start >= end && start <= end + LONGEST_AMBER_MS);
-      return next < 0 ? undefined : edgeOf(next) - end;
-    }).likeliest();
+      if (next < 0) continue;
+      gapsMs.push(edgeOf(next) - end);
+      ends.push(end);
+    }
+    const { ms, chance } = distributionOf(gapsMs, planWeights(gapsMs, ends)).likeliest();
     return chance >= SURE_CHANCE ? ms : undefined;
   }
 
   return {
     amberMs: toRed(green, (age) => red.starts[age]!),
     waitMs: colour === 'red' ? 0 : toRed(histories[colour], (age) => red.endOf(age)),
-    shortestGreenMs: distributionOf(green, (age) => green.lengths[age]).earliest(greenRisk),
+    shortestGreenMs: distributionOf(green.lengths, green.weights()).earliest(greenRisk),
   };
 }

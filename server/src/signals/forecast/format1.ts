@@ -6,6 +6,7 @@ import type { PastInterval } from './intervals.ts';
 type Row = [setting: number, lasted: number, start: number, minEnd: number, maxEnd: number];
 const COLUMNS = 5;
 const ROWS_PER_PHASE = 16;
+/** These are format 1's own, whatever later formats use. */
 const TICK_MS = 100;
 const ABSENT = -32_768;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { PastInterval } from './intervals.ts';
+import { planWeights } from './planChange.ts';
 
 const PHASES_KEPT = 60;
 const INTERVALS_KEPT = 512;
@@ -34,6 +35,7 @@ export class History {
   readonly lengths: number[];
   /** Packed, since a city holds millions of rows. */
   private table: Int16Array;
+  private weighed: number[] | null = null;
 
   constructor(saved?: z.output<typeof savedHistorySchema>) {
     const phases = saved?.phases.slice(0, PHASES_KEPT) ?? [];
@@ -46,7 +48,13 @@ export class History {
     return this.starts[age]! + this.lengths[age]!;
   }
 
+  /** How much each phase's length says of the plan in force. */
+  weights() {
+    return (this.weighed ??= planWeights(this.lengths, this.starts));
+  }
+
   add(start: number, end: number, intervals: readonly PastInterval[]) {
+    this.weighed = null;
     this.starts.unshift(start);
     this.lengths.unshift(end - start);
     this.starts.splice(PHASES_KEPT);
@@ -69,13 +77,27 @@ export class History {
     this.table = table;
   }
 
-  /** Newest first, of one stage or of all. */
-  intervals(stage?: number) {
+  intervalsIn(stage: number) {
+    return this.intervals((row) => this.table[row + STAGE] === stage);
+  }
+
+  intervalsTimedByFeed() {
+    const { table } = this;
+    return this.intervals(
+      (row) =>
+        table[row + MIN_END] !== ABSENT ||
+        table[row + MAX_END] !== ABSENT ||
+        table[row + LIKELY_END] !== ABSENT,
+    );
+  }
+
+  /** Newest first. */
+  private intervals(isWanted: (row: number) => boolean) {
     const { table } = this;
     const ms = (cell: number) => (table[cell] === ABSENT ? null : table[cell]! * TICK_MS);
     const found: RecalledInterval[] = [];
     for (let row = 0; row < table.length; row += COLUMNS) {
-      if (stage !== undefined && table[row + STAGE] !== stage) continue;
+      if (!isWanted(row)) continue;
       const age = table[row + AGE]!;
       if (this.starts[age] === undefined) continue;
       found.push({

@@ -1,3 +1,4 @@
+import { SURE_CONFIDENCE } from '@tla/core';
 import type { Risks } from './calibration.ts';
 import { remainingTime } from './combination.ts';
 import { agree, NO_TIMING, type Colour } from './contract.ts';
@@ -12,7 +13,7 @@ import type { TrackedPhase } from './phaseTracker.ts';
 import { upsetChance } from './planChange.ts';
 import { Precedents } from './precedents.ts';
 
-/** An outlook stands for this share of the time to its earliest end, which saves most of the work. */
+/** To save work, a countdown stands until its earliest end, and a window for this share of that. */
 const STANDS_SHARE = 0.33;
 /** Just short of the second between two messages. */
 const STANDS_AT_LEAST_MS = 900;
@@ -82,9 +83,10 @@ export class PhaseForecast {
       settled,
       risks: this.risks,
     });
-    if (colour !== 'amber') this.countdowns.add(at, this.outlook.countdown);
-    const quietMs = this.outlook.window.earliest - at;
-    this.standsUntil = at + Math.max(STANDS_AT_LEAST_MS, quietMs * STANDS_SHARE);
+    const { countdown, window: ends } = this.outlook;
+    if (colour !== 'amber') this.countdowns.add(at, countdown);
+    const share = countdown.confidence >= SURE_CONFIDENCE ? 1 : STANDS_SHARE;
+    this.standsUntil = at + Math.max(STANDS_AT_LEAST_MS, (ends.earliest - at) * share);
   }
 
   timing(at: number) {

@@ -39,17 +39,15 @@ export class Precedents {
   private readonly breachesOf: Record<'tight' | 'wide', Breaches>;
 
   constructor(private readonly history: History) {
-    const { lengths, starts } = history;
-    const intervals = history.intervals();
+    const { starts } = history;
+    const intervals = history.intervalsTimedByFeed();
     // A feed that starts to err is as much of a change as a new plan.
     const feedErrors = starts.map(() => 0);
     for (const { age, tight, minEnd, likelyEnd } of intervals) {
       feedErrors[age] = (tight ? minEnd : likelyEnd) ?? feedErrors[age]!;
     }
     const byFeed = feedErrors.some(Boolean) ? planWeights(feedErrors, starts) : [];
-    const weights = planWeights(lengths, starts).map((weight, age) =>
-      Math.min(weight, byFeed[age] ?? 1),
-    );
+    const weights = history.weights().map((weight, age) => Math.min(weight, byFeed[age] ?? 1));
 
     const breach = (mark: keyof Breaches, tight: boolean) => {
       let [broken, given] = [UNTRIED_BREACH, 1];
@@ -91,7 +89,7 @@ export class Precedents {
     const apartMs = ({ age, start }: RecalledInterval) =>
       Math.abs(history.lengths[age]! + (start ?? 0) - intoPhaseMs);
     const nearest = this.weights.map((): RecalledInterval | null => null);
-    for (const interval of history.intervals(stage)) {
+    for (const interval of history.intervalsIn(stage)) {
       const rival = nearest[interval.age];
       if (interval.tight === tight && (!rival || apartMs(interval) < apartMs(rival))) {
         nearest[interval.age] = interval;
