@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { create } from 'zustand';
 
 /** Somewhere to drive to, such as a car park or a key point. */
-export interface Destination extends Place {
+interface Destination extends Place {
   name: string;
 }
 
