@@ -39,6 +39,12 @@ function withinNoise(last: Decision, situation: Situation) {
     .find((kept) => !isBolder(last, kept));
 }
 
+/** A stop may be held after its green has ended, but not the words about that green. */
+const outliveGreen = (last: Decision, { light }: Situation): Decision =>
+  last.reason === 'greenEnds' && light.timing.phase !== 'green'
+    ? { ...last, reason: 'noSureGreen' }
+    : last;
+
 function restrain(limit: Decision, fresh: Decision, spare: Decision) {
   // Figures for the next green cannot be checked against a decision about this one.
   const isSameGreen = (other: Decision) => !limit.band || courseRank(limit) >= courseRank(other);
@@ -57,7 +63,8 @@ export function holdSteady(shown: Shown | null, situation: Situation, at: number
     const unchanged = { bolderAt: -Infinity, warierAt: -Infinity, wavers: false };
     return { decision: fresh, arrowRightAt: at, firstArrivalAt: arrivalAt, ...unchanged };
   }
-  const { decision: last, bolderAt, warierAt, firstArrivalAt } = shown;
+  const last = outliveGreen(shown.decision, situation);
+  const { bolderAt, warierAt, firstArrivalAt } = shown;
   const wavers = shown.wavers || Math.abs(arrivalAt - firstArrivalAt) > WAVER_MS;
   const spare = wavers ? plan({ ...situation, spareSeconds: SPARE_SECONDS }) : fresh;
   const bolderArrow = arrowRank(fresh) > arrowRank(last);

@@ -17,7 +17,7 @@ const SMALL_SHIFT_MS = 1_500;
 /** A feed may round to whole seconds. */
 const ROUNDING_MS = 900;
 
-export const marginMs = ({ marginSeconds = 0 }: SignalState) => marginSeconds * 1000;
+const marginMs = ({ marginSeconds = 0 }: SignalState) => marginSeconds * 1000;
 
 export const sureWindow = ({ window }: SignalState) =>
   window && window.confidence >= SURE_CONFIDENCE ? window : null;

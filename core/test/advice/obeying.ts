@@ -39,7 +39,7 @@ export function obey(seed: number, feed: keyof typeof FEEDS, settings = {}) {
 }
 
 /** A driver obeys the card, and the lamp that the road's feed reports. */
-export function obeyToTheLine(road: Road, gps) {
+function obeyToTheLine(road: Road, gps) {
   const [driver, fixes] = [followAdvice(), []];
   for (; road.metres > 0 && road.at < 200_000; road.wait(STEP_SECONDS * 1000)) {
     const { at, metres, speedMps } = road;

@@ -2,6 +2,7 @@ import { phoneGps, seededRandom } from '@tla/sim';
 import { expect, test } from 'vitest';
 import { beforeLine, Road } from '../road.ts';
 import { FEEDS, flipsBack, obey } from './obeying.ts';
+import { decideAt, light } from './situations.ts';
 
 const arrowOf = ({ arrow }) => arrow;
 const wordsOf = ({ advice, reason, bothEnds, band }) => [advice, reason, bothEnds && band.from];
@@ -39,4 +40,16 @@ test('a red that is put off is acted on at once, however lately the card changed
     .run(3, { mps2: -1.5 });
   while (road.guidance.arrow !== 'green') road.run(0.1);
   expect(road.signal('red', 60).tick()).toMatchObject({ arrow: 'red', advice: { kind: 'stop' } });
+});
+
+test('a stop that is held into amber no longer speaks of this green', () => {
+  const previous = decideAt(30, light('green', 1, 250));
+  expect(previous).toMatchObject({ reason: 'greenEnds', advice: { kind: 'prepareToStop' } });
+  const reasons = new Set<string | null>();
+  for (let secondsToGreen = 5; secondsToGreen < 70; secondsToGreen += 0.5) {
+    const amber = light('amber', 2, 250, { secondsToGreen, greenSeconds: 8 });
+    reasons.add(decideAt(15, amber, { previous }).reason);
+  }
+  expect(reasons).toContain('nextGreen');
+  expect(reasons).not.toContain('greenEnds');
 });
