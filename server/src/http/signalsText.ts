@@ -1,6 +1,7 @@
 import type { SignalState } from '@tla/core';
 import type { SignalSource } from '../backend.ts';
-import { answerTail, answerText, oncePer } from './answerText.ts';
+import { oncePer } from '../oncePer.ts';
+import { answerTail, answerText } from './answerText.ts';
 
 const escaped = (character: string) =>
   `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;

@@ -5,7 +5,7 @@ import { Counter, type Registry } from 'prom-client';
 import type { Feed } from '../../backend.ts';
 import { MAX_EVENTS_BYTES } from '../../limits.ts';
 import { describeIssue } from '../../input/reading.ts';
-import { oncePer } from '../answerText.ts';
+import { oncePer } from '../../oncePer.ts';
 import { refuse } from '../refusal.ts';
 
 /** Three times what 10,000 drivers send. The app keeps a refused batch for its next try. */

@@ -1,7 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { hash } from 'node:crypto';
 import type { Feed } from '../../backend.ts';
-import { answerTail, answerText, JSON_TYPE, oncePer, serverTime } from '../answerText.ts';
+import { oncePer } from '../../oncePer.ts';
+import { answerTail, answerText, JSON_TYPE, serverTime } from '../answerText.ts';
 
 const digest = (text: string) => hash('sha1', text, 'base64url');
 

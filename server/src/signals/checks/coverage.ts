@@ -1,4 +1,5 @@
 import { distanceM, placeOf, stopLineOf, type Place } from '@tla/core';
+import { oncePer } from '../../oncePer.ts';
 import { nameOfGroup, type GroupId } from '../decode/message.ts';
 import type { GroupApproach, Layout } from '../layout/layout.ts';
 import { isFresh, type CrossingState } from '../state/crossingState.ts';
@@ -16,13 +17,13 @@ function leadsAway({ approach }: GroupApproach, centre: Place) {
 const about = (kind: FindingKind, groups: readonly GroupId[]): Evidence[] =>
   groups.length > 0 ? [{ kind, groups: [...new Set(groups.map(nameOfGroup))] }] : [];
 
-function layoutEvidence({ junction, groups }: Layout): Evidence[] {
+const layoutEvidence = oncePer(({ junction, groups }: Layout): Evidence[] => {
   if (groups.length === 0) return [{ kind: 'noApproaches' }];
   return about(
     'drawnBackwards',
     groups.filter((group) => leadsAway(group, junction)),
   );
-}
+});
 
 function groupEvidence(state: CrossingState, { groups, unguidedGroups = [] }: Layout): Evidence[] {
   if (state.groups.size === 0) return [{ kind: 'noSpat' }];
