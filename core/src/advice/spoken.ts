@@ -41,6 +41,19 @@ const MOST_REMARKS_A_LIGHT = 2;
 /** From the first word until the driver starts to act on it. */
 const HEEDED_AFTER_SECONDS = 2 + REACTION_SECONDS;
 
+/** Pulling away from the last light, with GPS lagging behind. */
+const BRISK_MPS2 = 2;
+
+/** A driver who has been told nothing may gather speed while the words are said. */
+function atSpeedWhenHeeded(situation: Situation): Situation {
+  const { speedMps, light } = situation;
+  const gatheredMps = Math.min(
+    speedMps + BRISK_MPS2 * HEEDED_AFTER_SECONDS,
+    kmhToMps(light.limitKmh),
+  );
+  return { ...situation, speedMps: Math.max(speedMps, gatheredMps) };
+}
+
 /** The card's figure, lowered to one that is still right once it has been heard and slowed to. */
 function figureToSay({ band, reason }: Card, situation: Situation) {
   const { light, units } = situation;
@@ -54,9 +67,9 @@ function figureToSay({ band, reason }: Card, situation: Situation) {
   return Math.min(band.to, Math.max(band.from, figure));
 }
 
-function adviceToSay(card: Card, situation: Situation | null): SpokenAdvice | null {
+function adviceToSay({ card, situation }: Advising, heldBack: boolean): SpokenAdvice | null {
   if (!situation || !card.advice || card.countdownStale) return null;
-  const speed = figureToSay(card, situation);
+  const speed = figureToSay(card, heldBack ? situation : atSpeedWhenHeeded(situation));
   if (speed === null) return card.arrow === 'green' ? null : { kind: 'prepareToStop' };
   // A figure above the present speed would be heard as leave to speed up.
   const holdsBack = figureToMps(speed, situation.units) < situation.speedMps;
@@ -104,7 +117,7 @@ export function remarkDue(spoken: Spoken, advising: Advising): DueRemark | null 
   const { crossingId, count, inForce } = spoken;
   const { card, situation } = advising;
   const sameLight = card.crossing?.id === crossingId;
-  const advice = sameLight ? adviceToSay(card, situation) : null;
+  const advice = sameLight ? adviceToSay(advising, inForce !== null) : null;
   const inTime = situation && !arrivesBefore(HEEDED_AFTER_SECONDS, situation);
   const mayAdvise = count < MOST_REMARKS_A_LIGHT && inTime;
   if (!inForce) return advice && mayAdvise ? { remark: advice, corrects: false } : null;

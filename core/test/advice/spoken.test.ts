@@ -33,6 +33,12 @@ test('a figure allows for being heard and slowed to, and is said once', () => {
   expect(road.guidance.silence).toBe('noCrossing');
 });
 
+test('a figure allows for a driver who is still gathering speed while it is said', () => {
+  const road = listening(redFor(34), 273, 40).run(0.5);
+  expect(road.ticks[0].advice).toEqual({ kind: 'atMost', speed: 25 });
+  expect(heard(road)).toEqual([20]);
+});
+
 test.each([
   ['a green that is passed', [['green', 40]], 40, {}],
   ['a green that needs more speed', [['green', 30]], 30, {}],
