@@ -71,8 +71,9 @@ export class GroupForecast {
     return this.forecast && this.tracker.showing ? this.forecast.timing(at) : NO_TIMING;
   }
 
+  /** As of its last change of phase, so that `/status` need not mark a whole city's calls. */
   score() {
-    return sumScores([this.scored, this.scorer.score()]);
+    return this.scored;
   }
 
   private scoreReading(at: number, phase: TrackedPhase | null) {

@@ -13,7 +13,7 @@ import type { TrackedPhase } from './phaseTracker.ts';
 import { upsetChance } from './planChange.ts';
 import { Precedents } from './precedents.ts';
 
-/** To save work, a countdown stands until its earliest end, and a window for this share of that. */
+/** To save work, a fixed plan's countdown stands until its earliest end, and others for this share. */
 const STANDS_SHARE = 0.33;
 /** Just short of the second between two messages. */
 const STANDS_AT_LEAST_MS = 900;
@@ -85,7 +85,7 @@ export class PhaseForecast {
     });
     const { countdown, window: ends } = this.outlook;
     if (colour !== 'amber') this.countdowns.add(at, countdown);
-    const share = countdown.confidence >= SURE_CONFIDENCE ? 1 : STANDS_SHARE;
+    const share = cycle.fixedTime && countdown.confidence >= SURE_CONFIDENCE ? 1 : STANDS_SHARE;
     this.standsUntil = at + Math.max(STANDS_AT_LEAST_MS, (ends.earliest - at) * share);
   }
 
