@@ -17,7 +17,7 @@ const FARTHEST_USEFUL_MS = 80_000;
 /** The rule of succession: where traffic has a say, this many more precedents are taken to differ. */
 const DISSENTERS = 1;
 /** A green that ends early is the dangerous error, so its countdown never runs more risk of that. */
-const EARLY_GREEN_RISK = 0.06;
+const EARLY_GREEN_RISK = 0.04;
 
 /** What is said of a phase's end. Times are epoch milliseconds. */
 export interface Outlook {
