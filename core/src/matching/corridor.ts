@@ -115,6 +115,7 @@ export function projectOnto(
   place: Place,
   headingDeg: number,
   toleranceDeg: number,
+  halfWidthM = CORRIDOR_HALF_WIDTH_M,
 ): Projection | null {
   const { x, y } = corridor.plane.toPoint(place);
   const farthest = corridor.legs.at(-1);
@@ -123,11 +124,11 @@ export function projectOnto(
     const dx = x - leg.start.x;
     const dy = y - leg.start.y;
     const acrossM = dx * leg.north - dy * leg.east;
-    if (acrossM > CORRIDOR_HALF_WIDTH_M || acrossM < -CORRIDOR_HALF_WIDTH_M) continue;
+    if (acrossM > halfWidthM || acrossM < -halfWidthM) continue;
     const alongM = dx * leg.east + dy * leg.north;
     const withinM = Math.min(leg.lengthM, leg === farthest ? alongM : Math.max(0, alongM));
     const offsetM = Math.hypot(acrossM, alongM - withinM);
-    if (!(offsetM <= (best?.offsetM ?? CORRIDOR_HALF_WIDTH_M))) continue;
+    if (!(offsetM <= (best?.offsetM ?? halfWidthM))) continue;
     if (Math.abs(turnDeg(leg.bearingDeg, headingDeg)) > toleranceDeg) continue;
     best = { distanceM: leg.remainingM - withinM, offsetM };
   }

@@ -22,7 +22,7 @@ export interface Held extends Candidate {
 /** Null once the vehicle has left the line's road before reaching it. */
 type Outcome = Held | 'passed' | null;
 
-type Oriented = Estimate & { headingDeg: number };
+export type Oriented = Estimate & { headingDeg: number };
 
 /** Nobody waits at a line known to be open, so a moving vehicle has only its error to clear. */
 function waitingZoneM(line: StopLine, { positionSdM, speedMps }: Estimate, barred: boolean) {
@@ -35,6 +35,10 @@ function isThrough({ line, distanceM }: Candidate, estimate: Estimate, zoneM: nu
   const brakingM = estimate.speedMps ** 2 / (2 * HANDLING.car.brakingMps2);
   return -distanceM > line.staggerM + estimate.positionSdM && brakingM - distanceM > zoneM;
 }
+
+/** Whether a vehicle just past a line may yet be waiting at it. */
+export const mayWaitAt = (candidate: Candidate, estimate: Estimate) =>
+  !isThrough(candidate, estimate, waitingZoneM(candidate.line, estimate, true));
 
 const turnedAtLine = ({ line, distanceM }: Candidate, { headingDeg, speedMps }: Oriented) =>
   distanceM < 0 ||

@@ -1,8 +1,16 @@
 import { MOVING_MPS } from '../model/driver.ts';
 import type { Estimate } from '../tracking/estimate.ts';
 import { holdLine, OVERSHOOT_M, type Held } from './hold.ts';
-import { leadsOver, lineAfter, linesAhead, type Candidate } from './roadAhead.ts';
-import { goesStraight, type Lights, type StopLine } from './stopLines.ts';
+import { doubtOf, otherRoads, STICKINESS_M } from './otherRoads.ts';
+import {
+  isBayOfFarLine,
+  isTurnBay,
+  leadsOver,
+  lineAfter,
+  linesAhead,
+  type Candidate,
+} from './roadAhead.ts';
+import type { Lights, StopLine } from './stopLines.ts';
 
 /** The stop line that the vehicle is driving up to. */
 export interface Match extends Held {
@@ -24,21 +32,8 @@ export interface Matching {
 
 export const NOT_MATCHED: Matching = { match: null, behind: null };
 
-/** Hysteresis: a road keeps its place until another fits this much better, or it this much worse. */
-const STICKINESS_M = 3;
 /** Until the vehicle has moved, only its own lane is believed. */
 const UNSURE_HEADING_OFFSET_M = 5;
-/** Phones understate their error, so no road this close is ever ruled out. */
-const LEAST_DOUBT_M = 10;
-/** Lines of one crossing this close along a road may be for different lanes. */
-const ABREAST_M = 25;
-
-/** Only its turns are signalled, and the map shows that the road goes on past it. */
-function isTurnBay(line: StopLine, farther: StopLine) {
-  if (line.approaches.some(goesStraight)) return false;
-  const over = leadsOver(farther, line);
-  return over === 'mapped' || (over === 'guessed' && farther.crossing === line.crossing);
-}
 
 /** Of lines on one road the nearest comes first; of different roads, the one that fits best. */
 function choose(candidates: Candidate[], held: Candidate | null) {
@@ -53,35 +48,6 @@ function choose(candidates: Candidate[], held: Candidate | null) {
   return best;
 }
 
-function isOtherRoad({ line, distanceM }: Candidate, next: Candidate) {
-  if (isTurnBay(line, next.line)) return false;
-  const abreast =
-    line.crossing === next.line.crossing && Math.abs(distanceM - next.distanceM) < ABREAST_M;
-  return abreast || !(leadsOver(line, next.line) || leadsOver(next.line, line));
-}
-
-function otherRoads(next: Candidate, others: Candidate[], accuracyM: number, before: Match | null) {
-  const wasInDoubt = (line: StopLine) =>
-    before?.line === line || before?.otherRoads.some((other) => other.line === line);
-  const doubtM = Math.max(LEAST_DOUBT_M, 2 * accuracyM);
-  const fitting = others.filter(
-    (other) =>
-      other.offsetM <= doubtM + (wasInDoubt(other.line) ? STICKINESS_M : 0) &&
-      isOtherRoad(other, next),
-  );
-  const comesLater = ({ line }: Candidate) =>
-    fitting.some((first) => leadsOver(line, first.line) && !isTurnBay(first.line, line));
-  return fitting.filter((other) => !comesLater(other));
-}
-
-/** A doubt between roads lasts until the line is passed, though the other road's line came first. */
-function lapsedRoads(before: Match | null, next: Candidate, others: Candidate[]) {
-  if (before?.line !== next.line || next.distanceM >= OVERSHOOT_M) return [];
-  return before.otherRoads
-    .filter(({ line }) => !others.some((other) => other.line === line))
-    .map((other) => ({ ...other, distanceM: Math.min(0, next.distanceM) }));
-}
-
 /** `isBarred` says whether a line's signal may be holding traffic. */
 export function updateMatching(
   matching: Matching,
@@ -92,27 +58,27 @@ export function updateMatching(
   const { match } = matching;
   if (!estimate || estimate.weak || estimate.headingDeg === null)
     return { ...matching, passed: null };
-  const { headingDeg, speedMps, accuracyM } = estimate;
+  const { headingDeg, speedMps } = estimate;
+  const oriented = { ...estimate, headingDeg };
 
-  const outcome = match && holdLine(match, { ...estimate, headingDeg }, isBarred(match));
+  const outcome = match && holdLine(match, oriented, isBarred(match));
   const passed = match && outcome === 'passed' ? match.line : null;
   const held = outcome === 'passed' ? null : outcome;
   const behind = passed ?? matching.behind;
 
   const standing = speedMps <= MOVING_MPS;
-  const waitsPastLine = standing && !held;
-  const candidates = linesAhead(
-    lights,
-    estimate,
-    headingDeg,
-    waitsPastLine ? OVERSHOOT_M : 0,
-  ).filter(
-    ({ line, distanceM }) =>
-      line !== held?.line &&
-      (line.id !== behind?.id || distanceM > OVERSHOOT_M + (passed ? speedMps : 0)),
-  );
-  if (held) candidates.push(held);
-  candidates.sort((a, b) => a.distanceM - b.distanceM);
+  const behindM = standing && !held ? OVERSHOOT_M : 0;
+  function linesWithin(doubt: ReturnType<typeof doubtOf>) {
+    const ahead = linesAhead(lights, oriented, headingDeg, { behindM, ...doubt }).filter(
+      (candidate) =>
+        candidate.line !== held?.line &&
+        (candidate.line.id !== behind?.id ||
+          candidate.distanceM > OVERSHOOT_M + (passed ? speedMps : 0)) &&
+        !isBayOfFarLine(lights, candidate),
+    );
+    return held ? [...ahead, held].sort((a, b) => a.distanceM - b.distanceM) : ahead;
+  }
+  const candidates = linesWithin(null);
 
   const believed = candidates.filter(
     (candidate) =>
@@ -123,6 +89,8 @@ export function updateMatching(
   if (!next) return { match: null, behind, passed };
 
   const others = candidates.filter((candidate) => candidate !== next);
+  const doubt = doubtOf(oriented);
+  const rivals = doubt ? linesWithin(doubt).filter(({ line }) => line !== next.line) : others;
   const bays = others.map(({ line }) => line).filter((line) => isTurnBay(line, next.line));
   return {
     match: {
@@ -131,10 +99,7 @@ export function updateMatching(
       offsetM: next.offsetM,
       leavingSince: next.leavingSince,
       after: match && next === held ? match.after : lineAfter(lights, next.line),
-      otherRoads: [
-        ...otherRoads(next, others, accuracyM, match),
-        ...lapsedRoads(match, next, others),
-      ],
+      otherRoads: otherRoads(next, rivals, oriented, match),
       bays,
       beyond:
         others.find(({ line }) => line.crossing.centralized && leadsOver(line, next.line)) ?? null,

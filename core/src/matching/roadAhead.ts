@@ -1,7 +1,7 @@
 import { distanceM, movePlace, planeAt, toRadians, type Place } from '../geo/plane.ts';
 import type { Crossing } from '../model/city.ts';
 import { CORRIDOR_HALF_WIDTH_M, projectOnto, REACH_M, type Projection } from './corridor.ts';
-import { goesStraight, type Lights, type StopLine } from './stopLines.ts';
+import { goesStraight, LANES_APART_M, type Lights, type StopLine } from './stopLines.ts';
 
 export interface Candidate extends Projection {
   line: StopLine;
@@ -20,10 +20,11 @@ export function candidateFor(
   place: Place,
   headingDeg: number,
   toleranceDeg: number,
+  halfWidthM?: number,
 ) {
   let best: Candidate | null = null;
   for (const corridor of line.corridors) {
-    const projection = projectOnto(corridor, place, headingDeg, toleranceDeg);
+    const projection = projectOnto(corridor, place, headingDeg, toleranceDeg, halfWidthM);
     if (projection && (!best || projection.offsetM < best.offsetM)) best = { line, ...projection };
   }
   return best;
@@ -34,26 +35,48 @@ export function linesAhead(
   lights: Lights,
   place: Place,
   headingDeg: number,
-  behindM = 0,
+  { behindM = 0, halfWidthM = CORRIDOR_HALF_WIDTH_M, toleranceDeg = HEADING_TOLERANCE_DEG } = {},
 ): Candidate[] {
   const candidates: Candidate[] = [];
-  for (const line of lights.linesNear(place, CORRIDOR_HALF_WIDTH_M)) {
-    const candidate = candidateFor(line, place, headingDeg, HEADING_TOLERANCE_DEG);
+  for (const line of lights.linesNear(place, halfWidthM)) {
+    const candidate = candidateFor(line, place, headingDeg, toleranceDeg, halfWidthM);
     if (candidate && candidate.distanceM >= -behindM && candidate.distanceM <= REACH_M)
       candidates.push(candidate);
   }
   return candidates.sort((a, b) => a.distanceM - b.distanceM);
 }
 
+/** Where `nearer` lies on the way to `farther`. Lines side by side are on different roads. */
+function placeOnRoad(farther: StopLine, nearer: StopLine) {
+  const candidate = candidateFor(farther, nearer, nearer.bearingDeg, 2 * HEADING_TOLERANCE_DEG);
+  return candidate && candidate.distanceM > candidate.offsetM + 1 ? candidate : null;
+}
+
 /** Whether the road to `farther` runs over `nearer`: on the map, by its straight extension, or not. */
 export function leadsOver(farther: StopLine, nearer: StopLine) {
-  const candidate = candidateFor(farther, nearer, nearer.bearingDeg, 2 * HEADING_TOLERANCE_DEG);
-  // Lines side by side are on different roads.
-  if (!candidate || candidate.distanceM <= candidate.offsetM + 1) return null;
+  const candidate = placeOnRoad(farther, nearer);
+  if (!candidate) return null;
   const mapped = farther.corridors.some((corridor) => candidate.distanceM <= corridor.mappedM);
   if (mapped) return candidate.offsetM <= SAME_ROAD_M ? 'mapped' : null;
   return candidate.offsetM <= SAME_GUESSED_ROAD_M ? 'guessed' : null;
 }
+
+/** Only its turns are signalled, and the map shows that the road goes on past it. */
+export function isTurnBay(line: StopLine, farther: StopLine) {
+  if (line.approaches.some(goesStraight)) return false;
+  if (farther.crossing !== line.crossing) return leadsOver(farther, line) === 'mapped';
+  return (placeOnRoad(farther, line)?.offsetM ?? Infinity) <= LANES_APART_M.turn;
+}
+
+/** A turn bay comes into reach before its road's own line, and must not stand in for it. */
+export const isBayOfFarLine = (lights: Lights, { line, distanceM }: Candidate) =>
+  !line.approaches.some(goesStraight) &&
+  linesAhead(lights, line, line.bearingDeg).some(
+    (farther) =>
+      farther.line.crossing === line.crossing &&
+      distanceM + farther.distanceM > REACH_M &&
+      isTurnBay(line, farther.line),
+  );
 
 /** The lines whose roads run over a stop line, or else pass straight on from it, nearest first. */
 function linesAfter(lights: Lights, line: StopLine): Candidate[] {

@@ -39,7 +39,9 @@ export const approachesFor = (
 export const isReserved = (approach: Approach): approach is ReservedApproach =>
   'vehicles' in approach;
 
-const SAME_LINE = { bearingDeg: 30, alongM: 20, acrossM: 13, acrossBothStraightM: 8 };
+/** How far to the side one road's lanes can lie: those that go straight on, and its turn lanes. */
+export const LANES_APART_M = { straight: 8, turn: 15 };
+const SAME_LINE = { bearingDeg: 30, alongM: 20 };
 
 /** Where an approach's line lies from another's, in that one's driving direction. */
 function offsetFrom(origin: Approach, approach: Approach) {
@@ -59,7 +61,7 @@ function sharesRoad(road: Approach[], approach: Approach) {
   return (
     Math.abs(turnDeg(first.bearingDeg, approach.bearingDeg)) <= SAME_LINE.bearingDeg &&
     Math.abs(alongM) <= SAME_LINE.alongM &&
-    Math.abs(acrossM) <= (bothStraight ? SAME_LINE.acrossBothStraightM : SAME_LINE.acrossM)
+    Math.abs(acrossM) <= (bothStraight ? LANES_APART_M.straight : LANES_APART_M.turn)
   );
 }
 

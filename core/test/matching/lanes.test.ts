@@ -36,6 +36,33 @@ describe('M10: two roads that both fit the position', () => {
     expect(ticks.filter(({ phase }) => phase === 'green')).toEqual([]);
   });
 
+  test.each([
+    ['lies outside the corridor', lane('c2-side', 'red', { eastM: 28 }), 15],
+    [
+      'fits far better, though its line comes later',
+      lane('c2-side', 'red', { eastM: -8.5, beforeM: -60 }),
+      5,
+    ],
+  ])('no green shows when the red road %s', (_, side, accuracyM) => {
+    const road = roadWith(lane('c1-main', 'green'), side).place(200, 50);
+    const eastM = accuracyM > 5 ? 0 : -8.5;
+    expect(coloursShown(road.run(9, along(eastM, accuracyM)))).toEqual(['red']);
+  });
+
+  test('no green shows while fixes wander over the other road’s red line', () => {
+    const side = lane('c1-side', 'red', { eastM: 10, beforeM: 30 });
+    const road = roadWith(lane('c1-main', 'green'), side).place(91, 36).run(1, along(4));
+    road.run(11, { mps2: -1, ...along(4) }).place(31, 0);
+    road.run(20, { fix: (now) => beforeLine(now.at % 4000 < 2000 ? 31 : 25, 4) });
+    expect(coloursShown(road)).toEqual(['red']);
+  });
+
+  test('opened at a standstill, a heading of 0 does not pick the opposite lane’s green', () => {
+    const southbound = lane('c1-south', 'red', { bearingDeg: 180, path: undefined });
+    const road = roadWith(southbound, lane('c2-north', 'green', { eastM: 3.5, beforeM: -180 }));
+    expect(coloursShown(road.place(-3, 0).run(5))).toEqual(['red']);
+  });
+
   test('a road that the accuracy rules out takes no green away', () => {
     const road = roadWith(lane('c1-main', 'green'), lane('c2-side', 'red', { eastM: 16 }));
     expect(coloursShown(road.place(200, 50).run(9, along(2)))).toEqual(['green']);
@@ -43,6 +70,17 @@ describe('M10: two roads that both fit the position', () => {
 });
 
 describe('M11', () => {
+  test.each([
+    [{ eastM: 10.5, beforeM: 25 }, 7],
+    [{ eastM: 14 }, 10.5],
+    [{ eastM: 3, beforeM: 70 }, 0],
+  ])('a green turn bay %o never leads over a red straight on', (where, eastM) => {
+    const bay = lane('c1-right', 'green', { ...where, movements: ['right'] });
+    const road = roadWith(lane('c1-main', 'red'), bay).place(380, 50).run(27, along(eastM, 4));
+    expect(coloursShown(road)).not.toContain('green');
+    expect(road.warnedAtM[0]).toBeGreaterThanOrEqual(43);
+  });
+
   test.each([0, 3])(
     'staggered lines are measured to the nearer, from the lane at %i m',
     (eastM) => {
