@@ -152,6 +152,14 @@ test.each([null, (mps2) => ({ type: 'motion', forwardMs2: mps2 })])(
   },
 );
 
+test.each([0, 3, 6, 9, 12])('W9: so it is at one step a second, from %i m farther', (moreM) => {
+  const road = red()
+    .place(stopM(50, 0.8) - stopM(25, 0.8) + 4 * 13.89 + moreM, 50)
+    .run(4 + moreM / 13.89, { tickMs: 1000 })
+    .run(9, { mps2: -0.8, tickMs: 1000 });
+  expect(road.warnedAtM[0]).toBeGreaterThanOrEqual(10);
+});
+
 test('a late fix is carried forward from when it was taken', () => {
   const late = (road) => ({
     takenAt: road.at - 900,

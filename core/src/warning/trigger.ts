@@ -37,11 +37,12 @@ export function needsWarning(
   if (speedMps < SLOWEST_WARNED_MPS || distanceM <= 0) return false;
   const firmMps2 = HANDLING[vehicle].brakingMps2;
   const triggerM = stoppingDistanceM(speedMps, firmMps2) + SAFETY_MARGIN_M;
-  const insideM = triggerM - (distanceM - speedMps * stepSeconds);
+  const nextCheckM = Math.max(0, distanceM - speedMps * stepSeconds);
+  const insideM = triggerM - nextCheckM;
   if (insideM < 0) return false;
 
   const lastChanceM = stoppingDistanceM(speedMps, firmMps2 * HARD_STOP);
   const urgency = Math.min(1, insideM / (triggerM - lastChanceM));
   const onsetMps2 = sensorInUse ? ONSET_MPS2.sensor : ONSET_MPS2.gps;
-  return brakingMps2 < onsetMps2 + urgency * (enoughMps2(estimate, distanceM) - onsetMps2);
+  return brakingMps2 < onsetMps2 + urgency * (enoughMps2(estimate, nextCheckM) - onsetMps2);
 }
