@@ -42,6 +42,48 @@ test('a stretch that enters the city is placed at its end inside', async () => {
   expect(alerts).toMatchObject([{ lat: 42.2, description: 'km 4, Vigo' }]);
 });
 
+describe('a stretch with no point inside', () => {
+  const across = { from: [42.1, -8.7, 12], to: [42.3, -8.7, 40] };
+  const line = (list: string) => tag('l:gmlLineString', tag('l:posList', list));
+
+  test('is placed where it enters the city, and ends where it leaves', async () => {
+    expect(await alertsOf(across)).toMatchObject([
+      { lat: BOUNDS.south, lon: -8.7, otherEnd: { lat: BOUNDS.north, lon: -8.7 }, description: '' },
+    ]);
+  });
+
+  test('keeps its direction', async () => {
+    const location = tag('l:tpegDirection', 'westBound');
+    expect(await alertsOf({ from: [42.2, -8.5], to: [42.2, -8.9], location })).toMatchObject([
+      { lat: 42.2, lon: BOUNDS.east, bearingDeg: 270 },
+    ]);
+  });
+
+  test('may cut a corner on a later leg', async () => {
+    const location = line('42 -8.5 42.12 -8.65 42.16 -8.61');
+    const [alert] = await alertsOf({ from: null, location });
+    expect(alert).toMatchObject({
+      ...{ lat: expect.closeTo(42.13, 6), lon: expect.closeTo(-8.64, 6) },
+      otherEnd: { lat: expect.closeTo(42.15, 6), lon: expect.closeTo(-8.62, 6) },
+    });
+  });
+
+  test.each([
+    ['passes a corner', line('42.1 -8.63 42.14 -8.59')],
+    ['runs alongside', line('42.1 -8.9 42.1 -8.5')],
+    ['stops short', line('42 -8.7 42.1 -8.7')],
+    ['goes round', line('42.1 -8.7 42.1 -8.5 42.3 -8.5 42.3 -8.7')],
+    [
+      'is two, one on each side',
+      ['42 -8.7 42.1 -8.7', '42.3 -8.7 42.4 -8.7']
+        .map((list) => tag('l:locationContainedInGroup', line(list)))
+        .join(''),
+    ],
+  ])('gives no alert if it %s', async (_, location) => {
+    expect(await alertsOf({ from: null, location })).toEqual([]);
+  });
+});
+
 test.each([
   [{ cause: 'accident' }, 'accident', 'high'],
   [{ cause: 'abnormalTraffic' }, 'jam', 'med'],
@@ -147,6 +189,7 @@ describe('beside a sound record elsewhere, an unreadable one', () => {
   test.each([
     ['in the city', { start: 'hoy' }, true],
     ['with half a position in the city', { from: ['#ERR', -8.7] }, true],
+    ['across the city', { start: 'hoy', from: [42.1, -8.7], to: [42.3, -8.7] }, true],
     ['with no position', { from: null }, true],
     ['elsewhere', { start: 'hoy', from: [41.4, 2.2] }, false],
     ['with half a position elsewhere', { from: ['#ERR', 2.2] }, false],

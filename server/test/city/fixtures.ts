@@ -52,7 +52,7 @@ export function record(id: string, fields: Record<string, any> = {}) {
     ${tag('s:severity', fields.severity)}
     <s:validity>${tag('c:validityStatus', fields.status ?? 'active')}
       <c:validityTimeSpecification>
-        ${tag('c:overallStartTime', start)}${tag('c:overallEndTime', fields.end)}
+        ${tag('c:overallStartTime', start)}${tag('c:overallEndTime', fields.end)}${fields.periods ?? ''}
       </c:validityTimeSpecification>
     </s:validity>
     <s:cause>${tag('s:causeType', cause)}</s:cause>

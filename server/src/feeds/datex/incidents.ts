@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { firstOfEach, rowReader, toInstant, type Reading } from '../../input/reading.ts';
 import type { Body } from '../download.ts';
 import { label, locationSchema, mayBeInside, placeInside } from './location.ts';
-import { scanPublication, type SituationRecord } from './publication.ts';
+import { scanPublication, type Elements, type SituationRecord } from './publication.ts';
+import { presentSpan } from './validity.ts';
 
 type Severity = Alert['severity'];
 
@@ -56,6 +57,7 @@ const recordSchema = locationSchema.extend({
   validityStatus: label,
   overallStartTime: timeSchema,
   overallEndTime: timeSchema.optional(),
+  periods: z.custom<Elements>(),
   causeType: label,
   roadOrCarriagewayOrLaneManagementType: label,
   abnormalTrafficType: label,
@@ -88,17 +90,19 @@ function kindOf(incident: Incident): AlertKind | undefined {
   return incident.type === 'AbnormalTraffic' || incident.abnormalTrafficType ? 'jam' : undefined;
 }
 
-const isInForce = (incident: Incident, now: number) =>
-  (incident.informationStatus ?? 'real') === 'real' &&
-  incident.validityStatus !== 'suspended' &&
-  incident.overallStartTime <= now &&
-  (incident.overallEndTime ?? Infinity) > now;
+function timeInForce(incident: Incident, now: number) {
+  const { informationStatus = 'real', validityStatus, periods } = incident;
+  if (informationStatus !== 'real' || validityStatus === 'suspended') return undefined;
+  const overall = { start: incident.overallStartTime, end: incident.overallEndTime ?? Infinity };
+  return presentSpan(overall, periods, now);
+}
 
-function toAlert(incident: Incident, bounds: Bounds): Alert | undefined {
+function toAlert(incident: Incident, bounds: Bounds, now: number): Alert | undefined {
   const placing = placeInside(incident, bounds);
   const kind = kindOf(incident);
   if (!placing || !kind) return undefined;
-  const { overallEndTime } = incident;
+  const inForce = timeInForce(incident, now);
+  if (!inForce) return undefined;
   return {
     id: alertId(incident),
     kind,
@@ -110,8 +114,8 @@ function toAlert(incident: Incident, bounds: Bounds): Alert | undefined {
       SEVERITIES.get(incident.severity) ??
       SEVERITIES.get(incident.overallSeverity) ??
       (takesMeasure(incident, CLOSURES) ? 'high' : USUAL_SEVERITY[kind]),
-    startsAt: toInstant(incident.overallStartTime),
-    endsAt: overallEndTime === undefined ? null : toInstant(overallEndTime),
+    startsAt: toInstant(inForce.start),
+    endsAt: inForce.end === Infinity ? null : toInstant(inForce.end),
   };
 }
 
@@ -147,7 +151,7 @@ export async function readIncidents(
     firstSource ??= record.fields.get('sourceIdentification');
     const incident = records.read(flatten(record));
     if (!incident) return void unreadable.push(record);
-    const alert = isInForce(incident, now) && toAlert(incident, bounds);
+    const alert = toAlert(incident, bounds, now);
     if (alert) found.push({ situationId: incident.situationId, alert });
   });
   const updatedAt = timeSchema.safeParse(header.get('publicationTime')).data;
@@ -161,9 +165,7 @@ export async function readIncidents(
   const doubtful = unreadable.findIndex(
     (record) =>
       lastAlertOf(record) ??
-      (record.points.length === 0
-        ? found.length === 0
-        : record.points.some((point) => mayBeInside(point, bounds))),
+      (record.points.length === 0 ? found.length === 0 : mayBeInside(record.points, bounds)),
   );
   const alerts = [...worstOfEach(found), ...unreadable.flatMap((each) => lastAlertOf(each) ?? [])];
   return {

@@ -3,6 +3,8 @@ import { bearingDeg, distanceM, turnDeg, type Alert } from '@tla/core';
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../../input/geoJson.ts';
 import { figure } from '../../input/reading.ts';
+import { clipSegment } from './clip.ts';
+import type { SituationRecord } from './publication.ts';
 
 /** Clockwise from north. */
 const COMPASS = [
@@ -28,7 +30,13 @@ export const label = z
 const coordinates = { latitude: figure(latitudeSchema), longitude: figure(longitudeSchema) };
 
 const pointSchema = z
-  .object({ ...coordinates, role: label, kilometerPoint: label, municipality: label })
+  .object({
+    ...coordinates,
+    part: z.number(),
+    role: label,
+    kilometerPoint: label,
+    municipality: label,
+  })
   .transform(({ latitude, longitude, ...point }) => ({ ...point, lat: latitude, lon: longitude }));
 
 export const locationSchema = z.object({
@@ -66,12 +74,28 @@ function affectedBearing(location: Location, [start, ...rest]: Point[]) {
   return Math.abs(turnDeg(named, drawn)) <= 90 ? drawn : undefined;
 }
 
+/** Where a line with no point inside enters and leaves. A record's separate parts are not joined. */
+function passageThrough(points: Point[], bounds: Bounds): Point[] {
+  const lastOfPart = new Map<number, Point>();
+  return points.flatMap((point) => {
+    const { part } = point;
+    const previous = lastOfPart.get(part);
+    lastOfPart.set(part, point);
+    return previous ? clipSegment(previous, point, bounds).map((end) => ({ ...end, part })) : [];
+  });
+}
+
+function pointsInside(points: Point[], bounds: Bounds) {
+  const inside = points.filter((point) => isInside(point, bounds));
+  return inside.length > 0 ? inside : passageThrough(points, bounds);
+}
+
 type Placing = Pick<Alert, 'lat' | 'lon' | 'bearingDeg' | 'otherEnd' | 'description'>;
 
 /** Where traffic meets the record inside `bounds`, if it does. */
 export function placeInside(location: Location, bounds: Bounds): Placing | undefined {
   const points = inDrivingOrder(location.points);
-  const [start, ...rest] = points.filter((point) => isInside(point, bounds));
+  const [start, ...rest] = pointsInside(points, bounds);
   if (!start) return undefined;
   const { lat, lon, kilometerPoint, municipality } = start;
   const bearing = affectedBearing(location, rest.length > 0 ? [start, ...rest] : points);
@@ -87,9 +111,15 @@ export function placeInside(location: Location, bounds: Bounds): Placing | undef
   };
 }
 
-/** For a point of an unreadable record: no coordinate that can be read puts it elsewhere. */
-export function mayBeInside(point: Record<string, string | undefined>, bounds: Bounds) {
-  const lat = coordinates.latitude.safeParse(point.latitude).data ?? bounds.south;
-  const lon = coordinates.longitude.safeParse(point.longitude).data ?? bounds.west;
-  return isInside({ lat, lon }, bounds);
+/** For an unreadable record: its line crosses `bounds`, or nothing readable puts a point elsewhere. */
+export function mayBeInside(points: SituationRecord['points'], bounds: Bounds) {
+  const readable = points.flatMap((point) => pointSchema.safeParse(point).data ?? []);
+  return (
+    passageThrough(inDrivingOrder(readable), bounds).length > 0 ||
+    points.some((point) => {
+      const lat = coordinates.latitude.safeParse(point.latitude).data ?? bounds.south;
+      const lon = coordinates.longitude.safeParse(point.longitude).data ?? bounds.west;
+      return isInside({ lat, lon }, bounds);
+    })
+  );
 }
