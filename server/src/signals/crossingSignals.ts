@@ -1,5 +1,6 @@
 import { SURE_CONFIDENCE, UNKNOWN_AFTER_MS, type SignalState } from '@tla/core';
 import { toInstant } from '../input/reading.ts';
+import { drawnBackwards } from './checks/coverage.ts';
 import { CrossingChecks } from './checks/crossingChecks.ts';
 import { lateGreenLapsesAt } from './checks/overdueGreens.ts';
 import {
@@ -77,6 +78,7 @@ export class CrossingSignals {
   private signalsAt(layout: Layout, now: number) {
     const { state } = this;
     const withheld = this.checks.withheld(state, layout, now);
+    const backwards = drawnBackwards(layout);
     // Most groups share this time, and formatting one is slow.
     const newest = state.last && toInstant(state.observedAt);
     const signals: SignalState[] = [];
@@ -85,7 +87,10 @@ export class CrossingSignals {
       const held = state.groups.get(signalGroup);
       if (!held) continue;
       const holds =
-        isFresh(held.at, now) && !withheld.has(signalGroup) && isOpen(group, state.enabledLanes);
+        isFresh(held.at, now) &&
+        !withheld.has(signalGroup) &&
+        isOpen(group, state.enabledLanes) &&
+        !backwards.includes(group);
       const { phase, giveWay, dark } = holds ? held.reading : unknownReading(group);
       signals.push({
         approachId: group.approach.id,

@@ -147,6 +147,9 @@ test.each([
   expect(checked(sound, feed())[0]!.findings).toMatchObject(
     groups ? [{ kind: 'drawnBackwards', groups }] : [],
   );
+  const { send, phases } = feed();
+  send(spatMessage(1, T0, [group(1, 'red'), group(2, 'green')]));
+  expect(phases()).toEqual(['red', groups ? 'unknown' : 'green']);
 });
 
 test('each group is marked once, against what its light did', () => {

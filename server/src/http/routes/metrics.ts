@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { Counter, Gauge, Registry } from 'prom-client';
 import type { Backend } from '../../backend.ts';
-import { feedHealth } from '../feedHealth.ts';
+import { healthByFeed } from '../healthByFeed.ts';
 
 /** The feeds keep their own totals, so each scrape copies them into metrics made for it. */
 function measure(backend: Backend) {
@@ -20,7 +20,7 @@ function measure(backend: Backend) {
   const up = gauge('feed_up', '1 while a feed that is on is current.', 'feed');
   const age = gauge('feed_age_seconds', "Time since the source's own time.", 'feed');
   const skipped = counter('feed_rejected', 'Rows or messages skipped.', 'feed');
-  for (const [feed, { state, updatedAt, rejected }] of Object.entries(feedHealth(backend))) {
+  for (const [feed, { state, updatedAt, rejected }] of Object.entries(healthByFeed(backend))) {
     if (state === 'off') continue;
     up.set({ feed }, state === 'ok' ? 1 : 0);
     skipped.inc({ feed }, rejected);

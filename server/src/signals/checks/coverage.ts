@@ -17,13 +17,15 @@ function leadsAway({ approach }: GroupApproach, centre: Place) {
 const about = (kind: FindingKind, groups: readonly GroupId[]): Evidence[] =>
   groups.length > 0 ? [{ kind, groups: [...new Set(groups.map(nameOfGroup))] }] : [];
 
-const layoutEvidence = oncePer(({ junction, groups }: Layout): Evidence[] => {
-  if (groups.length === 0) return [{ kind: 'noApproaches' }];
-  return about(
-    'drawnBackwards',
-    groups.filter((group) => leadsAway(group, junction)),
-  );
-});
+/** Their lights would reach the drivers who are leaving the junction, so they are withheld. */
+export const drawnBackwards = oncePer(({ junction, groups }: Layout) =>
+  groups.filter((group) => leadsAway(group, junction)),
+);
+
+const layoutEvidence = (layout: Layout): Evidence[] =>
+  layout.groups.length === 0
+    ? [{ kind: 'noApproaches' }]
+    : about('drawnBackwards', drawnBackwards(layout));
 
 function groupEvidence(state: CrossingState, { groups, unguidedGroups = [] }: Layout): Evidence[] {
   if (state.groups.size === 0) return [{ kind: 'noSpat' }];

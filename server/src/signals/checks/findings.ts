@@ -21,7 +21,7 @@ const KINDS = {
   ),
   sharedId: fault(
     'MAPs of two places have this same id. Every light shows as unknown.',
-    'Give each crossing its own id or region, and after a minute send the MAP again.',
+    'Give each crossing its own id or region, then send a new revision of this MAP or restart the server.',
   ),
   revisionMismatch: fault(
     "The SPaT's states belong to another revision of the MAP. They show as unknown.",
@@ -32,7 +32,7 @@ const KINDS = {
     'Check the link between the controller and the unit that writes its SPaT.',
   ),
   drawnBackwards: fault(
-    'Lanes seem drawn backwards: they lead away from the crossing, so the wrong drivers get their light.',
+    'Lanes seem drawn backwards: they lead away from the crossing. Their lights show as unknown.',
     "A MAP's lane starts at the stop line, and a line in the crossings file ends there. Reverse them.",
   ),
   noLayout: fault(

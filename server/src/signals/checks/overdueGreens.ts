@@ -6,9 +6,9 @@ import type { CrossingState } from '../state/crossingState.ts';
 /** Real greens overrun their latest end, but not by this much. */
 const FROZEN_AFTER_MS = 10_000;
 
-/** Infinity for another colour, or with none given. Some feeds let the earliest end pass the latest. */
-const latestEndOfGreen = ({ phase, minEnd, maxEnd }: GroupReading) =>
-  phase === 'green' && maxEnd !== null ? Math.max(maxEnd, minEnd ?? maxEnd) : Infinity;
+/** Infinity for another colour, or with none given. A later earliest end does not extend it. */
+const latestEndOfGreen = ({ phase, maxEnd }: GroupReading) =>
+  phase === 'green' && maxEnd !== null ? maxEnd : Infinity;
 
 /** When a green lapses because the feed runs too late to report its end in time. */
 export const lateGreenLapsesAt = (reading: GroupReading, { clock }: CrossingState) =>

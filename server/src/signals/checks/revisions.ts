@@ -14,12 +14,26 @@ const sameApproach = ({ approach: a }: GroupApproach, { approach: b }: GroupAppr
   String(a.movements) === String(b.movements) &&
   Math.abs(turnDeg(a.bearingDeg, b.bearingDeg)) <= SAME_HEADING_DEG;
 
+const sameStates = ({ readings }: SpatMessage, other: SpatMessage) =>
+  readings.length === other.readings.length &&
+  readings.every(({ signalGroup, phase, minEnd, maxEnd }, index) => {
+    const was = other.readings[index]!;
+    return (
+      signalGroup === was.signalGroup &&
+      phase === was.phase &&
+      minEnd === was.minEnd &&
+      maxEnd === was.maxEnd
+    );
+  });
+
 /** Tells whether a state was meant for the layout in force. */
 export class Revisions {
   /** The revisions that the SPaT has lately run through, less those that a MAP had too. */
   private readonly unmatched = new Set<number | undefined>();
-  private latest: number | undefined;
+  private latest: SpatMessage | undefined;
   private changedAt = -Infinity;
+  /** The revision last changed although the states did not. */
+  private countsRepeats = false;
   private beforeRegrouping = new WeakSet<Held>();
 
   /** Some controllers count their messages in `revision`, which then says nothing about the MAP. */
@@ -27,12 +41,18 @@ export class Revisions {
     return this.unmatched.size >= COUNTER_FROM;
   }
 
-  takeSpat({ revision, at }: SpatMessage, layout: Layout | undefined) {
-    if (revision === this.latest) {
-      if (at - this.changedAt >= AT_REST_AFTER_MS) this.unmatched.clear();
+  takeSpat(spat: SpatMessage, layout: Layout | undefined) {
+    const { revision, at } = spat;
+    const { latest } = this;
+    this.latest = spat;
+    const repeat = latest !== undefined && sameStates(spat, latest);
+    if (revision === latest?.revision) {
+      // A counter counts every message or every change of states. One that skips is no counter.
+      const mayRest = repeat && !this.countsRepeats && at - this.changedAt < AT_REST_AFTER_MS;
+      if (!mayRest) this.unmatched.clear();
       return;
     }
-    this.latest = revision;
+    this.countsRepeats = repeat;
     this.changedAt = at;
     if (revision !== layout?.revision && !this.countMessages) this.unmatched.add(revision);
   }

@@ -12,7 +12,9 @@ const CLEARS_AFTER_MS = 60_000;
 export class SharedId {
   private last: MapMessage | undefined;
   private movedAt = -Infinity;
-  /** Only a MAP clears it: two that were each sent once go on sharing the id in silence. */
+  /** Those of the two MAPs that first met. */
+  private sharedRevisions: (number | undefined)[] = [];
+  /** Only a new revision clears it: a MAP that is sent rarely, or once, goes on sharing the id. */
   suspected = false;
 
   take(map: MapMessage, receivedAt: number) {
@@ -22,7 +24,13 @@ export class SharedId {
     const corrected =
       part.revision !== undefined && map.part.revision === (part.revision + 1) % REVISIONS;
     const moved = distanceM(part.centre, map.part.centre) > allowedM;
-    if (moved && (this.suspected || !corrected)) this.movedAt = receivedAt;
-    this.suspected = receivedAt - this.movedAt < CLEARS_AFTER_MS;
+    if (!this.suspected) {
+      if (!moved || corrected) return;
+      this.sharedRevisions = [part.revision, map.part.revision];
+    }
+    if (moved) this.movedAt = receivedAt;
+    this.suspected =
+      this.sharedRevisions.includes(map.part.revision) ||
+      receivedAt - this.movedAt < CLEARS_AFTER_MS;
   }
 }

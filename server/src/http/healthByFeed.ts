@@ -1,6 +1,6 @@
 import type { Backend, FeedHealth } from '../backend.ts';
 
-export const feedHealth = ({ signals, city }: Backend) =>
+export const healthByFeed = ({ signals, city }: Backend) =>
   ({
     signals: signals.health(),
     crossings: signals.crossings.health(),
