@@ -12,10 +12,16 @@ const DEFAULT_LIMIT_KMH = 30;
 const open = (ring: LatLon[]) =>
   String(ring[0]) === String(ring.at(-1)) ? ring.slice(0, -1) : ring;
 
+const ringSchema = z.array(positionSchema).transform(open);
+
+/** A zone has one outline, so each hole joins it by a cut of no width: a keyhole polygon. */
 const outlineSchema = z
-  .tuple([z.array(positionSchema).transform(open)], z.unknown())
-  .transform(([outline]) => outline)
-  .refine((outline) => outline.length >= 3, 'a zone needs at least three corners');
+  .tuple([ringSchema], ringSchema)
+  .refine(([outer]) => outer.length >= 3, 'a zone needs at least three corners')
+  .transform(([outer, ...holes]) => [
+    ...outer,
+    ...holes.flatMap((hole) => [outer[0]!, ...hole, ...hole.slice(0, 1)]),
+  ]);
 
 const text = z.string().trim();
 const idSchema = z.union([text, z.number()]);

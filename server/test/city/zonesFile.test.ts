@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { initialDrive, step } from '@tla/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { liveCityFeeds } from '../../src/feeds/city.ts';
 import { collection, quietLog } from './fixtures.ts';
@@ -43,6 +44,28 @@ test('a file saved on Windows gives its zones, latitude first', async () => {
   ];
   expect(zones.read()).toMatchObject({ origin: 'live', stale: false });
   expect(zones.read().items).toEqual([{ ...school, polygon }]);
+});
+
+test.each([
+  [42.2305, -8.7195, true],
+  [42.232, -8.718, false],
+  [42.2345, -8.7155, true],
+  [42.237, -8.713, false],
+])('with holes in a zone, a driver at %f, %f is in it: %o', async (lat, lon, inside) => {
+  const square = (west, south, side) =>
+    [0, 1, 2, 3, 0].map((n) => [west + (n % 3 ? side : 0), south + (n > 1 ? side : 0)]);
+  const coordinates = [
+    square(-8.72, 42.23, 0.01),
+    square(-8.719, 42.231, 0.002),
+    square(-8.714, 42.236, 0.002),
+  ];
+  const zones = await zonesOf(collection(zone({}, { type: 'Polygon', coordinates })));
+  const { guidance } = [
+    { type: 'city', timeZone: 'UTC', crossings: [], zones: zones.read().items },
+    { type: 'fix', at: 0, lat, lon, speedMs: 8, headingDeg: 0, accuracyM: 5 },
+    { type: 'tick', at: 0 },
+  ].reduce(step, initialDrive);
+  expect(guidance.notice?.kind === 'zone').toBe(inside);
 });
 
 test("OpenStreetMap's tags serve too, and blanks take the defaults", async () => {
