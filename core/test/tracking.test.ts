@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { stoppingDistanceM } from '../src/model/driver.ts';
 import { lagMs } from '../src/tracking/filter.ts';
 import { estimateAt } from '../src/tracking/tracking.ts';
 import { beforeLine, Road } from './road.ts';
@@ -77,6 +78,53 @@ describe('M7', () => {
     expect(road.ticks.slice(30).every((tick) => tick.locked)).toBe(true);
     expect(road.warnedAtM[0]).toBeGreaterThan(38);
   });
+
+  const STARTS = {
+    'from the first fix': (kmh) => red().place(120, kmh),
+    'in mid drive': (kmh, fix) =>
+      red()
+        .place(170, kmh)
+        .run(4, { fix: { accuracyM: fix.accuracyM } }),
+    'after a stop': (kmh, fix) =>
+      red()
+        .place(190, 18)
+        .run(10, { mps2: -1, fix: { accuracyM: fix.accuracyM } })
+        .run(kmh / 3.6 / 1.5, { mps2: 1.5, fix }),
+  };
+
+  describe.each(Object.entries(STARTS))('with no speed %s', (_, start) => {
+    const cases = [0, null].flatMap((speedMs) =>
+      [17, 30, 50].flatMap((kmh) => [5, 10, 20].map((accuracyM) => ({ speedMs, kmh, accuracyM }))),
+    );
+    test.each(cases)('$speedMs at $kmh km/h within $accuracyM m is warned', ({ kmh, ...fix }) => {
+      const road = start(kmh, fix);
+      road.run(road.metres / road.speedMps, { fix });
+      expect(road.guidance.locked).toBe(true);
+      expect(road.warnedAtM).toHaveLength(1);
+      expect(road.warnedAtM[0]).toBeGreaterThan(0.9 * stoppingDistanceM(kmh / 3.6, 4));
+    });
+  });
+
+  const STRAYS = {
+    wander: (second) => [Math.sin(second), Math.cos(second * 1.7)],
+    'slow drift': (second) => [Math.sin(second / 8), 0],
+    'jumps and returns': (second) => [second % 7 === 0 ? 4 : 0, 0],
+    'a jump back that stays': (second) => [second > 20 ? -4 : 0, 0],
+  };
+
+  describe.each(Object.entries(STRAYS))('a true 0 with %s', (_, stray) => {
+    test.each([5, 10, 20])('within %i m is standing', (accuracyM) => {
+      const road = red().place(54, 36).run(12, { mps2: -1, fix: { accuracyM } });
+      const stoodFrom = road.ticks.length;
+      const fix = ({ at, metres }) => {
+        const [aheadM, eastM] = stray(at / 1000).map((share) => share * accuracyM);
+        return { ...beforeLine(metres - aheadM, eastM), accuracyM };
+      };
+      const ticks = road.run(60, { fix }).ticks.slice(stoodFrom);
+      expect(ticks.every(({ phase, locked }) => phase === 'red' && !locked)).toBe(true);
+      expect(road.guidance.warnings).toBe(0);
+    });
+  });
 });
 
 describe('M9: fixes stop while the vehicle stands', () => {
@@ -104,5 +152,27 @@ describe('M9: fixes stop while the vehicle stands', () => {
       ['green', 30],
     ]).run(13, { fix: null });
     expect(road.guidance.silence).toBe('weakPosition');
+  });
+
+  const green = () =>
+    queue([
+      ['green', 30],
+      ['amber', 3],
+      ['red', 20],
+      ['green', 30],
+    ]);
+
+  test('at a light that was already green, it is taken to have left until a fix comes', () => {
+    const road = green().run(4, { fix: null });
+    const silentFrom = road.ticks.length;
+    const ticks = road.run(50, { fix: null }).ticks.slice(silentFrom);
+    expect(ticks.every(({ silence }) => silence === 'weakPosition')).toBe(true);
+    expect(road.run(1).guidance.phase).toBe('green');
+  });
+
+  test('a green that it has passed does not count', () => {
+    const road = new Road().play([['green', 90]]).place(60, 36);
+    road.run(10).run(8, { mps2: -2 }).run(30, { fix: null });
+    expect(estimateOf(road).lost).toBe(false);
   });
 });

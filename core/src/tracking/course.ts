@@ -1,5 +1,5 @@
-import { bearingDeg, distanceM, turnDeg, type Place } from '../geo/plane.ts';
-import { MOVING_MPS } from '../model/driver.ts';
+import { bearingDeg, distanceM, movePlace, turnDeg, type Place } from '../geo/plane.ts';
+import { kmhToMps, MOVING_MPS } from '../model/driver.ts';
 import { FASTEST_MPS, type Fix } from './fix.ts';
 
 type Course = Pick<Fix, 'speedMps' | 'headingDeg'>;
@@ -17,6 +17,11 @@ const LEAST_ERROR_M = 2;
 /** Two fixes this far apart in time and this close on the ground show a vehicle at rest. */
 const AT_REST = { seconds: 2, metres: 2.5 };
 const NORTHWARD_DEG = 20;
+/**
+ * What neither wander nor a jump looks like: this many steps at this speed, with no fix farther from
+ * where an even speed would put it than this share of the whole way.
+ */
+const STEADY_RUN = { steps: 4, mps: kmhToMps(10), strayShare: 0.15 };
 
 /** The vaguer the fixes, the longer it takes to tell a crawl from their error. */
 const trailMs = (accuracyM: number) => (Math.max(5, accuracyM) + 1.5) * 1000;
@@ -24,12 +29,34 @@ const trailMs = (accuracyM: number) => (Math.max(5, accuracyM) + 1.5) * 1000;
 const speedBetween = (from: Fix, to: Fix) =>
   (1000 * distanceM(from, to)) / (to.takenAt - from.takenAt);
 
+const trailTo = (fix: Fix, earlier: readonly Fix[]) =>
+  earlier.filter(
+    ({ takenAt }) => takenAt < fix.takenAt && fix.takenAt - takenAt <= trailMs(fix.accuracyM),
+  );
+
+const outweighsError = (metres: number, { accuracyM }: Fix) =>
+  metres > 2 * Math.max(accuracyM, LEAST_ERROR_M);
+
+/** Whether the `earlier` fixes, newest first, lead to this one as only a moving vehicle's do. */
+export function endsSteadyRun(fix: Fix, earlier: readonly Fix[]) {
+  return trailTo(fix, earlier).some((from, index, trail) => {
+    const [runM, mps] = [distanceM(from, fix), speedBetween(from, fix)];
+    if (index + 1 < STEADY_RUN.steps || !outweighsError(runM, fix)) return false;
+    if (mps < STEADY_RUN.mps || mps > FASTEST_MPS) return false;
+    const deg = bearingDeg(from, fix);
+    return trail.slice(0, index).every((between) => {
+      const due = movePlace(from, deg, (mps * (between.takenAt - from.takenAt)) / 1000);
+      return distanceM(due, between) <= STEADY_RUN.strayShare * runM;
+    });
+  });
+}
+
 /** Goes back far enough along the trail to outweigh the fixes' error. */
 function deriveCourse(trail: readonly Fix[], now: Fix, standingAt: Place | null): Course {
   const [last, oldest] = [trail[0], trail.at(-1)];
   if (!last || !oldest) return UNKNOWN;
   const errorM = Math.max(now.accuracyM, LEAST_ERROR_M);
-  const apart = (a: Place, b: Place) => distanceM(a, b) > 2 * errorM;
+  const apart = (a: Place, b: Place) => outweighsError(distanceM(a, b), now);
   const secondsFrom = ({ takenAt }: Fix) => (now.takenAt - takenAt) / 1000;
   // One stray fix is wander. Setting off takes two.
   if (standingAt && !(apart(standingAt, now) && apart(standingAt, last))) return STANDING;
@@ -55,9 +82,7 @@ export function completeCourse(
   standingAt: Place | null,
   filteredMps?: number,
 ): FullCourse {
-  const trail = earlier.filter(
-    ({ takenAt }) => takenAt < fix.takenAt && fix.takenAt - takenAt <= trailMs(fix.accuracyM),
-  );
+  const trail = trailTo(fix, earlier);
   const [last, oldest] = [trail[0], trail.at(-1)];
   const derived = deriveCourse(trail, fix, standingAt);
   const stepMps = last ? speedBetween(last, fix) : (filteredMps ?? 0);

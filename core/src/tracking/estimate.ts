@@ -46,7 +46,7 @@ const MOVED_OFF_M = 4;
 /** Dead reckoning knows no turns, so through a long tunnel it would leave the road far behind. */
 const FARTHEST_CARRY_M = 150;
 
-/** `aided` is null unless the accelerometer is in use. `greenAt` is when the light turned green. */
+/** `aided` is null unless the accelerometer is in use. `greenAt` is when the green ahead first showed. */
 export function carryForward(
   track: Track,
   aided: Aided | null,

@@ -1,6 +1,6 @@
 import { bearingDeg, distanceM, movePlace, turnDeg, type Place } from '../geo/plane.ts';
 import { MOVING_MPS } from '../model/driver.ts';
-import { completeCourse, type FullCourse } from './course.ts';
+import { completeCourse, endsSteadyRun, type FullCourse } from './course.ts';
 import {
   applyFix,
   laggedSpeedMps,
@@ -32,6 +32,8 @@ export interface Track {
   /** Accurate fixes that were accepted, newest first. */
   trail: readonly Fix[];
   odometerM: number;
+  /** Accurate fixes since the last with a speed above 0, rejected ones too, newest first. */
+  speedless: readonly Fix[];
 }
 
 const STANDING_MPS = 0.6;
@@ -60,6 +62,12 @@ function extendPath(track: Track | null, fix: Fix, { headingDeg, speedMps }: Ful
   };
 }
 
+function speedlessAfter(track: Track | null, fix: Fix) {
+  if (fix.speedMps) return [];
+  const speedless = track?.speedless ?? [];
+  return isAccurate(fix) ? [fix, ...speedless.slice(0, TRAIL_FIXES)] : speedless;
+}
+
 function restart(track: Track | null, fix: Fix, course: FullCourse): Track {
   const { lat, lon, takenAt } = fix;
   const alongM = { value: 0, sd: jitterM(fix) };
@@ -72,6 +80,7 @@ function restart(track: Track | null, fix: Fix, course: FullCourse): Track {
     filter: startFilter({ takenAt, alongM, speedMps: measureSpeed(course) }, track?.filter),
     speedMps: course.speedMps ?? 0,
     accepted: { lat, lon, takenAt, alongM: alongM.value },
+    speedless: speedlessAfter(track, fix),
     ...extendPath(track, fix, course),
   };
 }
@@ -98,7 +107,17 @@ export function addFix(track: Track | null, fix: Fix): Track {
   const { takenAt } = fix;
   const predicted = predict(track.filter, takenAt);
   const standingAt = isAtRest(track) ? track.accepted : null;
-  const course = completeCourse(fix, track.trail, standingAt, laggedSpeedMps(predicted));
+  const underWay = !fix.speedMps && endsSteadyRun(fix, track.speedless);
+  const told = underWay ? { ...fix, speedMps: null } : fix;
+  if (underWay && standingAt) {
+    // A filter held at rest has taken the drive for wander and jumps.
+    return restart(
+      { ...track, trail: track.speedless },
+      fix,
+      completeCourse(told, track.speedless, null),
+    );
+  }
+  const course = completeCourse(told, track.trail, standingAt, laggedSpeedMps(predicted));
   const speed = measureSpeed(course);
   if (!speed || !leadsTo(track, fix)) return restart(track, fix, course);
 
@@ -125,6 +144,7 @@ export function addFix(track: Track | null, fix: Fix): Track {
     measuredMps: speed.value,
     speedFitted,
     repeats,
+    speedless: speedlessAfter(track, fix),
     measurement,
     filter,
     speedMps: motion.speedMps,

@@ -23,8 +23,8 @@ export interface Tracking {
   velocity: Velocity | null;
   /** Null while the accelerometer is not trusted. */
   aided: Aided | null;
-  /** The light ahead as last shown, and when it was seen to turn green. */
-  light: { phase: Phase; greenAt: number | null } | null;
+  /** Since when the light ahead has shown green. */
+  greenAt: number | null;
 }
 
 export const NO_TRACKING: Tracking = {
@@ -32,7 +32,7 @@ export const NO_TRACKING: Tracking = {
   track: null,
   velocity: null,
   aided: null,
-  light: null,
+  greenAt: null,
 };
 
 function aidedAfterFix(aided: Aided | null, track: Track, calibration: Calibration) {
@@ -57,7 +57,7 @@ function feedFix(tracking: Tracking, event: EventOf<'fix'>): Tracking {
     track,
     velocity: manoeuvre ? velocity : (tracking.velocity ?? velocity),
     aided: aidedAfterFix(tracking.aided, track, calibration),
-    light: tracking.light,
+    greenAt: tracking.greenAt,
   };
 }
 
@@ -89,11 +89,13 @@ export function feedTracking(tracking: Tracking, event: DriveEvent): Tracking {
   }
 }
 
-/** Once its light turns green, a vehicle that stood there may be gone, though no fix says so. */
+/** A vehicle that stood at a green may be gone, though no fix says so. */
 export function noteLight(tracking: Tracking, phase: Phase | null, at: number): Tracking {
-  const { light } = tracking;
-  if (phase === null || phase === light?.phase) return tracking;
-  return { ...tracking, light: { phase, greenAt: light && phase === 'green' ? at : null } };
+  // The silence that this brings shows no light, and must not end itself.
+  if (phase === null && tracking.greenAt !== null && estimateAt(tracking, at)?.lost)
+    return tracking;
+  const greenAt = phase === 'green' ? (tracking.greenAt ?? at) : null;
+  return greenAt === tracking.greenAt ? tracking : { ...tracking, greenAt };
 }
 
 export const sensorStatus = (tracking: Tracking, at: number) => statusOf(tracking.calibration, at);
@@ -103,9 +105,9 @@ export const mountToSave = (tracking: Tracking) => tracking.calibration.saved;
 
 /** Null before the first fix. */
 export function estimateAt(
-  { calibration, track, aided, light }: Tracking,
+  { calibration, track, aided, greenAt }: Tracking,
   at: number,
 ): Estimate | null {
   const inUse = isTrusted(calibration, at) ? aided : null;
-  return track && carryForward(track, inUse, light?.greenAt ?? null, at);
+  return track && carryForward(track, inUse, greenAt, at);
 }
