@@ -11,7 +11,9 @@ test('S1 and S2: age is the server’s own, plus the time since the request', ()
   const serverNow = EPOCH + 240_000;
   const answer = liveAnswer([standInSignal('green', 12, serverNow - 2000)], serverNow);
   expect(road.send({ type: 'signals', answer }).tick().countdownS).toBe(10);
-  expect(road.wait(4000).send({ type: 'signals', sentAt: 7000, answer }).tick()).toMatchObject({
+  expect(
+    road.wait(4000).fix(50, 0).send({ type: 'signals', sentAt: 7000, answer }).tick(),
+  ).toMatchObject({
     countdownS: 8,
     countdownStale: true,
   });

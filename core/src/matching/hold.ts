@@ -74,6 +74,7 @@ export function holdLine(held: Held, estimate: Oriented, barred: boolean): Outco
 
   const leaving = !isHeld(outcomeAt(lastFix, held, estimate, zoneM));
   const leavingSince = leaving ? (held.leavingSince ?? lastFix.takenAt) : undefined;
-  const gone = leaving && leavingSince !== lastFix.takenAt && distanceM(line, lastFix) > zoneM;
+  const awayM = zoneM + (estimate.speedMps > MOVING_MPS ? 0 : STRAY_M);
+  const gone = leaving && leavingSince !== lastFix.takenAt && distanceM(line, lastFix) > awayM;
   return gone && !isHeld(outcome) ? outcome : { ...(here ?? held), leavingSince };
 }

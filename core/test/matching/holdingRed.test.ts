@@ -38,6 +38,11 @@ describe('M8: a red holds', () => {
     expect(coloursShown(road.run(3).run(30, { mps2: -braking }))).toEqual(['red']);
   });
 
+  test('standing, though the fixes move 35 m ahead and stay there', () => {
+    const road = redThenGreen().place(52, 36).run(12, { mps2: -1 });
+    expect(coloursShown(road.run(20, { fix: beforeLine(-33) }))).toEqual(['red']);
+  });
+
   test('for a car that is first placed standing just past it', () => {
     expect(coloursShown(redThenGreen().place(-8, 0).run(3))).toEqual(['red']);
   });
