@@ -18,7 +18,7 @@ export const NOISE = {
 
   fix: {
     /** From one fix to the next, as a share of the stated accuracy, and at the least. */
-    jitterShare: 0.2,
+    jitterShare: 0.25,
     leastJitterM: 1,
     /** The share of the stated accuracy that lasts from fix to fix, so that no filter removes it. */
     driftShare: 0.5,
