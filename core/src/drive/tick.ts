@@ -89,7 +89,7 @@ export function tick(state: DriveState, at: number): DriveState {
 
   return {
     ...state,
-    tracking: noteLight(state.tracking, card.phase, at),
+    tracking: noteLight(state.tracking, estimate, card.phase, at),
     matching,
     reception,
     advising,

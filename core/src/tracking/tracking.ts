@@ -90,10 +90,14 @@ export function feedTracking(tracking: Tracking, event: DriveEvent): Tracking {
 }
 
 /** A vehicle that stood at a green may be gone, though no fix says so. */
-export function noteLight(tracking: Tracking, phase: Phase | null, at: number): Tracking {
+export function noteLight(
+  tracking: Tracking,
+  estimate: Estimate | null,
+  phase: Phase | null,
+  at: number,
+): Tracking {
   // The silence that this brings shows no light, and must not end itself.
-  if (phase === null && tracking.greenAt !== null && estimateAt(tracking, at)?.lost)
-    return tracking;
+  if (phase === null && estimate?.lost) return tracking;
   const greenAt = phase === 'green' ? (tracking.greenAt ?? at) : null;
   return greenAt === tracking.greenAt ? tracking : { ...tracking, greenAt };
 }
