@@ -14,13 +14,23 @@ const open = (ring: LatLon[]) =>
 
 const ringSchema = z.array(positionSchema).transform(open);
 
+/** By the sign of the shoelace sum. */
+const isClockwise = (ring: LatLon[]) =>
+  ring.reduce((sum, [lat, lon], index) => {
+    const [lastLat, lastLon] = ring.at(index - 1)!;
+    return sum + (lon - lastLon) * (lat + lastLat);
+  }, 0) > 0;
+
 /** A zone has one outline, so each hole joins it by a cut of no width: a keyhole polygon. */
 const outlineSchema = z
   .tuple([ringSchema], ringSchema)
   .refine(([outer]) => outer.length >= 3, 'a zone needs at least three corners')
   .transform(([outer, ...holes]) => [
     ...outer,
-    ...holes.flatMap((hole) => [outer[0]!, ...hole, ...hole.slice(0, 1)]),
+    ...holes
+      // A map leaves a hole clear only if it runs against the outline.
+      .map((hole) => (isClockwise(hole) === isClockwise(outer) ? hole.toReversed() : hole))
+      .flatMap((hole) => [outer[0]!, ...hole, ...hole.slice(0, 1)]),
   ]);
 
 const text = z.string().trim();

@@ -68,6 +68,25 @@ test.each([
   expect(guidance.notice?.kind === 'zone').toBe(inside);
 });
 
+test.each(['against', 'with'])('a hole drawn %s its outline runs against it', async (way) => {
+  const outline = [
+    [0, 0],
+    [4, 0],
+    [0, 4],
+    [0, 0],
+  ];
+  const hole = [
+    [1, 1],
+    [1, 2],
+    [2, 1],
+    [1, 1],
+  ];
+  const coordinates = [outline, way === 'with' ? hole.toReversed() : hole];
+  const zones = await zonesOf(collection(zone({}, { type: 'Polygon', coordinates })));
+  const served = zones.read().items[0].polygon.slice(4).join(' ');
+  expect(['1,1 2,1 1,2 1,1', '2,1 1,2 1,1 2,1']).toContain(served);
+});
+
 test("OpenStreetMap's tags serve too, and blanks take the defaults", async () => {
   const zones = await zonesOf(
     collection(
